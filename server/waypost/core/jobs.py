@@ -1,0 +1,39 @@
+"""The worker's scheduler."""
+
+import asyncio
+from collections.abc import Awaitable, Callable, Sequence
+from contextlib import suppress
+from dataclasses import dataclass
+from datetime import timedelta
+
+import structlog
+
+from waypost.core.resources import Resources
+
+logger = structlog.get_logger()
+
+
+@dataclass(frozen=True)
+class PeriodicJob:
+    """Every worker process runs every job, so `function` must tolerate concurrent calls."""
+
+    function: Callable[[Resources], Awaitable[None]]
+    interval: timedelta
+
+
+async def repeat_job(job: PeriodicJob, resources: Resources, stop_event: asyncio.Event) -> None:
+    while not stop_event.is_set():
+        try:
+            await job.function(resources)
+        except Exception:
+            logger.exception("job_failed", job=job.function.__name__)
+
+        with suppress(TimeoutError):
+            await asyncio.wait_for(stop_event.wait(), job.interval.total_seconds())
+
+
+async def run_jobs(
+    jobs: Sequence[PeriodicJob], resources: Resources, stop_event: asyncio.Event
+) -> None:
+    """Repeat each job until `stop_event` is set. A running job finishes first."""
+    await asyncio.gather(*(repeat_job(job, resources, stop_event) for job in jobs))

@@ -1,0 +1,47 @@
+"""Server settings, read from environment variables."""
+
+from pydantic import AnyUrl, Field, HttpUrl, SecretStr, field_validator
+from pydantic_settings import BaseSettings, SettingsConfigDict
+from sqlalchemy import URL, make_url
+
+LOOPBACK_HOSTS = frozenset({"localhost", "127.0.0.1", "[::1]"})
+
+
+class DatabaseSettings(BaseSettings):
+    """The subset that migrations and operator commands need."""
+
+    model_config = SettingsConfigDict(hide_input_in_errors=True)
+
+    database_url: str = Field(pattern=r"^postgres(ql)?(\+asyncpg)?://", repr=False)
+
+    def get_driver_url(self) -> URL:
+        return make_url(self.database_url).set(drivername="postgresql+asyncpg")
+
+
+class Settings(DatabaseSettings):
+    secret_key: SecretStr = Field(min_length=32)
+    public_url: HttpUrl
+    smtp_url: AnyUrl = Field(repr=False)
+    mail_from: str
+    storage_url: AnyUrl
+
+    @field_validator("public_url")
+    @classmethod
+    def require_https(cls, url: HttpUrl) -> HttpUrl:
+        if url.scheme != "https" and url.host not in LOOPBACK_HOSTS:
+            raise ValueError(f"PUBLIC_URL must use https for non-loopback host={url.host}")
+        return url
+
+    @field_validator("smtp_url")
+    @classmethod
+    def require_smtp_scheme(cls, url: AnyUrl) -> AnyUrl:
+        if url.scheme not in {"smtp", "smtps"}:
+            raise ValueError(f"SMTP_URL scheme={url.scheme} is neither smtp nor smtps")
+        return url
+
+    @field_validator("storage_url")
+    @classmethod
+    def require_storage_scheme(cls, url: AnyUrl) -> AnyUrl:
+        if url.scheme not in {"file", "s3"}:
+            raise ValueError(f"STORAGE_URL scheme={url.scheme} is neither file nor s3")
+        return url

@@ -1,0 +1,111 @@
+"""Turns raw input into stored values: parsing, visibility, formulas and validation."""
+
+from dataclasses import dataclass
+from decimal import Decimal
+from typing import Any
+
+from waypost.core.text import sanitize_text
+from waypost.forms.conditions import is_condition_met
+from waypost.forms.fields.base import AnswerError
+from waypost.forms.fields.numeric import CalculatedField
+from waypost.forms.fields.registry import FieldDef
+from waypost.forms.fields.section import RepeatRow, SectionField
+from waypost.forms.formulas import evaluate_formula
+from waypost.forms.layout import FormLayout, Values, build_row_prefix
+
+
+@dataclass
+class Scope:
+    """The top level of a submission, or one row of a repeating section."""
+
+    path_prefix: str
+    repeat_id: str | None
+    raw_values: Values
+    values: Values
+
+
+def parse_answer(field: FieldDef, raw_value: object) -> Any:
+    """Return the stored value, or None for an empty optional answer. Raises AnswerError."""
+    if isinstance(raw_value, str):
+        raw_value = sanitize_text(raw_value)
+    if raw_value not in (None, "", []):
+        return field.parse_value(raw_value)
+    if field.required:
+        raise AnswerError("required")
+    return None
+
+
+class FormEvaluation:
+    """`values` holds the valid, visible answers. `errors` maps an answer path to its code."""
+
+    def __init__(self, layout: FormLayout, raw_values: Values) -> None:
+        self.values: Values = {}
+        self.errors: dict[str, str] = {}
+        self._layout = layout
+        self._scopes: dict[str | None, list[Scope]] = {}
+        self._hidden_section_ids: set[str] = set()
+
+        self._add_scope(Scope("", None, raw_values, self.values))
+        for field in layout.evaluation_order:
+            for scope in self._scopes.get(layout.get_repeat_id(field.id), []):
+                self._evaluate_field(field, scope)
+
+    def _add_scope(self, scope: Scope) -> None:
+        self._scopes.setdefault(scope.repeat_id, []).append(scope)
+        for key in scope.raw_values:
+            is_known = key in self._layout.fields_by_id
+            if not is_known or self._layout.get_repeat_id(key) != scope.repeat_id:
+                self.errors[scope.path_prefix + key] = "unknown_field"
+
+    def _evaluate_field(self, field: FieldDef, scope: Scope) -> None:
+        if not self._is_visible(field, scope):
+            if field.type == "section":
+                self._hidden_section_ids.add(field.id)
+            return
+
+        try:
+            value = self._compute_value(field, scope)
+        except AnswerError as error:
+            self.errors[scope.path_prefix + field.id] = error.code
+            return
+
+        if value is not None:
+            scope.values[field.id] = value
+
+    def _is_visible(self, field: FieldDef, scope: Scope) -> bool:
+        section = self._layout.sections_by_field_id.get(field.id)
+        if section and section.header and section.header.id in self._hidden_section_ids:
+            return False
+        return is_condition_met(
+            field.visibility_condition,
+            lambda field_id: scope.values.get(field_id, self.values.get(field_id)),
+        )
+
+    def _compute_value(self, field: FieldDef, scope: Scope) -> Any:
+        if field.type == "calculated":
+            return self._calculate_value(field, scope)
+        if field.type == "section":
+            return self._parse_rows(field, scope) if field.is_repeating else None
+        return parse_answer(field, scope.raw_values.get(field.id))
+
+    def _parse_rows(self, section: SectionField, scope: Scope) -> list[Values] | None:
+        rows: list[RepeatRow] = parse_answer(section, scope.raw_values.get(section.id)) or []
+        stored_rows = []
+        for index, row in enumerate(rows):
+            row_scope = Scope(build_row_prefix(section.id, index), section.id, row.values, {})
+            self._add_scope(row_scope)
+            stored_rows.append({"rowId": row.row_id, "values": row_scope.values})
+        return stored_rows or None
+
+    def _calculate_value(self, field: CalculatedField, scope: Scope) -> int | float | None:
+        def get_operand(field_id: str) -> Decimal | None:
+            repeat_id = self._layout.get_repeat_id(field_id)
+            # Outside its repeating section, a field stands for the total of its rows.
+            if repeat_id not in (None, scope.repeat_id):
+                rows = self._scopes.get(repeat_id, [])
+                return sum((Decimal(str(row.values.get(field_id, 0))) for row in rows), Decimal(0))
+
+            value = scope.values.get(field_id, self.values.get(field_id))
+            return None if value is None else Decimal(str(value))
+
+        return evaluate_formula(field.formula, get_operand)

@@ -1,0 +1,93 @@
+"""The structure of a template's fields, and the traversal of a submission's answers."""
+
+from collections.abc import Iterator, Sequence
+from functools import cached_property
+from graphlib import TopologicalSorter
+from typing import Any, NamedTuple
+
+from waypost.forms.fields.numeric import CalculatedField
+from waypost.forms.fields.registry import FieldDef
+from waypost.forms.fields.section import SectionField
+from waypost.forms.formulas import get_referenced_ids
+
+Values = dict[str, Any]
+
+
+class Section(NamedTuple):
+    """`header` is None for the fields before the first section field."""
+
+    header: SectionField | None
+    fields: list[FieldDef]
+
+    @property
+    def repeat_id(self) -> str | None:
+        return self.header.id if self.header and self.header.is_repeating else None
+
+
+class Answer(NamedTuple):
+    """`container` is the dict that holds the value: the submission's values or a row's."""
+
+    field: FieldDef
+    value: Any
+    path: str
+    container: Values
+    section: Section
+
+
+def build_row_prefix(section_id: str, row_index: int) -> str:
+    return f"{section_id}.{row_index}.values."
+
+
+class FormLayout:
+    def __init__(self, fields: Sequence[FieldDef]) -> None:
+        self.fields = fields
+        self.fields_by_id = {field.id: field for field in fields}
+        self.sections: list[Section] = []
+        self.sections_by_field_id: dict[str, Section] = {}
+
+        for field in fields:
+            if isinstance(field, SectionField):
+                self.sections.append(Section(field, []))
+                continue
+            if not self.sections:
+                self.sections.append(Section(None, []))
+            self.sections[-1].fields.append(field)
+            self.sections_by_field_id[field.id] = self.sections[-1]
+
+    def get_repeat_id(self, field_id: str) -> str | None:
+        section = self.sections_by_field_id.get(field_id)
+        return section.repeat_id if section else None
+
+    def get_dependency_ids(self, field: FieldDef) -> list[str]:
+        """The ids of the fields that decide this field's visibility or value."""
+        condition = field.visibility_condition
+        dependency_ids = [rule.field_id for rule in condition.rules] if condition else []
+        if isinstance(field, CalculatedField):
+            dependency_ids += get_referenced_ids(field.formula)
+        section = self.sections_by_field_id.get(field.id)
+        if section and section.header:
+            dependency_ids.append(section.header.id)
+        return dependency_ids
+
+    @cached_property
+    def evaluation_order(self) -> list[FieldDef]:
+        """Every field after its dependencies. Raises graphlib.CycleError."""
+        graph = {field.id: self.get_dependency_ids(field) for field in self.fields}
+        field_ids = TopologicalSorter(graph).static_order()
+        return [self.fields_by_id[field_id] for field_id in field_ids if field_id in graph]
+
+    def iterate_answers(self, values: Values) -> Iterator[Answer]:
+        """Visit every stored answer in form order, including those in repeating sections."""
+        for section in self.sections:
+            containers = [("", values)]
+            if repeat_id := section.repeat_id:
+                containers = [
+                    (build_row_prefix(repeat_id, index), row["values"])
+                    for index, row in enumerate(values.get(repeat_id, []))
+                ]
+            for prefix, container in containers:
+                for field in section.fields:
+                    if field.id in container:
+                        yield Answer(
+                            field, container[field.id], prefix + field.id, container, section
+                        )

@@ -1,0 +1,111 @@
+"""Reads submissions and their history."""
+
+from collections.abc import Sequence
+from typing import Any
+from uuid import UUID
+
+from pydantic import AwareDatetime, Field, TypeAdapter
+from sqlalchemy import Row, select, tuple_
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from waypost.core.errors import NotFoundError
+from waypost.core.paging import Page, decode_cursor, encode_cursor
+from waypost.submissions.filters import SubmissionFilters, build_conditions
+from waypost.submissions.models import SubmissionRevision
+from waypost.submissions.schemas import RevisionRead, SubmissionRead
+from waypost.submissions.visibility import (
+    build_visibility_filter,
+    submissions,
+    withhold_personal_values,
+)
+from waypost.templates.version_cache import load_versions
+from waypost.users.models import User
+from waypost.users.rights import Principal
+
+users = User.__table__
+
+SORT_KEY = TypeAdapter(tuple[AwareDatetime, UUID])
+SELECT_SUBMISSIONS = select(submissions, users.c.display_name.label("author_name")).join(
+    users, users.c.id == submissions.c.author_id
+)
+
+
+class SubmissionListQuery(SubmissionFilters):
+    limit: int = Field(default=50, ge=1, le=500)
+    cursor: str | None = None
+
+
+async def build_submission_reads(
+    session: AsyncSession, *, principal: Principal, rows: Sequence[Row[*tuple[Any, ...]]]
+) -> list[SubmissionRead]:
+    """Convert rows of SELECT_SUBMISSIONS, withholding what `principal` may not read."""
+    keys = [(row.template_id, row.template_version) for row in rows]
+    versions = await load_versions(session, keys=keys)
+
+    items = []
+    for row, key in zip(rows, keys, strict=True):
+        withheld_field_ids = withhold_personal_values(
+            row.answers, principal=principal, author_id=row.author_id, layout=versions[key].layout
+        )
+        attributes = row._asdict() | {
+            "values": row.answers,
+            "template_name": versions[key].name,
+            "withheld_field_ids": withheld_field_ids,
+        }
+        items.append(SubmissionRead.model_validate(attributes))
+    return items
+
+
+async def list_submissions(
+    session: AsyncSession, *, principal: Principal, query: SubmissionListQuery
+) -> Page[SubmissionRead]:
+    statement = (
+        SELECT_SUBMISSIONS.where(*build_conditions(principal, query))
+        .order_by(submissions.c.created_at.desc(), submissions.c.id.desc())
+        .limit(query.limit + 1)
+    )
+    if query.cursor:
+        sort_key = decode_cursor(query.cursor, SORT_KEY)
+        statement = statement.where(tuple_(submissions.c.created_at, submissions.c.id) < sort_key)
+
+    rows = (await session.execute(statement)).all()
+    items = await build_submission_reads(session, principal=principal, rows=rows[: query.limit])
+    if len(rows) <= query.limit:
+        return Page(items=items)
+    return Page(items=items, next_cursor=encode_cursor((items[-1].created_at, items[-1].id)))
+
+
+async def get_submission(
+    session: AsyncSession, *, principal: Principal, submission_id: UUID
+) -> SubmissionRead:
+    statement = SELECT_SUBMISSIONS.where(
+        build_visibility_filter(principal), submissions.c.id == submission_id
+    )
+    rows = (await session.execute(statement)).all()
+    if not rows:
+        raise NotFoundError("submission", submission_id)
+    return (await build_submission_reads(session, principal=principal, rows=rows))[0]
+
+
+async def list_revisions(
+    session: AsyncSession, *, principal: Principal, submission_id: UUID
+) -> list[RevisionRead]:
+    submission = await get_submission(session, principal=principal, submission_id=submission_id)
+    key = (submission.template_id, submission.template_version)
+    layout = (await load_versions(session, keys=[key]))[key].layout
+    revisions = SubmissionRevision.__table__
+    rows = await session.execute(
+        select(revisions)
+        .where(revisions.c.submission_id == submission_id)
+        .order_by(revisions.c.received_at.desc())
+    )
+
+    items = []
+    for row in rows:
+        withhold_personal_values(
+            row.answers, principal=principal, author_id=submission.author_id, layout=layout
+        )
+        is_current = row.id == submission.revision_id
+        attributes = row._asdict() | {"values": row.answers, "is_current": is_current}
+        items.append(RevisionRead.model_validate(attributes))
+    return items

@@ -1,0 +1,93 @@
+"""Changes a template's working copy and status."""
+
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from waypost.core.clock import get_now
+from waypost.core.errors import ApiError, NotFoundError
+from waypost.forms.definition import find_definition_errors
+from waypost.forms.fields.registry import FIELD_LIST
+from waypost.templates.models import Template, TemplateStatus, TemplateVersion
+from waypost.templates.schemas import TemplateCreate, TemplateUpdate
+from waypost.users.service import list_groups
+
+
+async def lock_template(session: AsyncSession, *, org_id: UUID, template_id: UUID) -> Template:
+    template = await session.scalar(
+        select(Template)
+        .where(Template.org_id == org_id, Template.id == template_id)
+        .with_for_update(key_share=True)
+    )
+    if template is None:
+        raise NotFoundError("template", template_id)
+    return template
+
+
+async def apply_changes(session: AsyncSession, *, template: Template, body: TemplateCreate) -> None:
+    group_ids = {group.id for group in await list_groups(session, org_id=template.org_id)}
+    if unknown_ids := set(body.allowed_group_ids) - group_ids:
+        message = f"allowedGroupIds has unknown group_id={unknown_ids.pop()}"
+        raise ApiError(422, "invalid_request", message, {"allowedGroupIds": "unknown_group"})
+
+    template.name = body.name
+    template.fields = FIELD_LIST.dump_python(body.fields, mode="json")
+    template.consent_notice = body.consent_notice
+    template.allowed_group_ids = body.allowed_group_ids
+    template.retention_days = body.retention_days
+    template.updated_at = get_now()
+
+
+async def create_template(session: AsyncSession, *, org_id: UUID, body: TemplateCreate) -> Template:
+    template = Template(org_id=org_id)
+    await apply_changes(session, template=template, body=body)
+    session.add(template)
+    await session.flush()
+    return template
+
+
+async def update_template(
+    session: AsyncSession, *, template: Template, body: TemplateUpdate
+) -> None:
+    if body.base_updated_at not in (None, template.updated_at):
+        message = f"baseUpdatedAt={body.base_updated_at} is not updatedAt={template.updated_at}"
+        raise ApiError(409, "edit_conflict", message)
+
+    await apply_changes(session, template=template, body=body)
+
+    published = await session.get(TemplateVersion, (template.id, template.version))
+    template.has_unpublished_changes = (
+        published is None
+        or published.name != template.name
+        or published.fields != template.fields
+        or published.consent_notice != template.consent_notice
+    )
+
+
+async def publish_template(session: AsyncSession, *, template: Template) -> None:
+    """Publishing an unchanged template creates no version, so a repeated request is harmless."""
+    fields = FIELD_LIST.validate_python(template.fields)
+    if not fields:
+        raise ApiError(422, "template_empty", f"template_id={template.id} has no fields")
+    if errors := find_definition_errors(fields):
+        raise ApiError(422, "template_invalid", f"{len(errors)} field(s) have errors", errors)
+
+    if template.has_unpublished_changes:
+        template.version += 1
+        session.add(
+            TemplateVersion(
+                template_id=template.id,
+                version=template.version,
+                name=template.name,
+                fields=template.fields,
+                consent_notice=template.consent_notice,
+            )
+        )
+    template.has_unpublished_changes = False
+    set_status(template, TemplateStatus.PUBLISHED)
+
+
+def set_status(template: Template, status: TemplateStatus) -> None:
+    template.status = status
+    template.updated_at = get_now()

@@ -1,0 +1,53 @@
+"""Rights, the default groups, and the principal that holds rights during a request."""
+
+from dataclasses import dataclass
+from enum import StrEnum
+from uuid import UUID
+
+from waypost.core.errors import ApiError
+
+
+class Right(StrEnum):
+    FILL_FORMS = "fillForms"
+    EDIT_OWN_SYNCED = "editOwnSynced"
+    DELETE_OWN_SYNCED = "deleteOwnSynced"
+    VIEW_ALL = "viewAll"
+    VIEW_PERSONAL_DATA = "viewPersonalData"
+    PLAN_TASKS = "planTasks"
+    VIEW_DASHBOARDS = "viewDashboards"
+    RUN_REPORTS = "runReports"
+    BUILD_FORMS = "buildForms"
+    MANAGE_BRANDING = "manageBranding"
+    MANAGE_GROUPS = "manageGroups"
+    MANAGE_API = "manageApi"
+    ERASE_PERSONAL_DATA = "erasePersonalData"
+
+
+FIELD_USER_RIGHTS = [Right.FILL_FORMS, Right.EDIT_OWN_SYNCED]
+MANAGER_RIGHTS = [
+    *FIELD_USER_RIGHTS,
+    Right.DELETE_OWN_SYNCED,
+    Right.VIEW_ALL,
+    Right.VIEW_PERSONAL_DATA,
+    Right.PLAN_TASKS,
+    Right.VIEW_DASHBOARDS,
+    Right.RUN_REPORTS,
+]
+DEFAULT_GROUP_RIGHTS = {
+    "Field users": FIELD_USER_RIGHTS,
+    "Managers": MANAGER_RIGHTS,
+    "Admins": list(Right),
+}
+
+
+@dataclass(frozen=True)
+class Principal:
+    user_id: UUID
+    org_id: UUID
+    group_ids: frozenset[UUID]
+    rights: frozenset[Right]
+    time_zone: str
+
+    def require_right(self, right: Right) -> None:
+        if right not in self.rights:
+            raise ApiError(403, "missing_right", f"user_id={self.user_id} lacks right={right}")
