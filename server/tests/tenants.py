@@ -13,7 +13,7 @@ from waypost.users.service import create_user, find_user_by_email, list_groups
 
 
 def generate_email():
-    return f"{uuid4().hex}@example.com"
+    return f"user.{uuid4().hex[:10]}@example.com"
 
 
 class UserClient(AsyncClient):

@@ -13,5 +13,5 @@ class HealthRead(ApiModel):
 
 @router.get("/health")
 async def get_health() -> HealthRead:
-    """Answers while the process is running. Phones use it as their reachability probe."""
+    """Answers while the process is running."""
     return HealthRead(status="ok")

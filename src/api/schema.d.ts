@@ -1,0 +1,2297 @@
+// Generated from server/openapi.json by `npm run generate:api`.
+
+export interface paths {
+    "/submissions": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * List Submissions
+         * @description Newest first, by createdAt.
+         */
+        get: operations["list_submissions"];
+        put?: never;
+        /**
+         * Create Submission
+         * @description Idempotent: a repeated revisionId is acknowledged again and has no second effect.
+         */
+        post: operations["create_submission"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/submissions/batch": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Save Submission Batch
+         * @description Creates or edits up to 50 submissions and answers for each, in request order.
+         */
+        post: operations["save_submission_batch"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/submissions/{submission_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Submission */
+        get: operations["get_submission"];
+        /** Update Submission */
+        put: operations["update_submission"];
+        post?: never;
+        /** Delete Submission */
+        delete: operations["delete_submission"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/submissions/{submission_id}/revisions": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * List Revisions
+         * @description Every accepted revision, most recently received first.
+         */
+        get: operations["list_revisions"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/start": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Start Sign In
+         * @description E-mails a one-time code. The response is the same for known and unknown addresses.
+         */
+        post: operations["start_sign_in"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/verify": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Verify Sign In */
+        post: operations["verify_sign_in"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/session": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Session */
+        get: operations["get_session"];
+        put?: never;
+        post?: never;
+        /**
+         * Delete Session
+         * @description Signs out. Works with an expired licence too.
+         */
+        delete: operations["delete_session"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/health": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Get Health
+         * @description Answers while the process is running.
+         */
+        get: operations["get_health"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/organisation": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Organisation */
+        get: operations["get_organisation"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/templates": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * List Templates
+         * @description Lists templates without their fields, which are read per version.
+         */
+        get: operations["list_templates"];
+        put?: never;
+        /** Create Template */
+        post: operations["create_template"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/templates/{template_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Get Template
+         * @description Returns the working copy.
+         */
+        get: operations["get_template"];
+        /** Update Template */
+        put: operations["update_template"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/templates/{template_id}/publish": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Publish Template */
+        post: operations["publish_template"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/templates/{template_id}/archive": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Archive Template */
+        post: operations["archive_template"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/templates/{template_id}/versions/{version}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Template Version */
+        get: operations["get_template_version"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/directory": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * List User Summaries
+         * @description The names of the organisation's users, for assignee and author pickers.
+         */
+        get: operations["list_user_summaries"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/groups": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * List Groups
+         * @description Requires manageGroups, or buildForms in order to choose a template's groups.
+         */
+        get: operations["list_groups"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+}
+export type webhooks = Record<string, never>;
+export interface components {
+    schemas: {
+        /** CalculatedField */
+        CalculatedField: {
+            /** Id */
+            id: string;
+            /**
+             * Label
+             * @default
+             */
+            label: string;
+            /**
+             * Hint
+             * @default
+             */
+            hint: string;
+            /**
+             * Required
+             * @default false
+             */
+            required: boolean;
+            /**
+             * Ispersonal
+             * @default false
+             */
+            isPersonal: boolean;
+            /**
+             * Order
+             * @default 0
+             */
+            order: number;
+            visibilityCondition?: components["schemas"]["VisibilityCondition"] | null;
+            /**
+             * Unit
+             * @default
+             */
+            unit: string;
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "calculated";
+            /**
+             * Formula
+             * @default
+             * @example {quantity} * {unitPrice}
+             */
+            formula: string;
+        };
+        /** ConditionRule */
+        ConditionRule: {
+            /** Fieldid */
+            fieldId: string;
+            /**
+             * Operator
+             * @enum {string}
+             */
+            operator: "equals" | "notEquals" | "greaterThan" | "lessThan" | "isAnswered" | "isEmpty";
+            /** Value */
+            value?: boolean | number | string | null;
+        };
+        /** DateField */
+        DateField: {
+            /** Id */
+            id: string;
+            /**
+             * Label
+             * @default
+             */
+            label: string;
+            /**
+             * Hint
+             * @default
+             */
+            hint: string;
+            /**
+             * Required
+             * @default false
+             */
+            required: boolean;
+            /**
+             * Ispersonal
+             * @default false
+             */
+            isPersonal: boolean;
+            /**
+             * Order
+             * @default 0
+             */
+            order: number;
+            visibilityCondition?: components["schemas"]["VisibilityCondition"] | null;
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "date";
+        };
+        /** DateTimeField */
+        DateTimeField: {
+            /** Id */
+            id: string;
+            /**
+             * Label
+             * @default
+             */
+            label: string;
+            /**
+             * Hint
+             * @default
+             */
+            hint: string;
+            /**
+             * Required
+             * @default false
+             */
+            required: boolean;
+            /**
+             * Ispersonal
+             * @default false
+             */
+            isPersonal: boolean;
+            /**
+             * Order
+             * @default 0
+             */
+            order: number;
+            visibilityCondition?: components["schemas"]["VisibilityCondition"] | null;
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "dateTime";
+        };
+        /** DecimalField */
+        DecimalField: {
+            /** Id */
+            id: string;
+            /**
+             * Label
+             * @default
+             */
+            label: string;
+            /**
+             * Hint
+             * @default
+             */
+            hint: string;
+            /**
+             * Required
+             * @default false
+             */
+            required: boolean;
+            /**
+             * Ispersonal
+             * @default false
+             */
+            isPersonal: boolean;
+            /**
+             * Order
+             * @default 0
+             */
+            order: number;
+            visibilityCondition?: components["schemas"]["VisibilityCondition"] | null;
+            /**
+             * Unit
+             * @default
+             */
+            unit: string;
+            /** Min */
+            min?: number | null;
+            /** Max */
+            max?: number | null;
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "decimal";
+        };
+        /** DeletionAcknowledgement */
+        DeletionAcknowledgement: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Deletedat
+             * Format: date-time
+             */
+            deletedAt: string;
+        };
+        /** EmailField */
+        EmailField: {
+            /** Id */
+            id: string;
+            /**
+             * Label
+             * @default
+             */
+            label: string;
+            /**
+             * Hint
+             * @default
+             */
+            hint: string;
+            /**
+             * Required
+             * @default false
+             */
+            required: boolean;
+            /**
+             * Ispersonal
+             * @default true
+             */
+            isPersonal: boolean;
+            /**
+             * Order
+             * @default 0
+             */
+            order: number;
+            visibilityCondition?: components["schemas"]["VisibilityCondition"] | null;
+            /** Maxlength */
+            maxLength?: number | null;
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "email";
+        };
+        /** ErrorBody */
+        ErrorBody: {
+            /** Code */
+            code: string;
+            /** Message */
+            message: string;
+            /** Fielderrors */
+            fieldErrors: {
+                [key: string]: string;
+            };
+        };
+        FieldDef: components["schemas"]["CalculatedField"] | components["schemas"]["DateField"] | components["schemas"]["DateTimeField"] | components["schemas"]["DecimalField"] | components["schemas"]["EmailField"] | components["schemas"]["LongTextField"] | components["schemas"]["MultiChoiceField"] | components["schemas"]["NumberField"] | components["schemas"]["PhoneField"] | components["schemas"]["RatingField"] | components["schemas"]["SectionField"] | components["schemas"]["SingleChoiceField"] | components["schemas"]["SliderField"] | components["schemas"]["TextField"] | components["schemas"]["TimeField"] | components["schemas"]["YesNoField"];
+        /** GroupRead */
+        GroupRead: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Orgid
+             * Format: uuid
+             */
+            orgId: string;
+            /** Name */
+            name: string;
+            /** Rights */
+            rights: components["schemas"]["Right"][];
+        };
+        /** HealthRead */
+        HealthRead: {
+            /**
+             * Status
+             * @constant
+             */
+            status: "ok";
+        };
+        /**
+         * LicenceStatus
+         * @enum {string}
+         */
+        LicenceStatus: "active" | "expired";
+        /** LongTextField */
+        LongTextField: {
+            /** Id */
+            id: string;
+            /**
+             * Label
+             * @default
+             */
+            label: string;
+            /**
+             * Hint
+             * @default
+             */
+            hint: string;
+            /**
+             * Required
+             * @default false
+             */
+            required: boolean;
+            /**
+             * Ispersonal
+             * @default false
+             */
+            isPersonal: boolean;
+            /**
+             * Order
+             * @default 0
+             */
+            order: number;
+            visibilityCondition?: components["schemas"]["VisibilityCondition"] | null;
+            /** Maxlength */
+            maxLength?: number | null;
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "longText";
+        };
+        /**
+         * MalformedWrite
+         * @description A batch item that is not a SubmissionWrite. It is rejected without failing the batch.
+         */
+        MalformedWrite: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Revisionid
+             * Format: uuid
+             */
+            revisionId: string;
+        } & {
+            [key: string]: unknown;
+        };
+        /** MenuItem */
+        MenuItem: {
+            /**
+             * Key
+             * @enum {string}
+             */
+            key: "forms" | "tasks" | "calendar" | "search" | "dashboards" | "reports" | "admin";
+            /**
+             * Label
+             * @description An empty label selects the app's own translated name for the item.
+             */
+            label: string;
+            /** Icon */
+            icon: string;
+            /** Order */
+            order: number;
+            /**
+             * Ishidden
+             * @default false
+             */
+            isHidden: boolean;
+        };
+        /** MultiChoiceField */
+        MultiChoiceField: {
+            /** Id */
+            id: string;
+            /**
+             * Label
+             * @default
+             */
+            label: string;
+            /**
+             * Hint
+             * @default
+             */
+            hint: string;
+            /**
+             * Required
+             * @default false
+             */
+            required: boolean;
+            /**
+             * Ispersonal
+             * @default false
+             */
+            isPersonal: boolean;
+            /**
+             * Order
+             * @default 0
+             */
+            order: number;
+            visibilityCondition?: components["schemas"]["VisibilityCondition"] | null;
+            /**
+             * Options
+             * @default []
+             */
+            options: components["schemas"]["Option"][];
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "multiChoice";
+        };
+        /** NumberField */
+        NumberField: {
+            /** Id */
+            id: string;
+            /**
+             * Label
+             * @default
+             */
+            label: string;
+            /**
+             * Hint
+             * @default
+             */
+            hint: string;
+            /**
+             * Required
+             * @default false
+             */
+            required: boolean;
+            /**
+             * Ispersonal
+             * @default false
+             */
+            isPersonal: boolean;
+            /**
+             * Order
+             * @default 0
+             */
+            order: number;
+            visibilityCondition?: components["schemas"]["VisibilityCondition"] | null;
+            /**
+             * Unit
+             * @default
+             */
+            unit: string;
+            /** Min */
+            min?: number | null;
+            /** Max */
+            max?: number | null;
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "number";
+        };
+        /** Option */
+        Option: {
+            /** Id */
+            id: string;
+            /** Label */
+            label: string;
+            /** Score */
+            score?: number | null;
+        };
+        /** OrganisationRead */
+        OrganisationRead: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Name */
+            name: string;
+            /** Timezone */
+            timeZone: string;
+            licenceStatus: components["schemas"]["LicenceStatus"];
+            /**
+             * Licenceends
+             * Format: date
+             */
+            licenceEnds: string;
+            /** Primarycolor */
+            primaryColor: string;
+            /** Secondarycolor */
+            secondaryColor: string;
+            /** Menu */
+            menu: components["schemas"]["MenuItem"][];
+        };
+        /** Page[GroupRead] */
+        Page_GroupRead_: {
+            /** Items */
+            items: components["schemas"]["GroupRead"][];
+            /** Nextcursor */
+            nextCursor?: string | null;
+        };
+        /** Page[RevisionRead] */
+        Page_RevisionRead_: {
+            /** Items */
+            items: components["schemas"]["RevisionRead"][];
+            /** Nextcursor */
+            nextCursor?: string | null;
+        };
+        /** Page[SubmissionRead] */
+        Page_SubmissionRead_: {
+            /** Items */
+            items: components["schemas"]["SubmissionRead"][];
+            /** Nextcursor */
+            nextCursor?: string | null;
+        };
+        /** Page[TemplateSummary] */
+        Page_TemplateSummary_: {
+            /** Items */
+            items: components["schemas"]["TemplateSummary"][];
+            /** Nextcursor */
+            nextCursor?: string | null;
+        };
+        /** Page[UserSummary] */
+        Page_UserSummary_: {
+            /** Items */
+            items: components["schemas"]["UserSummary"][];
+            /** Nextcursor */
+            nextCursor?: string | null;
+        };
+        /** PhoneField */
+        PhoneField: {
+            /** Id */
+            id: string;
+            /**
+             * Label
+             * @default
+             */
+            label: string;
+            /**
+             * Hint
+             * @default
+             */
+            hint: string;
+            /**
+             * Required
+             * @default false
+             */
+            required: boolean;
+            /**
+             * Ispersonal
+             * @default true
+             */
+            isPersonal: boolean;
+            /**
+             * Order
+             * @default 0
+             */
+            order: number;
+            visibilityCondition?: components["schemas"]["VisibilityCondition"] | null;
+            /** Maxlength */
+            maxLength?: number | null;
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "phone";
+        };
+        /** RatingField */
+        RatingField: {
+            /** Id */
+            id: string;
+            /**
+             * Label
+             * @default
+             */
+            label: string;
+            /**
+             * Hint
+             * @default
+             */
+            hint: string;
+            /**
+             * Required
+             * @default false
+             */
+            required: boolean;
+            /**
+             * Ispersonal
+             * @default false
+             */
+            isPersonal: boolean;
+            /**
+             * Order
+             * @default 0
+             */
+            order: number;
+            visibilityCondition?: components["schemas"]["VisibilityCondition"] | null;
+            /**
+             * Unit
+             * @default
+             */
+            unit: string;
+            /**
+             * Min
+             * @default 1
+             */
+            min: number;
+            /**
+             * Max
+             * @default 5
+             */
+            max: number;
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "rating";
+        };
+        /** RevisionRead */
+        RevisionRead: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Values */
+            values: {
+                [key: string]: unknown;
+            };
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /**
+             * Receivedat
+             * Format: date-time
+             */
+            receivedAt: string;
+            /** Iscurrent */
+            isCurrent: boolean;
+            /** Isconflict */
+            isConflict: boolean;
+        };
+        /**
+         * Right
+         * @enum {string}
+         */
+        Right: "fillForms" | "editOwnSynced" | "deleteOwnSynced" | "viewAll" | "viewPersonalData" | "planTasks" | "viewDashboards" | "runReports" | "buildForms" | "manageBranding" | "manageGroups" | "manageApi" | "erasePersonalData";
+        /**
+         * SectionField
+         * @description Starts a section, which holds the fields up to the next section.
+         */
+        SectionField: {
+            /** Id */
+            id: string;
+            /**
+             * Label
+             * @default
+             */
+            label: string;
+            /**
+             * Hint
+             * @default
+             */
+            hint: string;
+            /**
+             * Required
+             * @default false
+             */
+            required: boolean;
+            /**
+             * Ispersonal
+             * @default false
+             */
+            isPersonal: boolean;
+            /**
+             * Order
+             * @default 0
+             */
+            order: number;
+            visibilityCondition?: components["schemas"]["VisibilityCondition"] | null;
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "section";
+            /**
+             * Isrepeating
+             * @default false
+             */
+            isRepeating: boolean;
+        };
+        /** SessionCreated */
+        SessionCreated: {
+            user: components["schemas"]["UserRead"];
+            organisation: components["schemas"]["OrganisationRead"];
+            /** Token */
+            token: string;
+        };
+        /** SessionRead */
+        SessionRead: {
+            user: components["schemas"]["UserRead"];
+            organisation: components["schemas"]["OrganisationRead"];
+        };
+        /** SignInStart */
+        SignInStart: {
+            /**
+             * Email
+             * Format: email
+             */
+            email: string;
+        };
+        /** SignInStarted */
+        SignInStarted: {
+            /** Expiresinseconds */
+            expiresInSeconds: number;
+        };
+        /** SignInVerify */
+        SignInVerify: {
+            /**
+             * Email
+             * Format: email
+             */
+            email: string;
+            /** Code */
+            code: string;
+        };
+        /** SingleChoiceField */
+        SingleChoiceField: {
+            /** Id */
+            id: string;
+            /**
+             * Label
+             * @default
+             */
+            label: string;
+            /**
+             * Hint
+             * @default
+             */
+            hint: string;
+            /**
+             * Required
+             * @default false
+             */
+            required: boolean;
+            /**
+             * Ispersonal
+             * @default false
+             */
+            isPersonal: boolean;
+            /**
+             * Order
+             * @default 0
+             */
+            order: number;
+            visibilityCondition?: components["schemas"]["VisibilityCondition"] | null;
+            /**
+             * Options
+             * @default []
+             */
+            options: components["schemas"]["Option"][];
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "singleChoice";
+        };
+        /** SliderField */
+        SliderField: {
+            /** Id */
+            id: string;
+            /**
+             * Label
+             * @default
+             */
+            label: string;
+            /**
+             * Hint
+             * @default
+             */
+            hint: string;
+            /**
+             * Required
+             * @default false
+             */
+            required: boolean;
+            /**
+             * Ispersonal
+             * @default false
+             */
+            isPersonal: boolean;
+            /**
+             * Order
+             * @default 0
+             */
+            order: number;
+            visibilityCondition?: components["schemas"]["VisibilityCondition"] | null;
+            /**
+             * Unit
+             * @default
+             */
+            unit: string;
+            /**
+             * Min
+             * @default 0
+             */
+            min: number;
+            /**
+             * Max
+             * @default 100
+             */
+            max: number;
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "slider";
+            /**
+             * Step
+             * @default 1
+             */
+            step: number;
+        };
+        /** SubmissionBatch */
+        SubmissionBatch: {
+            /** Items */
+            items: (components["schemas"]["SubmissionWrite"] | components["schemas"]["MalformedWrite"])[];
+        };
+        /** SubmissionBatchResult */
+        SubmissionBatchResult: {
+            /** Items */
+            items: (components["schemas"]["WriteAcknowledgement"] | components["schemas"]["WriteRejection"])[];
+        };
+        /** SubmissionRead */
+        SubmissionRead: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Orgid
+             * Format: uuid
+             */
+            orgId: string;
+            /**
+             * Revisionid
+             * Format: uuid
+             */
+            revisionId: string;
+            /**
+             * Templateid
+             * Format: uuid
+             */
+            templateId: string;
+            /** Templateversion */
+            templateVersion: number;
+            /** Templatename */
+            templateName: string;
+            /** Taskid */
+            taskId: string | null;
+            /**
+             * Authorid
+             * Format: uuid
+             */
+            authorId: string;
+            /** Authorname */
+            authorName: string;
+            /** Title */
+            title: string;
+            /** Values */
+            values: {
+                [key: string]: unknown;
+            };
+            /**
+             * Withheldfieldids
+             * @description Personal fields whose answers the caller may not read.
+             */
+            withheldFieldIds: string[];
+            /** Score */
+            score: number | null;
+            /**
+             * Status
+             * @default synced
+             * @constant
+             */
+            status: "synced";
+            /** Consentedat */
+            consentedAt: string | null;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /**
+             * Receivedat
+             * Format: date-time
+             */
+            receivedAt: string;
+            /** Deletedat */
+            deletedAt: string | null;
+        };
+        /** SubmissionWrite */
+        SubmissionWrite: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Revisionid
+             * Format: uuid
+             */
+            revisionId: string;
+            /**
+             * Templateid
+             * Format: uuid
+             */
+            templateId: string;
+            /** Templateversion */
+            templateVersion: number;
+            /** Values */
+            values: {
+                [key: string]: unknown;
+            };
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /**
+             * Sentat
+             * Format: date-time
+             * @description The client's clock when it sent the request.
+             */
+            sentAt: string;
+            /** Baserevisionid */
+            baseRevisionId?: string | null;
+            /** Taskid */
+            taskId?: string | null;
+            /** Consentedat */
+            consentedAt?: string | null;
+        };
+        /** TemplateCreate */
+        TemplateCreate: {
+            /** Name */
+            name: string;
+            /**
+             * Fields
+             * @default []
+             */
+            fields: components["schemas"]["FieldDef"][];
+            /**
+             * Allowedgroupids
+             * @description An empty list allows every group.
+             * @default []
+             */
+            allowedGroupIds: string[];
+            /**
+             * Consentnotice
+             * @default
+             */
+            consentNotice: string;
+            /**
+             * Retentiondays
+             * @description Personal values are erased after this time.
+             */
+            retentionDays?: number | null;
+        };
+        /** TemplateRead */
+        TemplateRead: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Orgid
+             * Format: uuid
+             */
+            orgId: string;
+            /** Name */
+            name: string;
+            /** Version */
+            version: number;
+            status: components["schemas"]["TemplateStatus"];
+            /** Hasunpublishedchanges */
+            hasUnpublishedChanges: boolean;
+            /** Allowedgroupids */
+            allowedGroupIds: string[];
+            /** Retentiondays */
+            retentionDays: number | null;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /** Fields */
+            fields: components["schemas"]["FieldDef"][];
+            /** Consentnotice */
+            consentNotice: string;
+        };
+        /**
+         * TemplateStatus
+         * @enum {string}
+         */
+        TemplateStatus: "draft" | "published" | "archived";
+        /** TemplateSummary */
+        TemplateSummary: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Orgid
+             * Format: uuid
+             */
+            orgId: string;
+            /** Name */
+            name: string;
+            /** Version */
+            version: number;
+            status: components["schemas"]["TemplateStatus"];
+            /** Hasunpublishedchanges */
+            hasUnpublishedChanges: boolean;
+            /** Allowedgroupids */
+            allowedGroupIds: string[];
+            /** Retentiondays */
+            retentionDays: number | null;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+        };
+        /** TemplateUpdate */
+        TemplateUpdate: {
+            /** Name */
+            name: string;
+            /**
+             * Fields
+             * @default []
+             */
+            fields: components["schemas"]["FieldDef"][];
+            /**
+             * Allowedgroupids
+             * @description An empty list allows every group.
+             * @default []
+             */
+            allowedGroupIds: string[];
+            /**
+             * Consentnotice
+             * @default
+             */
+            consentNotice: string;
+            /**
+             * Retentiondays
+             * @description Personal values are erased after this time.
+             */
+            retentionDays?: number | null;
+            /**
+             * Baseupdatedat
+             * @description The updatedAt that was edited. A stale one gets 409.
+             */
+            baseUpdatedAt?: string | null;
+        };
+        /** TemplateVersionRead */
+        TemplateVersionRead: {
+            /**
+             * Templateid
+             * Format: uuid
+             */
+            templateId: string;
+            /** Version */
+            version: number;
+            /** Name */
+            name: string;
+            /** Fields */
+            fields: components["schemas"]["FieldDef"][];
+            /** Consentnotice */
+            consentNotice: string;
+            /**
+             * Publishedat
+             * Format: date-time
+             */
+            publishedAt: string;
+        };
+        /** TextField */
+        TextField: {
+            /** Id */
+            id: string;
+            /**
+             * Label
+             * @default
+             */
+            label: string;
+            /**
+             * Hint
+             * @default
+             */
+            hint: string;
+            /**
+             * Required
+             * @default false
+             */
+            required: boolean;
+            /**
+             * Ispersonal
+             * @default false
+             */
+            isPersonal: boolean;
+            /**
+             * Order
+             * @default 0
+             */
+            order: number;
+            visibilityCondition?: components["schemas"]["VisibilityCondition"] | null;
+            /** Maxlength */
+            maxLength?: number | null;
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "text";
+        };
+        /** TimeField */
+        TimeField: {
+            /** Id */
+            id: string;
+            /**
+             * Label
+             * @default
+             */
+            label: string;
+            /**
+             * Hint
+             * @default
+             */
+            hint: string;
+            /**
+             * Required
+             * @default false
+             */
+            required: boolean;
+            /**
+             * Ispersonal
+             * @default false
+             */
+            isPersonal: boolean;
+            /**
+             * Order
+             * @default 0
+             */
+            order: number;
+            visibilityCondition?: components["schemas"]["VisibilityCondition"] | null;
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "time";
+        };
+        /** UserRead */
+        UserRead: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Orgid
+             * Format: uuid
+             */
+            orgId: string;
+            /** Email */
+            email: string;
+            /** Displayname */
+            displayName: string;
+            /** Groupids */
+            groupIds: string[];
+            /** Rights */
+            rights: components["schemas"]["Right"][];
+            /** Active */
+            active: boolean;
+        };
+        /**
+         * UserSummary
+         * @description What every member of an organisation may know about a colleague.
+         */
+        UserSummary: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Displayname */
+            displayName: string;
+            /** Active */
+            active: boolean;
+        };
+        /** VisibilityCondition */
+        VisibilityCondition: {
+            /**
+             * Match
+             * @default all
+             * @enum {string}
+             */
+            match: "all" | "any";
+            /** Rules */
+            rules: components["schemas"]["ConditionRule"][];
+        };
+        /** WriteAcknowledgement */
+        WriteAcknowledgement: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Revisionid
+             * Format: uuid
+             */
+            revisionId: string;
+            /**
+             * Status
+             * @default synced
+             * @constant
+             */
+            status: "synced";
+            /**
+             * Currentrevisionid
+             * Format: uuid
+             * @description Differs from revisionId after a conflict.
+             */
+            currentRevisionId: string;
+        };
+        /** WriteRejection */
+        WriteRejection: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Revisionid
+             * Format: uuid
+             */
+            revisionId: string;
+            /**
+             * Status
+             * @default failed
+             * @constant
+             */
+            status: "failed";
+            /** Statuscode */
+            statusCode: number;
+            error: components["schemas"]["ErrorBody"];
+        };
+        /** YesNoField */
+        YesNoField: {
+            /** Id */
+            id: string;
+            /**
+             * Label
+             * @default
+             */
+            label: string;
+            /**
+             * Hint
+             * @default
+             */
+            hint: string;
+            /**
+             * Required
+             * @default false
+             */
+            required: boolean;
+            /**
+             * Ispersonal
+             * @default false
+             */
+            isPersonal: boolean;
+            /**
+             * Order
+             * @default 0
+             */
+            order: number;
+            visibilityCondition?: components["schemas"]["VisibilityCondition"] | null;
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "yesNo";
+        };
+    };
+    responses: never;
+    parameters: never;
+    requestBodies: never;
+    headers: never;
+    pathItems: never;
+}
+export type $defs = Record<string, never>;
+export interface operations {
+    list_submissions: {
+        parameters: {
+            query?: {
+                templateId?: string | null;
+                authorId?: string | null;
+                from?: string | null;
+                to?: string | null;
+                status?: ("synced" | "deleted") | null;
+                limit?: number;
+                cursor?: string | null;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_SubmissionRead_"];
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    create_submission: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["SubmissionWrite"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["WriteAcknowledgement"];
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    save_submission_batch: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["SubmissionBatch"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SubmissionBatchResult"];
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    get_submission: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                submission_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SubmissionRead"];
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    update_submission: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                submission_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["SubmissionWrite"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["WriteAcknowledgement"];
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    delete_submission: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                submission_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["DeletionAcknowledgement"];
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    list_revisions: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                submission_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_RevisionRead_"];
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    start_sign_in: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["SignInStart"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SignInStarted"];
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    verify_sign_in: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["SignInVerify"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SessionCreated"];
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    get_session: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SessionRead"];
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    delete_session: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    get_health: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["HealthRead"];
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    get_organisation: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["OrganisationRead"];
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    list_templates: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_TemplateSummary_"];
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    create_template: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["TemplateCreate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["TemplateRead"];
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    get_template: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                template_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["TemplateRead"];
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    update_template: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                template_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["TemplateUpdate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["TemplateRead"];
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    publish_template: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                template_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["TemplateRead"];
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    archive_template: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                template_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["TemplateRead"];
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    get_template_version: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                template_id: string;
+                version: number;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["TemplateVersionRead"];
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    list_user_summaries: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_UserSummary_"];
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    list_groups: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_GroupRead_"];
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+}

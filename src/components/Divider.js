@@ -1,0 +1,10 @@
+import { View } from 'react-native';
+import { makeStyles } from '../theme';
+
+const Divider = () => <View style={useStyles().line} />;
+
+const useStyles = makeStyles(({ colors }) => ({
+  line: { height: 1, backgroundColor: colors.border },
+}));
+
+export default Divider;

@@ -1,0 +1,60 @@
+import { FlashList } from '@shopify/flash-list';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '../../theme';
+import { FLOATING_BUTTON_CLEARANCE } from '../FloatingButton';
+import usePullToRefresh from './usePullToRefresh';
+
+const getItemId = item => item.id;
+// FlashList would otherwise scroll a row that is added at the top out of view.
+const KEEP_SCROLL_OFFSET = { disabled: true };
+
+/** A virtualised list of cards. `renderItem(item, index)` returns one; other props go to FlashList. */
+const List = ({
+  items,
+  renderItem,
+  header,
+  footer,
+  empty,
+  onRefresh,
+  hasFloatingButton,
+  ...props
+}) => {
+  const { spacing } = useTheme();
+  const insets = useSafeAreaInsets();
+  const refreshControl = usePullToRefresh(onRefresh);
+  const itemStyle = {
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
+  };
+  const bottomPadding = hasFloatingButton
+    ? FLOATING_BUTTON_CLEARANCE
+    : spacing.xs;
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={getItemId}
+      renderItem={({ item, index }) => (
+        <View style={itemStyle}>{renderItem(item, index)}</View>
+      )}
+      ListHeaderComponent={
+        header ? <View style={itemStyle}>{header}</View> : null
+      }
+      ListFooterComponent={
+        footer ? <View style={itemStyle}>{footer}</View> : null
+      }
+      ListEmptyComponent={empty}
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+      contentContainerStyle={{
+        paddingTop: spacing.lg,
+        paddingBottom: insets.bottom + bottomPadding,
+      }}
+      {...props}
+    />
+  );
+};
+
+export default List;

@@ -1,0 +1,30 @@
+import { useDispatch, useSelector } from 'react-redux';
+import { selectCacheEntry } from '../../store/cachesSlice';
+import { selectIsOnline } from '../../store/connectivitySlice';
+import { selectRefreshErrorCode } from '../../store/refreshSlice';
+import { refreshNow } from '../../sync/synchronize';
+import ErrorState from './ErrorState';
+import Skeleton from './Skeleton';
+
+/** Renders its children once the cache called `name` has been downloaded. */
+const CachedContent = ({ name, children }) => {
+  const dispatch = useDispatch();
+  const isCached = useSelector(state => Boolean(selectCacheEntry(state, name)));
+  const errorCode = useSelector(selectRefreshErrorCode);
+  const isOnline = useSelector(selectIsOnline);
+
+  if (isCached) {
+    return children;
+  }
+  if (errorCode || !isOnline) {
+    return (
+      <ErrorState
+        errorCode={errorCode}
+        onRetry={() => dispatch(refreshNow())}
+      />
+    );
+  }
+  return <Skeleton />;
+};
+
+export default CachedContent;

@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import { formatPair, formatShortTimestamp } from '../../i18n/format';
+import { ROUTES } from '../../navigation/routes';
+import ListRow from '../ListRow';
+import SubmissionStatusTag from './SubmissionStatusTag';
+
+/** Opens the submission's detail. Other props override ListRow's. */
+const SubmissionRow = ({ submission, ...props }) => {
+  const navigation = useNavigation();
+  const { id, title, templateName, status, createdAt, updatedAt } = submission;
+  const time = formatShortTimestamp(
+    status === 'synced' ? createdAt : updatedAt,
+  );
+
+  return (
+    <ListRow
+      icon="clipboard-text-outline"
+      title={title}
+      subtitle={title === templateName ? time : formatPair(templateName, time)}
+      trailing={<SubmissionStatusTag submission={submission} />}
+      onPress={() =>
+        navigation.navigate(ROUTES.submissionDetail, { submissionId: id })
+      }
+      {...props}
+    />
+  );
+};
+
+export default SubmissionRow;

@@ -1,0 +1,140 @@
+import Big from 'big.js';
+import { sanitizeText } from '../text';
+import AnswerError from './AnswerError';
+import { isConditionMet } from './conditions';
+import { FIELD_RULES } from './fieldRules';
+import { evaluateFormula } from './formulas';
+import { buildRowPrefix, listQuestions } from './layout';
+
+const isEmptyInput = value =>
+  value === undefined || value === null || value.length === 0;
+
+/** Returns `{ value }`, `{ errorCode }`, or `{}` for an empty optional answer. */
+export const parseAnswer = (field, rawValue) => {
+  const input =
+    typeof rawValue === 'string' ? sanitizeText(rawValue) : rawValue;
+  if (isEmptyInput(input)) {
+    return field.required ? { errorCode: 'required' } : {};
+  }
+
+  try {
+    return { value: FIELD_RULES[field.type].parseValue(input, field) };
+  } catch (error) {
+    if (error instanceof AnswerError) {
+      return { errorCode: error.code };
+    }
+    throw error;
+  }
+};
+
+/** A scope is the top level of a submission, or one row of a repeating section. */
+class FormEvaluation {
+  values = {};
+  errors = {};
+  hiddenPaths = new Set();
+  scopesByRepeatId = new Map();
+
+  constructor(layout, rawValues) {
+    this.layout = layout;
+    this.scopesByRepeatId.set(null, [
+      { pathPrefix: '', repeatId: null, rawValues, values: this.values },
+    ]);
+
+    for (const field of layout.evaluationOrder) {
+      this.getScopes(field.id).forEach(scope =>
+        this.evaluateField(field, scope),
+      );
+    }
+  }
+
+  getScopes(fieldId) {
+    return this.scopesByRepeatId.get(this.layout.getRepeatId(fieldId)) ?? [];
+  }
+
+  getAnswer(fieldId, scope) {
+    return scope.values[fieldId] ?? this.values[fieldId];
+  }
+
+  evaluateField(field, scope) {
+    const path = scope.pathPrefix + field.id;
+    if (!this.isVisible(field, scope)) {
+      this.hiddenPaths.add(path);
+      return;
+    }
+
+    const { value = null, errorCode } = this.computeValue(field, scope);
+    if (errorCode) {
+      this.errors[path] = errorCode;
+    } else if (value !== null) {
+      scope.values[field.id] = value;
+    }
+  }
+
+  isVisible(field, scope) {
+    const header = this.layout.sectionsByFieldId.get(field.id)?.header;
+    return (
+      !this.hiddenPaths.has(header?.id) &&
+      isConditionMet(field.visibilityCondition, id => this.getAnswer(id, scope))
+    );
+  }
+
+  computeValue(field, scope) {
+    if (field.type === 'calculated') {
+      return {
+        value: evaluateFormula(field.formula, id => this.getOperand(id, scope)),
+      };
+    }
+    if (field.type === 'section') {
+      return field.isRepeating ? this.parseRows(field, scope) : {};
+    }
+    return parseAnswer(field, scope.rawValues[field.id]);
+  }
+
+  parseRows(section, scope) {
+    const { value: rawRows, errorCode } = parseAnswer(
+      section,
+      scope.rawValues[section.id],
+    );
+    if (!rawRows) {
+      return { errorCode };
+    }
+
+    const rows = rawRows.map(({ rowId }) => ({ rowId, values: {} }));
+    this.scopesByRepeatId.set(
+      section.id,
+      rows.map((row, index) => ({
+        pathPrefix: buildRowPrefix(section.id, index),
+        repeatId: section.id,
+        rawValues: rawRows[index].values,
+        values: row.values,
+      })),
+    );
+    return { value: rows };
+  }
+
+  getOperand(fieldId, scope) {
+    const repeatId = this.layout.getRepeatId(fieldId);
+    // Outside its repeating section, a field stands for the total of its rows.
+    if (repeatId !== null && repeatId !== scope.repeatId) {
+      return this.getScopes(fieldId).reduce(
+        (total, row) => total.plus(row.values[fieldId] ?? 0),
+        Big(0),
+      );
+    }
+
+    const value = this.getAnswer(fieldId, scope);
+    return typeof value === 'number' ? Big(value) : null;
+  }
+}
+
+/**
+ * Turns raw input into stored values. `values` holds the valid, visible answers,
+ * `errors` maps an answer path to its code, and `questions` lists the visible questions.
+ */
+export const evaluateForm = (layout, rawValues) => {
+  const { values, errors, hiddenPaths } = new FormEvaluation(layout, rawValues);
+  const questions = listQuestions(layout, values).filter(
+    ({ path }) => !hiddenPaths.has(path),
+  );
+  return { values, errors, hiddenPaths, questions };
+};

@@ -1,0 +1,110 @@
+import { getReferencedIds } from './formulas';
+
+export const buildRowPrefix = (sectionId, rowIndex) =>
+  `${sectionId}.${rowIndex}.values.`;
+
+/** `header` is null for the fields before the first section field. */
+const createSection = header => ({
+  header,
+  repeatId: header?.isRepeating ? header.id : null,
+  fields: [],
+});
+
+const groupIntoSections = fields => {
+  const sections = [];
+  for (const field of fields) {
+    if (field.type === 'section') {
+      sections.push(createSection(field));
+      continue;
+    }
+    if (sections.length === 0) {
+      sections.push(createSection(null));
+    }
+    sections.at(-1).fields.push(field);
+  }
+  return sections;
+};
+
+/** The ids of the fields that decide a field's visibility or value. */
+const getDependencyIds = (field, section) => [
+  ...(field.visibilityCondition?.rules.map(rule => rule.fieldId) ?? []),
+  ...(field.type === 'calculated' ? getReferencedIds(field.formula) : []),
+  ...(section?.header ? [section.header.id] : []),
+];
+
+/** Depth-first topological sort. */
+const sortByDependencies = (fieldsById, sectionsByFieldId) => {
+  const sortedFields = new Set();
+  const cycleIds = new Set();
+  const ancestorIds = [];
+
+  const visitField = field => {
+    if (!field || sortedFields.has(field)) {
+      return;
+    }
+    if (ancestorIds.includes(field.id)) {
+      ancestorIds
+        .slice(ancestorIds.indexOf(field.id))
+        .forEach(id => cycleIds.add(id));
+      return;
+    }
+    ancestorIds.push(field.id);
+    for (const id of getDependencyIds(field, sectionsByFieldId.get(field.id))) {
+      visitField(fieldsById.get(id));
+    }
+    ancestorIds.pop();
+    sortedFields.add(field);
+  };
+
+  fieldsById.forEach(visitField);
+  return { evaluationOrder: [...sortedFields], cycleIds };
+};
+
+/** Derives the structure of a template's flat field list. */
+export const buildLayout = fields => {
+  const sections = groupIntoSections(fields);
+  const fieldsById = new Map(fields.map(field => [field.id, field]));
+  const sectionsByFieldId = new Map(
+    sections.flatMap(section =>
+      section.fields.map(field => [field.id, section]),
+    ),
+  );
+
+  return {
+    sections,
+    fieldsById,
+    sectionsByFieldId,
+    getRepeatId: fieldId => sectionsByFieldId.get(fieldId)?.repeatId ?? null,
+    ...sortByDependencies(fieldsById, sectionsByFieldId),
+  };
+};
+
+const listSectionQuestions = (section, values) => {
+  const rows = section.repeatId
+    ? (values[section.repeatId] ?? [])
+    : [{ rowId: null, values }];
+
+  return rows.flatMap((row, rowIndex) => {
+    const pathPrefix = section.repeatId
+      ? buildRowPrefix(section.repeatId, rowIndex)
+      : '';
+    return section.fields.map(field => ({
+      field,
+      section,
+      rowId: row.rowId,
+      rowIndex,
+      path: pathPrefix + field.id,
+      value: row.values[field.id],
+    }));
+  });
+};
+
+/** Visits every field in form order, once per row in a repeating section, answered or not. */
+export const listQuestions = (layout, values) =>
+  layout.sections.flatMap(section => listSectionQuestions(section, values));
+
+export const isAnswered = question =>
+  question.value !== undefined && question.value !== null;
+
+export const listAnswers = (layout, values) =>
+  listQuestions(layout, values).filter(isAnswered);

@@ -1,0 +1,72 @@
+import { useEffect, useState, useSyncExternalStore } from 'react';
+import { set, useForm } from 'react-hook-form';
+import { evaluateForm } from '../../domain/forms/evaluation';
+import { buildLayout } from '../../domain/forms/layout';
+import { buildInputValues } from './inputValues';
+
+const createResolver = layout => rawValues => {
+  const errors = {};
+  for (const [path, code] of Object.entries(
+    evaluateForm(layout, rawValues).errors,
+  )) {
+    set(errors, path, { type: code });
+  }
+  return { values: rawValues, errors };
+};
+
+const createAnswerForm = (form, layout) => {
+  const listeners = new Set();
+  let evaluation = evaluateForm(layout, form.getValues());
+  let serializedValues = JSON.stringify(form.getValues());
+
+  return {
+    form,
+    layout,
+    getEvaluation: () => evaluation,
+    /** An independent copy: react-hook-form mutates its values, and Redux freezes what it stores. */
+    getRawValues: () => JSON.parse(serializedValues),
+    /** Calls `listener` after each change of an answer. Returns the function that unsubscribes. */
+    subscribe: listener => {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    // react-hook-form also emits its values when an input mounts, which is not a change.
+    handleValues: rawValues => {
+      const nextSerializedValues = JSON.stringify(rawValues);
+      if (nextSerializedValues !== serializedValues) {
+        serializedValues = nextSerializedValues;
+        evaluation = evaluateForm(layout, rawValues);
+        listeners.forEach(listener => listener());
+      }
+    },
+  };
+};
+
+/** A react-hook-form form over a template's fields, with its live evaluation. The result is stable. */
+export const useAnswerForm = (fields, initialValues) => {
+  const [layout] = useState(() => buildLayout(fields));
+  const [formOptions] = useState(() => ({
+    mode: 'all',
+    defaultValues: buildInputValues(layout, initialValues),
+    resolver: createResolver(layout),
+  }));
+  const form = useForm(formOptions);
+  const [answerForm] = useState(() => createAnswerForm(form, layout));
+
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: () => answerForm.handleValues(form.getValues()),
+      }),
+    [form, answerForm],
+  );
+
+  return answerForm;
+};
+
+/** Re-renders only when `selectValue(evaluation)`, which must be a primitive, changes. */
+export const useEvaluation = (answerForm, selectValue) =>
+  useSyncExternalStore(answerForm.subscribe, () =>
+    selectValue(answerForm.getEvaluation()),
+  );

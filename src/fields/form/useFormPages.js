@@ -1,0 +1,76 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { showToast } from '../../components/Toast';
+import { buildPages, getStructureKey, listInvalidPaths } from './pages';
+import { useEvaluation } from './useAnswerForm';
+
+const findPosition = (pages, path) => {
+  const page = pages.find(
+    ({ items }) => path && items.some(item => item.path === path),
+  );
+  return page
+    ? { sectionIndex: page.sectionIndex, targetPath: path }
+    : { sectionIndex: 0 };
+};
+
+/** Moves between a form's pages and to its errors. It starts at `initialPath`, if given. */
+const useFormPages = (answerForm, initialPath) => {
+  const { t } = useTranslation();
+  const structureKey = useEvaluation(answerForm, getStructureKey);
+  const pages = useMemo(
+    () => buildPages(answerForm.layout, answerForm.getEvaluation()),
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- structureKey stands for the evaluation.
+    [answerForm, structureKey],
+  );
+  const [position, setPosition] = useState(() =>
+    findPosition(pages, initialPath),
+  );
+  // Errors of untouched inputs stay hidden until Next or Submit has checked them.
+  const [checkedPaths, setCheckedPaths] = useState(() => new Set());
+
+  const pageIndex = Math.max(
+    0,
+    pages.findLastIndex(page => page.sectionIndex <= position.sectionIndex),
+  );
+
+  const goToPage = index => {
+    Keyboard.dismiss();
+    setPosition({ sectionIndex: pages[index].sectionIndex });
+  };
+
+  /** Returns whether `checkedPages` are valid. If not, shows their errors and goes to the first. */
+  const validatePages = checkedPages => {
+    const { errors } = answerForm.getEvaluation();
+    const invalidPaths = checkedPages.flatMap(page =>
+      listInvalidPaths(page, errors),
+    );
+    if (invalidPaths.length === 0) {
+      return true;
+    }
+
+    Keyboard.dismiss();
+    answerForm.form.trigger();
+    setCheckedPaths(new Set([...checkedPaths, ...invalidPaths]));
+    setPosition(findPosition(pages, invalidPaths[0]));
+    showToast(t('formFill.errorCount', { count: invalidPaths.length }), {
+      tone: 'warning',
+    });
+    return false;
+  };
+
+  return {
+    pages,
+    pageIndex,
+    page: pages[pageIndex],
+    isLastPage: pageIndex === pages.length - 1,
+    position,
+    checkedPaths,
+    goToPage,
+    goToNextPage: () =>
+      validatePages([pages[pageIndex]]) && goToPage(pageIndex + 1),
+    validateAllPages: () => validatePages(pages),
+  };
+};
+
+export default useFormPages;

@@ -1,0 +1,18 @@
+import { useEffect, useState } from 'react';
+
+/** The current time in epoch milliseconds. It re-renders the caller every `intervalMs`. */
+const useNow = intervalMs => {
+  const [, setTickCount] = useState(0);
+
+  useEffect(() => {
+    const interval = setInterval(
+      () => setTickCount(count => count + 1),
+      intervalMs,
+    );
+    return () => clearInterval(interval);
+  }, [intervalMs]);
+
+  return Date.now();
+};
+
+export default useNow;

@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { getErrorMessage } from '../i18n/errorMessages';
+import { formatElapsedTime } from '../i18n/format';
+import { selectIsOnline } from '../store/connectivitySlice';
+import { selectFailedCount, selectQueuedCount } from '../store/queueSlice';
+import {
+  selectLastRefreshedAt,
+  selectRefreshErrorCode,
+} from '../store/refreshSlice';
+import useNow from './useNow';
+
+const describeProblem = ({ t, isOnline, errorCode }) => {
+  if (!isOnline) {
+    return {
+      icon: 'cloud-off-outline',
+      tone: 'warning',
+      subtitle: t('sync.offlineHint'),
+    };
+  }
+  if (!errorCode) {
+    return null;
+  }
+  const subtitle =
+    errorCode === 'storage_write_failed'
+      ? getErrorMessage(errorCode)
+      : t('sync.unreachableHint');
+  return { icon: 'cloud-alert-outline', tone: 'warning', subtitle };
+};
+
+/** The state of sync as ListRow props: `icon`, `tone`, `title` and `subtitle`. */
+const useSyncSummary = () => {
+  const { t } = useTranslation();
+  const now = useNow(30000);
+  const isOnline = useSelector(selectIsOnline);
+  const errorCode = useSelector(selectRefreshErrorCode);
+  const queuedCount = useSelector(selectQueuedCount);
+  const failedCount = useSelector(selectFailedCount);
+  const lastRefreshedAt = useSelector(selectLastRefreshedAt);
+  const problem = describeProblem({ t, isOnline, errorCode });
+
+  if (queuedCount > 0) {
+    return {
+      icon: 'cloud-upload-outline',
+      tone: 'accent',
+      title: t('sync.waitingCount', { count: queuedCount }),
+      subtitle: t('sync.sendingHint'),
+      ...problem,
+    };
+  }
+  return {
+    icon: 'cloud-check-outline',
+    tone: 'success',
+    title:
+      problem || failedCount > 0 || !lastRefreshedAt
+        ? t('sync.nothingWaiting')
+        : t('sync.allSynced'),
+    subtitle: lastRefreshedAt
+      ? t('sync.lastSynced', { time: formatElapsedTime(lastRefreshedAt, now) })
+      : t('sync.neverSynced'),
+    ...problem,
+  };
+};
+
+export default useSyncSummary;

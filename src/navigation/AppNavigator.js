@@ -1,0 +1,48 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useMemo } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useTheme } from '../theme';
+import HomeDrawer from './HomeDrawer';
+import { ROUTES } from './routes';
+import { STACK_SCREENS } from './stackScreens';
+
+const Stack = createStackNavigator();
+
+const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+const STILL_SCREEN_OPTIONS = { ...SCREEN_OPTIONS, animation: 'none' };
+
+const buildNavigationTheme = ({ mode, colors }) => ({
+  ...DefaultTheme,
+  dark: mode === 'dark',
+  colors: {
+    primary: colors.accent,
+    background: colors.background,
+    card: colors.surface,
+    text: colors.text,
+    border: colors.border,
+    notification: colors.secondary,
+  },
+});
+
+/** The screens of a signed-in user. */
+const AppNavigator = () => {
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => buildNavigationTheme(theme), [theme]);
+  const isMotionReduced = useReducedMotion();
+
+  return (
+    <NavigationContainer theme={navigationTheme}>
+      <Stack.Navigator
+        screenOptions={isMotionReduced ? STILL_SCREEN_OPTIONS : SCREEN_OPTIONS}
+      >
+        <Stack.Screen name={ROUTES.drawer} component={HomeDrawer} />
+        {Object.entries(STACK_SCREENS).map(([name, component]) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+};
+
+export default AppNavigator;

@@ -1,0 +1,57 @@
+import { useEffect } from 'react';
+import { StatusBar, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { ToastHost } from '../components/Toast';
+import LicenceExpiredScreen from '../screens/SignIn/LicenceExpiredScreen';
+import SignInScreen from '../screens/SignIn/SignInScreen';
+import StartFailedScreen from '../screens/SignIn/StartFailedScreen';
+import { selectSessionStatus } from '../store/sessionSlice';
+import {
+  selectHasUser,
+  startApp,
+  startForegroundSync,
+  watchConnectivity,
+} from '../sync/triggers';
+import { makeStyles, useTheme } from '../theme';
+import AppNavigator from './AppNavigator';
+
+// While starting, only the neutral background shows: the brand is not known yet.
+const SCREENS_BY_STATUS = {
+  startFailed: StartFailedScreen,
+  signedOut: SignInScreen,
+  licenceExpired: LicenceExpiredScreen,
+  signedIn: AppNavigator,
+};
+
+/** Starts the app and its sync, and shows the screens that the session's status allows. */
+const SessionGate = () => {
+  const styles = useStyles();
+  const { statusBarStyle } = useTheme();
+  const dispatch = useDispatch();
+  const hasUser = useSelector(selectHasUser);
+  const StatusScreen = SCREENS_BY_STATUS[useSelector(selectSessionStatus)];
+
+  useEffect(() => {
+    dispatch(startApp());
+    return dispatch(watchConnectivity());
+  }, [dispatch]);
+
+  useEffect(
+    () => (hasUser ? dispatch(startForegroundSync()) : undefined),
+    [dispatch, hasUser],
+  );
+
+  return (
+    <View style={styles.root}>
+      <StatusBar barStyle={statusBarStyle} />
+      {StatusScreen && <StatusScreen />}
+      <ToastHost />
+    </View>
+  );
+};
+
+const useStyles = makeStyles(({ colors }) => ({
+  root: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
+}));
+
+export default SessionGate;

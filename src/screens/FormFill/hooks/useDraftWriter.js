@@ -1,0 +1,56 @@
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { showErrorToast } from '../../../components/Toast';
+import { saveDraft, submitDraft } from '../../../sync/drafts';
+import { addSignOutListener } from '../../../sync/userScope';
+import { createDraftWriter } from '../draftWriter';
+
+/** Saves the form after each change, on backgrounding, before sign-out and on unmount. */
+const useDraftWriter = (draft, answerForm) => {
+  const dispatch = useDispatch();
+  const isStored = draft.status === 'draft';
+  const [saveStatus, setSaveStatus] = useState(isStored ? 'saved' : 'empty');
+
+  const [writer] = useState(() => {
+    const { id, templateId, templateVersion, taskId } = draft;
+    const getInput = () => ({
+      id,
+      templateId,
+      templateVersion,
+      taskId,
+      values: answerForm.getRawValues(),
+    });
+
+    return createDraftWriter({
+      writeDraft: () => dispatch(saveDraft(getInput())),
+      writeSubmission: () => dispatch(submitDraft(getInput())),
+      onStatusChange: (status, error) => {
+        setSaveStatus(status);
+        if (error) {
+          showErrorToast(error.code);
+        }
+      },
+    });
+  });
+
+  useEffect(() => {
+    const unsubscribeFromForm = answerForm.subscribe(writer.handleChange);
+    const removeSignOutListener = dispatch(addSignOutListener(writer.saveNow));
+    const appStateSubscription = AppState.addEventListener(
+      'change',
+      writer.saveNow,
+    );
+
+    return () => {
+      unsubscribeFromForm();
+      removeSignOutListener();
+      appStateSubscription.remove();
+      writer.saveNow();
+    };
+  }, [answerForm, dispatch, writer]);
+
+  return { writer, saveStatus };
+};
+
+export default useDraftWriter;

@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import SearchInput from '../../components/inputs/SearchInput';
+import List from '../../components/screen/List';
+import OfflineBanner from '../../components/screen/OfflineBanner';
+import Screen from '../../components/screen/Screen';
+import CachedContent from '../../components/states/CachedContent';
+import { matchesQuery } from '../../domain/text';
+import { useMenuLabel } from '../../hooks/useMenu';
+import useSyncNow from '../../hooks/useSyncNow';
+import { selectFillableVersions } from '../../store/selectors/templates';
+import FormListEmpty from './components/FormListEmpty';
+import TemplateCard from './components/TemplateCard';
+
+const MAX_TEMPLATES_WITHOUT_SEARCH = 7;
+
+const FormListScreen = () => {
+  const { t } = useTranslation();
+  const title = useMenuLabel('forms');
+  const versions = useSelector(selectFillableVersions);
+  const [startSync] = useSyncNow();
+  const [query, setQuery] = useState('');
+  const isSearchable =
+    versions.length > MAX_TEMPLATES_WITHOUT_SEARCH || query !== '';
+
+  return (
+    <Screen title={title}>
+      <OfflineBanner message={t('formList.offline')} />
+      <CachedContent name="templates">
+        <List
+          items={versions.filter(version => matchesQuery(version.name, query))}
+          keyExtractor={version => version.templateId}
+          renderItem={version => <TemplateCard version={version} />}
+          header={
+            isSearchable && (
+              <SearchInput
+                label={t('formList.search')}
+                value={query}
+                onChangeText={setQuery}
+              />
+            )
+          }
+          empty={<FormListEmpty query={query} />}
+          onRefresh={startSync}
+        />
+      </CachedContent>
+    </Screen>
+  );
+};
+
+export default FormListScreen;

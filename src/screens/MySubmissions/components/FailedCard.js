@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import Button from '../../../components/Button';
+import DividedCard from '../../../components/DividedCard';
+import { Column, Row } from '../../../components/Layout';
+import { getFailureMessage } from '../../../components/submissions/failureMessages';
+import SubmissionRow from '../../../components/submissions/SubmissionRow';
+import Text from '../../../components/Text';
+import useAsyncAction from '../../../hooks/useAsyncAction';
+import { retryRecord } from '../../../sync/synchronize';
+import { makeStyles } from '../../../theme';
+
+const FailedCard = ({ record }) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const dispatch = useDispatch();
+  const [retrySending] = useAsyncAction(() => dispatch(retryRecord(record.id)));
+
+  return (
+    <DividedCard>
+      <SubmissionRow submission={record} />
+      <Row gap="md" style={styles.reason}>
+        <Column fill>
+          <Text variant="caption" color="textMuted">
+            {getFailureMessage(record)}
+          </Text>
+        </Column>
+        <Button
+          variant="link"
+          label={t('submission.retry')}
+          onPress={retrySending}
+        />
+      </Row>
+    </DividedCard>
+  );
+};
+
+const useStyles = makeStyles(({ spacing }) => ({
+  reason: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+}));
+
+export default FailedCard;

@@ -1,0 +1,96 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import Card from '../../../components/Card';
+import Notice from '../../../components/Notice';
+import List from '../../../components/screen/List';
+import CachedContent from '../../../components/states/CachedContent';
+import EmptyState from '../../../components/states/EmptyState';
+import SubmissionRow from '../../../components/submissions/SubmissionRow';
+import {
+  selectDrafts,
+  selectFailedRecords,
+  selectQueuedRecords,
+  selectUnreadableCount,
+} from '../../../store/queueSlice';
+import { selectSyncedSubmissions } from '../../../store/selectors/submissions';
+import DraftCard from './DraftCard';
+import FailedCard from './FailedCard';
+import QueuedCard from './QueuedCard';
+import QueueSummary from './QueueSummary';
+
+const SyncedCard = ({ record }) => (
+  <Card>
+    <SubmissionRow submission={record} />
+  </Card>
+);
+
+const STATUSES = {
+  draft: {
+    selectItems: selectDrafts,
+    ItemCard: DraftCard,
+    emptyIcon: 'file-document-edit-outline',
+  },
+  queued: {
+    selectItems: selectQueuedRecords,
+    ItemCard: QueuedCard,
+    emptyIcon: 'cloud-check-outline',
+  },
+  synced: {
+    selectItems: selectSyncedSubmissions,
+    ItemCard: SyncedCard,
+    emptyIcon: 'send-outline',
+  },
+  failed: {
+    selectItems: selectFailedRecords,
+    ItemCard: FailedCard,
+    emptyIcon: 'shield-check-outline',
+  },
+};
+
+const StatusList = ({ status, onRefresh }) => {
+  const { t } = useTranslation();
+  const { selectItems, ItemCard, emptyIcon } = STATUSES[status];
+  const items = useSelector(selectItems);
+  const unreadableCount = useSelector(selectUnreadableCount);
+
+  const renderHeader = () => {
+    if (status === 'queued') {
+      return (
+        items.length > 0 && <QueueSummary records={items} onSync={onRefresh} />
+      );
+    }
+    return (
+      unreadableCount > 0 && (
+        <Notice
+          tone="warning"
+          message={t('mySubmissions.unreadable', { count: unreadableCount })}
+        />
+      )
+    );
+  };
+
+  const list = (
+    <List
+      items={items}
+      renderItem={record => <ItemCard record={record} />}
+      header={renderHeader()}
+      empty={
+        <EmptyState
+          icon={emptyIcon}
+          title={t(`mySubmissions.empty.${status}`)}
+          message={t(`mySubmissions.emptyHint.${status}`)}
+        />
+      }
+      onRefresh={onRefresh}
+      hasFloatingButton
+    />
+  );
+
+  return status === 'synced' ? (
+    <CachedContent name="submissions">{list}</CachedContent>
+  ) : (
+    list
+  );
+};
+
+export default StatusList;

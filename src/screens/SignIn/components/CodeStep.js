@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { Trans, useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import Button from '../../../components/Button';
+import InputError from '../../../components/inputs/InputError';
+import { Column, Row } from '../../../components/Layout';
+import Text from '../../../components/Text';
+import useAsyncAction from '../../../hooks/useAsyncAction';
+import useHardwareBack from '../../../hooks/useHardwareBack';
+import { getErrorMessage } from '../../../i18n/errorMessages';
+import { signInWithCode } from '../../../sync/session';
+import CodeInput, { CODE_LENGTH } from './CodeInput';
+import ResendButton from './ResendButton';
+import StepHeading from './StepHeading';
+
+// A component instead of an interpolated value, which Trans would parse as markup.
+const EmailAddress = ({ email }) => <Text variant="label">{email}</Text>;
+
+const CodeStep = ({ email, onChangeEmail, onLicenceExpired }) => {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const [code, setCode] = useState('');
+  const [errorMessage, setErrorMessage] = useState(null);
+  useHardwareBack(onChangeEmail);
+
+  const handleError = error =>
+    error.code === 'licence_expired'
+      ? onLicenceExpired()
+      : setErrorMessage(getErrorMessage(error.code));
+
+  const [verifyCode, isVerifying] = useAsyncAction(
+    enteredCode =>
+      enteredCode.length === CODE_LENGTH
+        ? dispatch(signInWithCode({ email, code: enteredCode }))
+        : setErrorMessage(t('signIn.codeIncomplete')),
+    { onError: handleError },
+  );
+
+  const changeCode = nextCode => {
+    setCode(nextCode);
+    setErrorMessage(null);
+    if (nextCode.length === CODE_LENGTH && nextCode !== code) {
+      verifyCode(nextCode);
+    }
+  };
+
+  return (
+    <>
+      <StepHeading title={t('signIn.codeTitle')}>
+        <Trans
+          i18nKey="signIn.codeHint"
+          components={{ email: <EmailAddress email={email} /> }}
+        />
+      </StepHeading>
+      <Column gap="sm">
+        <CodeInput
+          value={code}
+          hasError={Boolean(errorMessage)}
+          onChange={changeCode}
+        />
+        <InputError message={errorMessage} />
+      </Column>
+      <Button
+        label={t('signIn.submit')}
+        isBusy={isVerifying}
+        onPress={() => verifyCode(code)}
+      />
+      <Row wrap justify="space-between">
+        <Button
+          variant="link"
+          label={t('signIn.changeEmail')}
+          onPress={onChangeEmail}
+        />
+        <ResendButton email={email} onSent={() => changeCode('')} />
+      </Row>
+    </>
+  );
+};
+
+export default CodeStep;

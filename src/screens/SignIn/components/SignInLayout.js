@@ -1,0 +1,90 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { Column } from '../../../components/Layout';
+import OrganisationLogo from '../../../components/OrganisationLogo';
+import Text from '../../../components/Text';
+import { useDevice } from '../../../device/DeviceContext';
+import { makeStyles, useTheme } from '../../../theme';
+
+const MAX_COMPACT_HEIGHT = 700;
+// Keeps the step's button above the keyboard, together with its input.
+const INPUT_BOTTOM_OFFSET = 110;
+
+const BrandGradient = () => {
+  const { colors } = useTheme();
+
+  return (
+    <Svg aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill}>
+      <Defs>
+        <LinearGradient id="brand" x1="0" y1="0" x2="0.3" y2="1">
+          <Stop offset="0" stopColor={colors.brand} />
+          <Stop offset="1" stopColor={colors.brandGradientEnd} />
+        </LinearGradient>
+      </Defs>
+      <Rect width="100%" height="100%" fill="url(#brand)" />
+    </Svg>
+  );
+};
+
+const SignInLayout = ({ children }) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { AwareScrollView } = useDevice().keyboard;
+  const isTall = useWindowDimensions().height > MAX_COMPACT_HEIGHT;
+
+  return (
+    <AwareScrollView
+      bounces={false}
+      bottomOffset={INPUT_BOTTOM_OFFSET}
+      keyboardShouldPersistTaps="handled"
+      style={styles.screen}
+      contentContainerStyle={{ paddingBottom: insets.bottom }}
+    >
+      <View>
+        <BrandGradient />
+        <Column
+          gap="lg"
+          align="flex-start"
+          style={[
+            styles.hero,
+            isTall && styles.tallHero,
+            { marginTop: insets.top },
+          ]}
+        >
+          <OrganisationLogo size={56} />
+          <Column gap="xs">
+            <Text variant="figure" color="onBrand" maxFontSizeMultiplier={1.3}>
+              {t('common.appName')}
+            </Text>
+            <Text variant="input" color="onBrandMuted">
+              {t('signIn.tagline')}
+            </Text>
+          </Column>
+        </Column>
+      </View>
+      <Column gap="lg" padding="xl" style={styles.panel}>
+        {children}
+      </Column>
+    </AwareScrollView>
+  );
+};
+
+const useStyles = makeStyles(({ colors, radii, spacing }) => ({
+  screen: { flex: 1, backgroundColor: colors.surface },
+  hero: { padding: spacing.xl, paddingBottom: spacing.xl + radii.sheet },
+  tallHero: {
+    paddingTop: spacing.xl * 2.5,
+    paddingBottom: spacing.xl * 1.5 + radii.sheet,
+  },
+  panel: {
+    marginTop: -radii.sheet,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+}));
+
+export default SignInLayout;

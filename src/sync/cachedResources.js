@@ -1,0 +1,46 @@
+import { fetchSession } from '../api/auth';
+import { fetchOwnSubmissions } from '../api/submissions';
+import { fetchTemplates } from '../api/templates';
+import { isRejectedForAccess } from '../domain/queue';
+import { requeueRecords } from './records';
+import {
+  cacheTemplateVersions,
+  listPublishedVersions,
+} from './templateVersions';
+
+/**
+ * Server data that is kept for offline use.
+ *
+ * @typedef {object} CachedResource
+ * @property {string} name Its key in the caches slice.
+ * @property {Function} fetchEntry `(api, { etag, userId })`, a conditional GET.
+ * @property {Function} [cacheDependencies] `(scope, data)`, run at every refresh, before storing.
+ * @property {Function} [onChanged] `(scope, data)`, run after new data is stored.
+ */
+
+const requeueAccessRejections = scope =>
+  requeueRecords(scope, isRejectedForAccess);
+
+/** @type {CachedResource} */
+export const SESSION_RESOURCE = {
+  name: 'session',
+  fetchEntry: fetchSession,
+  onChanged: requeueAccessRejections,
+};
+
+/** @type {CachedResource[]} */
+export const CACHED_RESOURCES = [
+  {
+    name: 'templates',
+    fetchEntry: fetchTemplates,
+    cacheDependencies: (scope, { items }) =>
+      cacheTemplateVersions(scope, listPublishedVersions(items)),
+    onChanged: requeueAccessRejections,
+  },
+  {
+    name: 'submissions',
+    fetchEntry: fetchOwnSubmissions,
+    cacheDependencies: (scope, { items }) =>
+      cacheTemplateVersions(scope, items),
+  },
+];

@@ -1,0 +1,96 @@
+import { getRetryDelay, RETRY_DELAYS_MS } from '../domain/queue';
+import {
+  selectIsSending,
+  selectQueuedRecords,
+  sendingFinished,
+  sendingStarted,
+} from '../store/queueSlice';
+import { captureErrorCode } from './expectedErrors';
+import { planDeletionJobs } from './jobs/deleteSubmissions';
+import { canSendRequests, runJob } from './jobs/runJob';
+import { planSaveJobs } from './jobs/saveSubmissions';
+
+/** Per operation, `(records, scope) => QueueJob[]`. A record that no job takes stays queued. */
+const JOB_PLANNERS = {
+  deleteSubmission: planDeletionJobs,
+  saveSubmission: planSaveJobs,
+};
+
+const planJobs = (scope, records) =>
+  Object.entries(JOB_PLANNERS).flatMap(([operation, planOperationJobs]) =>
+    planOperationJobs(
+      records.filter(record => record.operation === operation),
+      scope,
+    ),
+  );
+
+/** Oldest first. */
+const getIdleRecords = state =>
+  selectQueuedRecords(state)
+    .filter(record => !selectIsSending(state, record.id))
+    .reverse();
+
+/** Jobs run side by side, so a slow or failing record never delays another. */
+const createQueueWorker = scope => {
+  const activeJobs = new Set();
+  let retryTimer = null;
+  scope.signal.addEventListener('abort', () => clearTimeout(retryTimer));
+
+  const scheduleRetry = delay => {
+    clearTimeout(retryTimer);
+    if (delay < Infinity && !scope.signal.aborted) {
+      retryTimer = setTimeout(startDueJobs, delay);
+    }
+  };
+
+  const executeJob = async job => {
+    let storageErrorCode;
+    try {
+      storageErrorCode = await captureErrorCode(runJob(scope, job));
+    } finally {
+      scope.dispatch(sendingFinished(job.records.map(record => record.id)));
+    }
+
+    // A storage failure leaves the records due, so an immediate restart would loop.
+    if (storageErrorCode) {
+      scheduleRetry(RETRY_DELAYS_MS[0]);
+    } else {
+      startDueJobs();
+    }
+  };
+
+  const startDueJobs = () => {
+    if (!canSendRequests(scope)) {
+      return;
+    }
+
+    const now = Date.now();
+    const records = getIdleRecords(scope.getState());
+    const delays = records.map(record => getRetryDelay(record, now));
+    scheduleRetry(Math.min(...delays.filter(delay => delay > 0)));
+
+    const jobs = planJobs(
+      scope,
+      records.filter((_, index) => delays[index] === 0),
+    );
+    scope.dispatch(
+      sendingStarted(jobs.flatMap(job => job.records.map(record => record.id))),
+    );
+    for (const job of jobs) {
+      const execution = executeJob(job).finally(() =>
+        activeJobs.delete(execution),
+      );
+      activeJobs.add(execution);
+    }
+  };
+
+  return async () => {
+    startDueJobs();
+    while (activeJobs.size > 0) {
+      await Promise.all(activeJobs);
+    }
+  };
+};
+
+/** Sends every due record, and resolves when no job is active. */
+export const processQueue = scope => scope.getInstance(createQueueWorker)();

@@ -1,0 +1,51 @@
+import { colord, extend } from 'colord';
+import a11yPlugin from 'colord/plugins/a11y';
+import { BLACK, NEUTRAL_COLORS, WHITE } from './tokens';
+
+extend([a11yPlugin]);
+
+export const MIN_TEXT_CONTRAST = 4.5;
+const LIGHTNESS_STEP = 0.02;
+
+export const getContrast = (first, second) => colord(first).contrast(second);
+
+/** `color` at `opacity` over `base`, as an opaque colour. */
+export const blendColors = (color, base, opacity) => {
+  const top = colord(color).toRgb();
+  const bottom = colord(base).toRgb();
+  const blendChannel = channel =>
+    top[channel] * opacity + bottom[channel] * (1 - opacity);
+  return colord({
+    r: blendChannel('r'),
+    g: blendChannel('g'),
+    b: blendChannel('b'),
+  }).toHex();
+};
+
+/** Black reaches 4.5:1 on every fill on which white does not. */
+export const getTextColorOn = fill =>
+  [WHITE, NEUTRAL_COLORS.light.text].find(
+    color => getContrast(color, fill) >= MIN_TEXT_CONTRAST,
+  ) ?? BLACK;
+
+/** The shade nearest to `color` that has `minContrast` on all `backgrounds`. */
+export const findReadableShade = (
+  color,
+  backgrounds,
+  minContrast = MIN_TEXT_CONTRAST,
+) => {
+  const direction = getTextColorOn(backgrounds[0]) === WHITE ? 1 : -1;
+  for (let amount = 0; amount < 1; amount += LIGHTNESS_STEP) {
+    const shade = colord(color)
+      .lighten(direction * amount)
+      .toHex();
+    if (
+      backgrounds.every(
+        background => getContrast(shade, background) >= minContrast,
+      )
+    ) {
+      return shade;
+    }
+  }
+  return direction === 1 ? WHITE : BLACK;
+};
