@@ -1,0 +1,36 @@
+/** In-memory AsyncStorage databases. While `isFull` is true, writes fail. */
+export const createFakeStorage = () => {
+  const databases = new Map();
+
+  const fake = {
+    isFull: false,
+
+    /** The Map of stored strings behind a database. */
+    getEntries: name => {
+      if (!databases.has(name)) {
+        databases.set(name, new Map());
+      }
+      return databases.get(name);
+    },
+
+    createStorage: name => {
+      const entries = fake.getEntries(name);
+      return {
+        getItem: async key => entries.get(key) ?? null,
+        getMany: async keys =>
+          Object.fromEntries(keys.map(key => [key, entries.get(key) ?? null])),
+        getAllKeys: async () => [...entries.keys()],
+        removeMany: async keys => keys.forEach(key => entries.delete(key)),
+        setMany: async texts => {
+          if (fake.isFull) {
+            throw new Error('database or disk is full');
+          }
+          Object.entries(texts).forEach(([key, text]) =>
+            entries.set(key, text),
+          );
+        },
+      };
+    },
+  };
+  return fake;
+};

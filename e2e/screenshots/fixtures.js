@@ -1,0 +1,34 @@
+import { requestApi } from '../support/api';
+import { test as base } from '../support/fixtures';
+
+const ANIMATION_DURATION_MS = 600;
+
+export const test = base.extend({
+  brand: ['retail', { option: true }],
+
+  /** Saves screenshots/<project>/<name>.png once animations have finished. */
+  captureScreen: async ({ phone }, use, testInfo) =>
+    use(async name => {
+      await phone.page.waitForTimeout(ANIMATION_DURATION_MS);
+      await phone.page.screenshot({
+        path: `screenshots/${testInfo.project.name}/${name}.png`,
+      });
+    }),
+
+  /** Signs in as the demo organisation's first user of a group: Admins, Managers or Field users. */
+  signInAs: async ({ phone, brand }, use) =>
+    use(async groupName => {
+      const logins = await requestApi('GET', '/dev/logins');
+      const { email } = logins.find(
+        login => login.brand === brand && login.groupName === groupName,
+      );
+      // Parallel captures share the demo users, whose codes would replace each other.
+      const session = await requestApi('POST', `/dev/sessions?email=${email}`);
+      await phone.page.getByRole('textbox').waitFor();
+      await phone.page.evaluate(value => window.beginSession(value), session);
+
+      const home = await phone.waitForHome();
+      await home.waitUntilSynced();
+      return home;
+    }),
+});

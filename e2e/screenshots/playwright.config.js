@@ -1,0 +1,24 @@
+const baseConfig = require('../../playwright.config');
+
+const SIZES = [
+  { width: 390, height: 844 },
+  { width: 320, height: 568 },
+];
+
+const projects = ['retail', 'lifts'].flatMap(brand =>
+  ['light', 'dark'].flatMap(colorScheme =>
+    SIZES.map(viewport => ({
+      name: `${brand}-${colorScheme}-${viewport.width}`,
+      use: { brand, colorScheme, viewport },
+    })),
+  ),
+);
+
+module.exports = {
+  ...baseConfig,
+  testDir: '.',
+  testMatch: '*.screens.js',
+  outputDir: '../../test-results',
+  metadata: { stackOptions: { hasDemoData: true } },
+  projects,
+};

@@ -1,0 +1,21 @@
+const { defineConfig } = require('@playwright/test');
+const { findChromium } = require('./e2e/support/chromium');
+
+module.exports = defineConfig({
+  testDir: 'e2e',
+  testMatch: '*.spec.js',
+  globalSetup: require.resolve('./e2e/support/startStack.mjs'),
+  fullyParallel: true,
+  workers: 2,
+  timeout: 120000,
+  expect: { timeout: 15000 },
+  reporter: 'list',
+  use: {
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: 'Europe/London',
+    actionTimeout: 20000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium() },
+  },
+});

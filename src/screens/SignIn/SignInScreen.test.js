@@ -1,0 +1,31 @@
+import { screen } from '@testing-library/react-native';
+import {
+  enterText,
+  pressElement,
+  renderApp,
+  settleApp,
+} from '../../../dev/testing/renderApp';
+import TestPhone from '../../../dev/testing/TestPhone';
+
+const requestCode = async typedEmail => {
+  const phone = await TestPhone.create({ user: { email: 'ana@example.com' } });
+  await renderApp(phone);
+  await enterText('Work e-mail', typedEmail);
+  await pressElement('Send code');
+  return phone.api.data.codesByEmail.get('ana@example.com');
+};
+
+test('opens Home after a pasted code', async () => {
+  const code = await requestCode(' Ana@Example.com ');
+
+  await enterText('6-digit code', `${code.slice(0, 3)} ${code.slice(3)}`);
+  await settleApp();
+
+  expect(screen.getByText(/^Good \w+, Ana$/)).toBeOnTheScreen();
+});
+
+test('explains an address without @', async () => {
+  await requestCode('ana.example.com');
+
+  expect(screen.getByText(/^Enter an e-mail address/)).toBeOnTheScreen();
+});
