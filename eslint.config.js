@@ -41,6 +41,13 @@ module.exports = [
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-duplicates': 'error',
       'import/named': 'error',
+      'import/order': [
+        'error',
+        {
+          groups: [['builtin', 'external'], 'parent', ['sibling', 'index']],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
       'no-nested-ternary': 'error',
       'no-undef': 'error',
       'react/no-unstable-nested-components': ['error', { allowAsProps: true }],

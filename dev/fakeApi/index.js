@@ -17,6 +17,15 @@ export const createFakeApi = () => {
     templateVersions: [],
     submissionsById: new Map(),
     revisions: [],
+    mediaById: new Map(),
+    apiKeys: [],
+    groups: [],
+    notifications: [],
+    passkeys: [],
+    places: [],
+    reports: [],
+    tasks: [],
+    widgets: [],
     // Error responses for the writes of single submissions.
     rejectionsById: new Map(),
   };

@@ -1,6 +1,9 @@
 import EmailSection from './EmailSection';
+import GpsSection from './GpsSection';
 import LoginSection from './LoginSection';
 import NetworkSection from './NetworkSection';
+import PermissionSection from './PermissionSection';
+import PushSection from './PushSection';
 
 /** The app in a phone frame, beside the controls of the simulated device. */
 const Workbench = () => (
@@ -16,6 +19,9 @@ const Workbench = () => (
       <EmailSection />
       <LoginSection />
       <NetworkSection />
+      <PermissionSection />
+      <GpsSection />
+      <PushSection />
     </aside>
   </div>
 );

@@ -20,8 +20,8 @@ export const advanceTime = (delayMs = 0) =>
 
 /** The app's real store, storage and sync on a fake device and the fake API. */
 export default class TestPhone {
-  device = createFakeDevice();
   api = createFakeApi();
+  device = createFakeDevice(this.api);
 
   /** Started and signed out. `user` and `template` override attributes of the defaults. */
   static async create({ user, template } = {}) {

@@ -12,6 +12,7 @@ export const buildOrganisation = attributes => ({
   timeZone: 'Europe/London',
   licenceStatus: 'active',
   licenceEnds: '2099-01-01',
+  logoUrl: null,
   primaryColor: '#0B5CAD',
   secondaryColor: '#F2A516',
   menu: schemas.MenuItem.properties.key.enum.map((key, order) => ({
@@ -29,6 +30,8 @@ export const buildUser = attributes => ({
   orgId: ORG_ID,
   email: `${generateUuid()}@example.com`,
   displayName: 'Ana Silva',
+  phone: '',
+  photoUrl: null,
   groupIds: [],
   rights: ['fillForms', 'editOwnSynced'],
   active: true,

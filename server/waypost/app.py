@@ -5,6 +5,7 @@ from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
 
+from waypost.api_keys.router import router as api_keys_router
 from waypost.auth.router import router as auth_router
 from waypost.core.body_limit import BodyLimitMiddleware
 from waypost.core.caching import CachingMiddleware
@@ -13,9 +14,21 @@ from waypost.core.file_store import FileStore
 from waypost.core.mailer import Mailer
 from waypost.core.resources import Resources
 from waypost.core.settings import Settings
+from waypost.dashboards.router import router as dashboards_router
+from waypost.data_views.router import router as data_views_router
 from waypost.health import router as health_router
+from waypost.integration.router import router as integration_router
+from waypost.media.router import router as media_router
+from waypost.notifications.router import router as notifications_router
 from waypost.organisations.router import router as organisations_router
+from waypost.passkeys.router import router as passkeys_router
+from waypost.places.router import router as places_router
+from waypost.privacy.router import router as privacy_router
+from waypost.profiles.router import router as profiles_router
+from waypost.reports.router import router as reports_router
+from waypost.search.router import router as search_router
 from waypost.submissions.router import router as submissions_router
+from waypost.tasks.router import router as tasks_router
 from waypost.templates.router import router as templates_router
 from waypost.users.router import router as users_router
 
@@ -24,6 +37,19 @@ ROUTERS = [
     auth_router,
     health_router,
     organisations_router,
+    api_keys_router,
+    dashboards_router,
+    data_views_router,
+    integration_router,
+    media_router,
+    notifications_router,
+    passkeys_router,
+    places_router,
+    privacy_router,
+    profiles_router,
+    reports_router,
+    search_router,
+    tasks_router,
     templates_router,
     users_router,
 ]

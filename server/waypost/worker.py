@@ -7,9 +7,17 @@ from datetime import timedelta
 from waypost.auth.cleanup import delete_expired_credentials
 from waypost.core.jobs import PeriodicJob, run_jobs
 from waypost.core.resources import Resources
+from waypost.media.jobs import MEDIA_JOBS
+from waypost.notifications.jobs import NOTIFICATION_JOBS
+from waypost.privacy.jobs import PRIVACY_JOBS
+from waypost.reports.jobs import REPORT_JOBS
 
 JOBS = [
     PeriodicJob(delete_expired_credentials, interval=timedelta(minutes=10)),
+    *MEDIA_JOBS,
+    *NOTIFICATION_JOBS,
+    *PRIVACY_JOBS,
+    *REPORT_JOBS,
 ]
 
 

@@ -316,6 +316,44 @@ export interface paths {
 export type webhooks = Record<string, never>;
 export interface components {
     schemas: {
+        /** BarcodeField */
+        BarcodeField: {
+            /** Id */
+            id: string;
+            /**
+             * Label
+             * @default
+             */
+            label: string;
+            /**
+             * Hint
+             * @default
+             */
+            hint: string;
+            /**
+             * Required
+             * @default false
+             */
+            required: boolean;
+            /**
+             * Ispersonal
+             * @default false
+             */
+            isPersonal: boolean;
+            /**
+             * Order
+             * @default 0
+             */
+            order: number;
+            visibilityCondition?: components["schemas"]["VisibilityCondition"] | null;
+            /** Maxlength */
+            maxLength?: number | null;
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "barcode";
+        };
         /** CalculatedField */
         CalculatedField: {
             /** Id */
@@ -554,7 +592,48 @@ export interface components {
                 [key: string]: string;
             };
         };
-        FieldDef: components["schemas"]["CalculatedField"] | components["schemas"]["DateField"] | components["schemas"]["DateTimeField"] | components["schemas"]["DecimalField"] | components["schemas"]["EmailField"] | components["schemas"]["LongTextField"] | components["schemas"]["MultiChoiceField"] | components["schemas"]["NumberField"] | components["schemas"]["PhoneField"] | components["schemas"]["RatingField"] | components["schemas"]["SectionField"] | components["schemas"]["SingleChoiceField"] | components["schemas"]["SliderField"] | components["schemas"]["TextField"] | components["schemas"]["TimeField"] | components["schemas"]["YesNoField"];
+        FieldDef: components["schemas"]["BarcodeField"] | components["schemas"]["CalculatedField"] | components["schemas"]["DateField"] | components["schemas"]["DateTimeField"] | components["schemas"]["DecimalField"] | components["schemas"]["EmailField"] | components["schemas"]["FileField"] | components["schemas"]["LocationField"] | components["schemas"]["LongTextField"] | components["schemas"]["MultiChoiceField"] | components["schemas"]["NumberField"] | components["schemas"]["PhoneField"] | components["schemas"]["PhotoField"] | components["schemas"]["RatingField"] | components["schemas"]["SectionField"] | components["schemas"]["SignatureField"] | components["schemas"]["SingleChoiceField"] | components["schemas"]["SliderField"] | components["schemas"]["TextField"] | components["schemas"]["TimeField"] | components["schemas"]["VideoField"] | components["schemas"]["YesNoField"];
+        /** FileField */
+        FileField: {
+            /** Id */
+            id: string;
+            /**
+             * Label
+             * @default
+             */
+            label: string;
+            /**
+             * Hint
+             * @default
+             */
+            hint: string;
+            /**
+             * Required
+             * @default false
+             */
+            required: boolean;
+            /**
+             * Ispersonal
+             * @default false
+             */
+            isPersonal: boolean;
+            /**
+             * Order
+             * @default 0
+             */
+            order: number;
+            visibilityCondition?: components["schemas"]["VisibilityCondition"] | null;
+            /**
+             * Maxcount
+             * @default 5
+             */
+            maxCount: number;
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "file";
+        };
         /** GroupRead */
         GroupRead: {
             /**
@@ -585,6 +664,52 @@ export interface components {
          * @enum {string}
          */
         LicenceStatus: "active" | "expired";
+        /** LocationField */
+        LocationField: {
+            /** Id */
+            id: string;
+            /**
+             * Label
+             * @default
+             */
+            label: string;
+            /**
+             * Hint
+             * @default
+             */
+            hint: string;
+            /**
+             * Required
+             * @default false
+             */
+            required: boolean;
+            /**
+             * Ispersonal
+             * @default false
+             */
+            isPersonal: boolean;
+            /**
+             * Order
+             * @default 0
+             */
+            order: number;
+            visibilityCondition?: components["schemas"]["VisibilityCondition"] | null;
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "location";
+            /**
+             * Targetaccuracymeters
+             * @default 20
+             */
+            targetAccuracyMeters: number;
+            /**
+             * Offersplaces
+             * @default true
+             */
+            offersPlaces: boolean;
+        };
         /** LongTextField */
         LongTextField: {
             /** Id */
@@ -855,6 +980,52 @@ export interface components {
              */
             type: "phone";
         };
+        /** PhotoField */
+        PhotoField: {
+            /** Id */
+            id: string;
+            /**
+             * Label
+             * @default
+             */
+            label: string;
+            /**
+             * Hint
+             * @default
+             */
+            hint: string;
+            /**
+             * Required
+             * @default false
+             */
+            required: boolean;
+            /**
+             * Ispersonal
+             * @default false
+             */
+            isPersonal: boolean;
+            /**
+             * Order
+             * @default 0
+             */
+            order: number;
+            visibilityCondition?: components["schemas"]["VisibilityCondition"] | null;
+            /**
+             * Maxcount
+             * @default 10
+             */
+            maxCount: number;
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "photo";
+            /**
+             * Iscameraonly
+             * @default false
+             */
+            isCameraOnly: boolean;
+        };
         /** RatingField */
         RatingField: {
             /** Id */
@@ -1016,6 +1187,47 @@ export interface components {
             /** Code */
             code: string;
         };
+        /** SignatureField */
+        SignatureField: {
+            /** Id */
+            id: string;
+            /**
+             * Label
+             * @default
+             */
+            label: string;
+            /**
+             * Hint
+             * @default
+             */
+            hint: string;
+            /**
+             * Required
+             * @default false
+             */
+            required: boolean;
+            /**
+             * Ispersonal
+             * @default true
+             */
+            isPersonal: boolean;
+            /**
+             * Order
+             * @default 0
+             */
+            order: number;
+            visibilityCondition?: components["schemas"]["VisibilityCondition"] | null;
+            /**
+             * Maxcount
+             * @default 1
+             */
+            maxCount: number;
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "signature";
+        };
         /** SingleChoiceField */
         SingleChoiceField: {
             /** Id */
@@ -1171,6 +1383,14 @@ export interface components {
             withheldFieldIds: string[];
             /** Score */
             score: number | null;
+            /** Mediaids */
+            mediaIds: string[];
+            /** Lat */
+            lat: number | null;
+            /** Lng */
+            lng: number | null;
+            /** Placename */
+            placeName: string | null;
             /**
              * Status
              * @default synced
@@ -1499,6 +1719,52 @@ export interface components {
             displayName: string;
             /** Active */
             active: boolean;
+        };
+        /** VideoField */
+        VideoField: {
+            /** Id */
+            id: string;
+            /**
+             * Label
+             * @default
+             */
+            label: string;
+            /**
+             * Hint
+             * @default
+             */
+            hint: string;
+            /**
+             * Required
+             * @default false
+             */
+            required: boolean;
+            /**
+             * Ispersonal
+             * @default false
+             */
+            isPersonal: boolean;
+            /**
+             * Order
+             * @default 0
+             */
+            order: number;
+            visibilityCondition?: components["schemas"]["VisibilityCondition"] | null;
+            /**
+             * Maxcount
+             * @default 1
+             */
+            maxCount: number;
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "video";
+            /**
+             * Iscameraonly
+             * @default false
+             */
+            isCameraOnly: boolean;
         };
         /** VisibilityCondition */
         VisibilityCondition: {

@@ -1,16 +1,48 @@
-import FormFillScreen from '../screens/FormFill/FormFillScreen';
-import FormListScreen from '../screens/FormList/FormListScreen';
-import MySubmissionsScreen from '../screens/MySubmissions/MySubmissionsScreen';
-import SettingsScreen from '../screens/Settings/SettingsScreen';
-import SubmissionDetailScreen from '../screens/SubmissionDetail/SubmissionDetailScreen';
-import SubmissionHistoryScreen from '../screens/SubmissionDetail/SubmissionHistoryScreen';
-import { ROUTES } from './routes';
+import admin from '../screens/Admin';
+import apiKeys from '../screens/ApiKeys';
+import branding from '../screens/Branding';
+import calendar from '../screens/Calendar';
+import capture from '../screens/Capture';
+import dashboards from '../screens/Dashboards';
+import formEditor from '../screens/FormEditor';
+import formFill from '../screens/FormFill';
+import formList from '../screens/FormList';
+import inbox from '../screens/Inbox';
+import mySubmissions from '../screens/MySubmissions';
+import passkeys from '../screens/Passkeys';
+import people from '../screens/People';
+import places from '../screens/Places';
+import privacy from '../screens/Privacy';
+import profile from '../screens/Profile';
+import records from '../screens/Records';
+import reports from '../screens/Reports';
+import search from '../screens/Search';
+import settings from '../screens/Settings';
+import submissionDetail from '../screens/SubmissionDetail';
+import tasks from '../screens/Tasks';
 
+/** Screen components by route name. */
 export const STACK_SCREENS = {
-  [ROUTES.formFill]: FormFillScreen,
-  [ROUTES.formList]: FormListScreen,
-  [ROUTES.mySubmissions]: MySubmissionsScreen,
-  [ROUTES.settings]: SettingsScreen,
-  [ROUTES.submissionDetail]: SubmissionDetailScreen,
-  [ROUTES.submissionHistory]: SubmissionHistoryScreen,
+  ...admin,
+  ...apiKeys,
+  ...branding,
+  ...calendar,
+  ...capture,
+  ...dashboards,
+  ...formEditor,
+  ...formFill,
+  ...formList,
+  ...inbox,
+  ...mySubmissions,
+  ...passkeys,
+  ...people,
+  ...places,
+  ...privacy,
+  ...profile,
+  ...records,
+  ...reports,
+  ...search,
+  ...settings,
+  ...submissionDetail,
+  ...tasks,
 };

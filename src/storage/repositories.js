@@ -28,6 +28,7 @@ export const openUserStorage = async (device, userId) => {
   return {
     caches: createRepository(database, 'cache'),
     records: createRepository(database, 'record'),
+    templateDrafts: createRepository(database, 'templateDraft'),
     templateVersions: createRepository(database, 'templateVersion'),
   };
 };

@@ -1,8 +1,13 @@
 import { fetchSession } from '../api/auth';
+import { fetchDirectory } from '../api/directory';
 import { fetchOwnSubmissions } from '../api/submissions';
 import { fetchTemplates } from '../api/templates';
 import { isRejectedForAccess } from '../domain/queue';
+import { cacheBranding } from './branding';
+import { NOTIFICATION_RESOURCES } from './notifications/resources';
+import { PLACE_RESOURCES } from './places/resources';
 import { requeueRecords } from './records';
+import { TASK_RESOURCES } from './tasks/resources';
 import {
   cacheTemplateVersions,
   listPublishedVersions,
@@ -25,6 +30,7 @@ const requeueAccessRejections = scope =>
 export const SESSION_RESOURCE = {
   name: 'session',
   fetchEntry: fetchSession,
+  cacheDependencies: cacheBranding,
   onChanged: requeueAccessRejections,
 };
 
@@ -43,4 +49,8 @@ export const CACHED_RESOURCES = [
     cacheDependencies: (scope, { items }) =>
       cacheTemplateVersions(scope, items),
   },
+  { name: 'directory', fetchEntry: fetchDirectory },
+  ...NOTIFICATION_RESOURCES,
+  ...PLACE_RESOURCES,
+  ...TASK_RESOURCES,
 ];

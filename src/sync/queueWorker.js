@@ -9,9 +9,11 @@ import { captureErrorCode } from './expectedErrors';
 import { planDeletionJobs } from './jobs/deleteSubmissions';
 import { canSendRequests, runJob } from './jobs/runJob';
 import { planSaveJobs } from './jobs/saveSubmissions';
+import { planTaskStatusJobs } from './tasks/statusJobs';
 
 /** Per operation, `(records, scope) => QueueJob[]`. A record that no job takes stays queued. */
 const JOB_PLANNERS = {
+  changeTaskStatus: planTaskStatusJobs,
   deleteSubmission: planDeletionJobs,
   saveSubmission: planSaveJobs,
 };

@@ -1,9 +1,14 @@
 from fastapi import FastAPI
 
+from dev.server.demo.branding import seed_branding
+from dev.server.demo.dashboards import seed_dashboards
 from dev.server.demo.forms import seed_form
 from dev.server.demo.lift_forms import LIFT_FORMS
 from dev.server.demo.organisations import DEMO_ORGANISATIONS, DemoOrganisation
+from dev.server.demo.places import seed_places
+from dev.server.demo.reports import seed_reports
 from dev.server.demo.retail_forms import RETAIL_FORMS
+from dev.server.demo.tasks import seed_tasks
 from dev.server.demo.tenant import create_demo_tenant
 from waypost.users.service import find_user_by_email
 
@@ -15,8 +20,13 @@ async def seed_organisation(app: FastAPI, definition: DemoOrganisation) -> None:
     if definition.key not in FORMS_BY_KEY:
         return
 
+    await seed_branding(tenant)
+    await seed_places(tenant)
     for form in FORMS_BY_KEY[definition.key]:
         await seed_form(tenant, form)
+    await seed_tasks(tenant)
+    await seed_dashboards(tenant)
+    await seed_reports(tenant)
 
 
 async def seed_demo_data(app: FastAPI) -> None:

@@ -27,6 +27,7 @@ class DemoTenant:
     definition: DemoOrganisation
     clients: list[UserClient]
     templates: dict[str, JsonObject] = field(default_factory=dict)
+    places: list[JsonObject] = field(default_factory=list)
     random: Random = field(default_factory=lambda: Random(1))
 
     @property

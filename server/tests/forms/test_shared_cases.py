@@ -46,7 +46,7 @@ def test_score(case):
 def test_title(case):
     answers = build_layout(case).iterate_answers(case["values"])
 
-    assert find_title(answers) == case["expectedTitle"]
+    assert find_title(list(answers)) == case["expectedTitle"]
 
 
 @pytest.mark.parametrize("case", load_cases("definition"))

@@ -12,6 +12,7 @@ from waypost.forms.fields.registry import FieldDef
 from waypost.forms.fields.section import RepeatRow, SectionField
 from waypost.forms.formulas import evaluate_formula
 from waypost.forms.layout import FormLayout, Values, build_row_prefix
+from waypost.forms.media_items import find_media_limit_errors
 
 
 @dataclass
@@ -49,6 +50,9 @@ class FormEvaluation:
         for field in layout.evaluation_order:
             for scope in self._scopes.get(layout.get_repeat_id(field.id), []):
                 self._evaluate_field(field, scope)
+
+        self.answers = list(layout.iterate_answers(self.values))
+        self.errors |= find_media_limit_errors(self.answers)
 
     def _add_scope(self, scope: Scope) -> None:
         self._scopes.setdefault(scope.repeat_id, []).append(scope)

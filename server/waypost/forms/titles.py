@@ -1,4 +1,5 @@
-from collections.abc import Iterable
+from collections.abc import Sequence
+from typing import Any
 
 from waypost.forms.layout import Answer
 
@@ -6,9 +7,23 @@ TITLE_FIELD_TYPES = frozenset({"text", "singleChoice", "multiChoice"})
 MAX_TITLE_LENGTH = 80
 
 
-def find_title(answers: Iterable[Answer]) -> str | None:
-    """Return the first text or choice answer that is not personal."""
+def find_location(answers: Sequence[Answer]) -> dict[str, Any] | None:
+    """Return the first location that is not personal. It is the submission's position."""
+    locations = (answer for answer in answers if answer.field.type == "location")
+    return next((answer.value for answer in locations if not answer.field.is_personal), None)
+
+
+def find_title_text(answers: Sequence[Answer]) -> str | None:
+    location = find_location(answers)
+    if location and location.get("placeName"):
+        return str(location["placeName"])
     for answer in answers:
         if answer.field.type in TITLE_FIELD_TYPES and not answer.field.is_personal:
-            return " ".join(answer.field.format_value(answer.value).split())[:MAX_TITLE_LENGTH]
+            return answer.field.format_value(answer.value)
     return None
+
+
+def find_title(answers: Sequence[Answer]) -> str | None:
+    """Return the place's name, else the first text or choice answer that is not personal."""
+    text = find_title_text(answers)
+    return text and " ".join(text.split())[:MAX_TITLE_LENGTH]

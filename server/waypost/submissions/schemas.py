@@ -77,6 +77,10 @@ class SubmissionRead(ApiModel):
         description="Personal fields whose answers the caller may not read."
     )
     score: float | None
+    media_ids: list[UUID]
+    lat: float | None
+    lng: float | None
+    place_name: str | None
     status: Literal["synced"] = "synced"
     consented_at: datetime | None
     created_at: datetime

@@ -15,8 +15,9 @@ from waypost.core.clock import get_now
 from waypost.core.errors import ApiError, NotFoundError
 from waypost.forms.evaluation import FormEvaluation
 from waypost.forms.layout import Answer
+from waypost.forms.media_items import iterate_media_items
 from waypost.forms.scoring import calculate_score
-from waypost.forms.titles import find_title
+from waypost.forms.titles import find_location, find_title
 from waypost.submissions.schemas import SubmissionWrite
 from waypost.templates.access import is_in_allowed_groups
 from waypost.templates.models import Template
@@ -87,6 +88,19 @@ def get_permitted_version(write: SubmissionWrite, context: WriteContext) -> Pars
     return version
 
 
+def derive_columns(answers: list[Answer], version: ParsedVersion) -> dict[str, Any]:
+    location = find_location(answers) or {}
+    return {
+        "title": find_title(answers) or version.name,
+        "score": calculate_score(answers),
+        "media_ids": [UUID(item["mediaId"]) for _, item in iterate_media_items(answers)],
+        "lat": location.get("lat"),
+        "lng": location.get("lng"),
+        "place_id": UUID(location["placeId"]) if "placeId" in location else None,
+        "place_name": location.get("placeName"),
+    }
+
+
 def validate_write(write: SubmissionWrite, context: WriteContext) -> ValidWrite:
     version = get_permitted_version(write, context)
 
@@ -95,7 +109,6 @@ def validate_write(write: SubmissionWrite, context: WriteContext) -> ValidWrite:
         message = f"submission_id={write.id} has {len(evaluation.errors)} invalid answer(s)"
         raise ApiError(422, "invalid_answers", message, evaluation.errors)
 
-    answers = list(version.layout.iterate_answers(evaluation.values))
     correct_time = partial(
         correct_timestamp,
         sent_at=write.sent_at,
@@ -104,7 +117,7 @@ def validate_write(write: SubmissionWrite, context: WriteContext) -> ValidWrite:
     )
     return ValidWrite(
         write=write,
-        answers=answers,
+        answers=evaluation.answers,
         fixed_columns={
             "id": write.id,
             "org_id": context.principal.org_id,
@@ -117,8 +130,7 @@ def validate_write(write: SubmissionWrite, context: WriteContext) -> ValidWrite:
         revision_columns={
             "revision_id": write.revision_id,
             "answers": evaluation.values,
-            "title": find_title(answers) or version.name,
-            "score": calculate_score(answers),
+            **derive_columns(evaluation.answers, version),
             "consented_at": write.consented_at and correct_time(write.consented_at),
             "updated_at": correct_time(write.updated_at),
             "received_at": context.received_at,

@@ -11,6 +11,7 @@ from waypost.submissions.models import SubmissionRevision
 from waypost.submissions.revisions import add_revision, lock_submission
 from waypost.submissions.schemas import SubmissionWrite, WriteAcknowledgement
 from waypost.submissions.validation import ValidWrite, load_write_context, validate_write
+from waypost.tasks.completion import complete_linked_tasks
 from waypost.users.rights import Principal
 
 # (submission id, revision id)
@@ -24,6 +25,14 @@ async def save_submissions(
     validations = await validate_writes(session, principal=principal, writes=writes)
     valid_writes = [result for result in validations.values() if isinstance(result, ValidWrite)]
     created_keys = await insert_new_submissions(session, valid_writes=valid_writes)
+    submission_ids_by_task_id = {
+        write.task_id: write.id
+        for write in writes
+        if write.task_id and (write.id, write.revision_id) in created_keys
+    }
+    await complete_linked_tasks(
+        session, principal=principal, submission_ids_by_task_id=submission_ids_by_task_id
+    )
 
     results: dict[WriteKey, WriteAcknowledgement | ApiError] = {}
     # Sorted by submission id, so that concurrent batches lock rows in the same order.

@@ -5,6 +5,7 @@ import { isConditionMet } from './conditions';
 import { FIELD_RULES } from './fieldRules';
 import { evaluateFormula } from './formulas';
 import { buildRowPrefix, listQuestions } from './layout';
+import { findMediaLimitErrors } from './mediaItems';
 
 const isEmptyInput = value =>
   value === undefined || value === null || value.length === 0;
@@ -136,5 +137,10 @@ export const evaluateForm = (layout, rawValues) => {
   const questions = listQuestions(layout, values).filter(
     ({ path }) => !hiddenPaths.has(path),
   );
-  return { values, errors, hiddenPaths, questions };
+  return {
+    values,
+    errors: { ...errors, ...findMediaLimitErrors(questions) },
+    hiddenPaths,
+    questions,
+  };
 };

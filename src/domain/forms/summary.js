@@ -4,20 +4,30 @@ import { isAnswered } from './layout';
 const TITLE_FIELD_TYPES = ['text', 'singleChoice', 'multiChoice'];
 const MAX_TITLE_LENGTH = 80;
 
-/** The first text or choice answer that is not personal. */
-export const findTitle = answers => {
+/** The first location that is not personal. It is the submission's position. */
+export const findLocation = answers =>
+  answers.find(({ field }) => field.type === 'location' && !field.isPersonal)
+    ?.value;
+
+const findTitleText = answers => {
   const answer = answers.find(
     ({ field }) => TITLE_FIELD_TYPES.includes(field.type) && !field.isPersonal,
   );
   if (!answer) {
     return null;
   }
+  return answer.field.type === 'text'
+    ? answer.value
+    : formatOptionLabels(answer.value, answer.field);
+};
 
-  const { field, value } = answer;
-  const text = field.type === 'text' ? value : formatOptionLabels(value, field);
-  return Array.from(text.replace(/\s+/g, ' '))
-    .slice(0, MAX_TITLE_LENGTH)
-    .join('');
+/** The place's name, else the first text or choice answer that is not personal. */
+export const findTitle = answers => {
+  const text = findLocation(answers)?.placeName || findTitleText(answers);
+  return (
+    text &&
+    Array.from(text.replace(/\s+/g, ' ')).slice(0, MAX_TITLE_LENGTH).join('')
+  );
 };
 
 /**

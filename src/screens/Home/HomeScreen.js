@@ -12,9 +12,11 @@ import BrandBar from './components/BrandBar';
 import BrandBlock from './components/BrandBlock';
 import DraftShortcut from './components/DraftShortcut';
 import Greeting from './components/Greeting';
+import InboxButton from './components/InboxButton';
 import MenuGrid from './components/MenuGrid';
 import RecentSubmissions from './components/RecentSubmissions';
 import SyncCard from './components/SyncCard';
+import TodayCard from './components/TodayCard';
 
 const HomeScreen = ({ navigation }) => {
   const { t } = useTranslation();
@@ -30,6 +32,7 @@ const HomeScreen = ({ navigation }) => {
       <BrandBar
         organisation={organisation}
         topInset={insets.top}
+        trailing={<InboxButton />}
         leading={
           <IconButton
             icon="menu"
@@ -44,6 +47,7 @@ const HomeScreen = ({ navigation }) => {
         contentContainerStyle={{ paddingBottom: insets.bottom }}
       >
         <BrandBlock heading={<Greeting />}>
+          <TodayCard />
           <SyncCard />
           <MenuGrid
             items={menuItems}

@@ -11,7 +11,11 @@ import Text from '../../components/Text';
 import useSignOutConfirmation from '../../hooks/useSignOutConfirmation';
 import { formatDate } from '../../i18n/format';
 import { selectOrganisation } from '../../store/sessionSlice';
+import AppearanceSection from './components/AppearanceSection';
+import NotificationSection from './components/NotificationSection';
+import PasskeySection from './components/PasskeySection';
 import ProfileSection from './components/ProfileSection';
+import StorageSection from './components/StorageSection';
 import SyncSection from './components/SyncSection';
 
 const SettingsScreen = () => {
@@ -25,6 +29,10 @@ const SettingsScreen = () => {
       <ScrollContent>
         <ProfileSection />
         <SyncSection />
+        <StorageSection />
+        <AppearanceSection />
+        <NotificationSection />
+        <PasskeySection />
         <Card>
           <ListRow
             icon="logout"

@@ -63,3 +63,10 @@ class PhoneField(BaseTextField):
         if not match or sum(map(str.isdigit, match[1])) not in PHONE_DIGIT_COUNTS:
             raise AnswerError("invalid_phone")
         return phone
+
+
+class BarcodeField(BaseTextField):
+    type: Literal["barcode"]
+
+    def get_max_length(self) -> int:
+        return self.max_length or DEFAULT_LONG_MAX_LENGTH

@@ -4,6 +4,8 @@ import {
   parseSingleChoice,
   parseYesNo,
 } from './choice';
+import { parseLocation } from './location';
+import { parseMediaItems } from './media';
 import {
   findRangeError,
   findSliderError,
@@ -21,6 +23,7 @@ import { parseEmail, parsePhone, parseText } from './text';
  * - isNumeric marks the types that formulas and aggregates can use.
  */
 export const FIELD_RULES = {
+  barcode: { parseValue: parseText },
   calculated: { isNumeric: true },
   date: { parseValue: parseDate },
   dateTime: { parseValue: parseDateTime },
@@ -30,6 +33,8 @@ export const FIELD_RULES = {
     isNumeric: true,
   },
   email: { parseValue: parseEmail },
+  file: { parseValue: parseMediaItems },
+  location: { parseValue: parseLocation },
   longText: { parseValue: parseText },
   multiChoice: {
     parseValue: parseMultiChoice,
@@ -41,8 +46,10 @@ export const FIELD_RULES = {
     isNumeric: true,
   },
   phone: { parseValue: parsePhone },
+  photo: { parseValue: parseMediaItems },
   rating: { parseValue: parseInteger, isNumeric: true },
   section: { parseValue: parseRows },
+  signature: { parseValue: parseMediaItems },
   singleChoice: {
     parseValue: parseSingleChoice,
     findDefinitionError: findOptionsError,
@@ -54,5 +61,6 @@ export const FIELD_RULES = {
   },
   text: { parseValue: parseText },
   time: { parseValue: parseTime },
+  video: { parseValue: parseMediaItems },
   yesNo: { parseValue: parseYesNo },
 };

@@ -13,7 +13,9 @@ const MAX_PHONE_DIGITS = 17;
 
 export const getMaxLength = field =>
   field.maxLength ??
-  (field.type === 'longText' ? DEFAULT_LONG_MAX_LENGTH : DEFAULT_MAX_LENGTH);
+  (['longText', 'barcode'].includes(field.type)
+    ? DEFAULT_LONG_MAX_LENGTH
+    : DEFAULT_MAX_LENGTH);
 
 export const isEmailAddress = text => EMAIL_PATTERN.test(text);
 

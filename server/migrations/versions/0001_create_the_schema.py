@@ -1,4 +1,4 @@
-"""Create the core tables"""
+"""Create the schema"""
 
 import sqlalchemy as sa
 from alembic import op
@@ -133,6 +133,11 @@ def upgrade() -> None:
         sa.Column("answers", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
         sa.Column("score", sa.Double(), nullable=True),
+        sa.Column("media_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("place_id", sa.Uuid(), nullable=True),
+        sa.Column("place_name", sa.Text(), nullable=True),
         sa.Column("consented_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),

@@ -1,0 +1,3 @@
+const GpsSection = () => null;
+
+export default GpsSection;

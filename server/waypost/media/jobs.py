@@ -1,0 +1,3 @@
+from waypost.core.jobs import PeriodicJob
+
+MEDIA_JOBS: list[PeriodicJob] = []

@@ -1,0 +1,3 @@
+from waypost.core.jobs import PeriodicJob
+
+NOTIFICATION_JOBS: list[PeriodicJob] = []

@@ -1,0 +1,3 @@
+from waypost.core.jobs import PeriodicJob
+
+PRIVACY_JOBS: list[PeriodicJob] = []

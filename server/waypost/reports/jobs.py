@@ -1,0 +1,3 @@
+from waypost.core.jobs import PeriodicJob
+
+REPORT_JOBS: list[PeriodicJob] = []

@@ -1,0 +1,5 @@
+export default {
+  icon: 'barcode-scan',
+  Input: () => null,
+  formatValue: () => '',
+};

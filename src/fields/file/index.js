@@ -1,0 +1,1 @@
+export default { icon: 'paperclip', Input: () => null, formatValue: () => '' };

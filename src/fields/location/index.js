@@ -1,0 +1,5 @@
+export default {
+  icon: 'map-marker-outline',
+  Input: () => null,
+  formatValue: () => '',
+};

@@ -1,0 +1,5 @@
+export default {
+  icon: 'camera-outline',
+  Input: () => null,
+  formatValue: () => '',
+};

@@ -1,0 +1,1 @@
+export default { icon: 'draw', Input: () => null, formatValue: () => '' };

@@ -1,0 +1,5 @@
+export default {
+  icon: 'video-outline',
+  Input: () => null,
+  formatValue: () => '',
+};

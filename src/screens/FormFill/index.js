@@ -1,0 +1,6 @@
+import { ROUTES } from '../../navigation/routes';
+import FormFillScreen from './FormFillScreen';
+
+export default {
+  [ROUTES.formFill]: FormFillScreen,
+};

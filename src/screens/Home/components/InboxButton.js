@@ -1,0 +1,3 @@
+const InboxButton = () => null;
+
+export default InboxButton;

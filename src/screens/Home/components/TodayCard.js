@@ -1,0 +1,3 @@
+const TodayCard = () => null;
+
+export default TodayCard;

@@ -1,0 +1,3 @@
+const AppearanceSection = () => null;
+
+export default AppearanceSection;

@@ -1,0 +1,3 @@
+const NotificationSection = () => null;
+
+export default NotificationSection;

@@ -1,0 +1,3 @@
+const PasskeySection = () => null;
+
+export default PasskeySection;

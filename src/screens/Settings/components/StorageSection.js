@@ -1,0 +1,3 @@
+const StorageSection = () => null;
+
+export default StorageSection;

@@ -1,0 +1,6 @@
+import { ROUTES } from '../../navigation/routes';
+import SettingsScreen from './SettingsScreen';
+
+export default {
+  [ROUTES.settings]: SettingsScreen,
+};
