@@ -11,6 +11,7 @@ from waypost.core.body_limit import BodyLimitMiddleware
 from waypost.core.caching import CachingMiddleware
 from waypost.core.errors import ErrorBody, add_error_handlers
 from waypost.core.file_store import FileStore
+from waypost.core.logs import RequestLogMiddleware
 from waypost.core.mailer import Mailer
 from waypost.core.resources import Resources
 from waypost.core.settings import Settings
@@ -77,6 +78,7 @@ def create_api() -> FastAPI:
     add_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(CachingMiddleware)
+    app.add_middleware(RequestLogMiddleware)
     for router in ROUTERS:
         app.include_router(router)
     return app

@@ -18,6 +18,7 @@ from waypost.app import create_api, create_app
 from waypost.core.database import create_engine
 from waypost.core.errors import ApiError
 from waypost.core.file_store import create_file_store
+from waypost.core.logs import configure_logging
 from waypost.core.mailer import SmtpMailer
 from waypost.core.resources import Resources
 from waypost.core.settings import DatabaseSettings, Settings
@@ -26,6 +27,10 @@ from waypost.organisations.service import get_all_organisations, update_licence
 from waypost.users.provisioning import OrganisationCreate, provision_organisation
 
 ResultT = TypeVar("ResultT")
+
+# Longer than the idle timeout of common proxies, so that the proxy closes a connection first.
+KEEP_ALIVE_SECONDS = 130
+SHUTDOWN_TIMEOUT_SECONDS = 25
 LICENCE_ENDS_OPTION = typer.Option(formats=["%Y-%m-%d"], help="Last licensed day.")
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
@@ -56,9 +61,18 @@ async def run_in_transaction(operation: Callable[[AsyncSession], Awaitable[Resul
 def run_server(port: int = 8000, host: str = "127.0.0.1") -> None:
     """Serve the API."""
     settings = Settings()
+    configure_logging()
     app = create_app(settings, SmtpMailer(settings), create_file_store(settings))
     # uvicorn's access log prints query strings, which can contain personal values.
-    uvicorn.run(app, host=host, port=port, access_log=False)
+    uvicorn.run(
+        app,
+        host=host,
+        port=port,
+        access_log=False,
+        log_level="warning",
+        timeout_keep_alive=KEEP_ALIVE_SECONDS,
+        timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
+    )
 
 
 @cli.command()
@@ -66,6 +80,7 @@ def run_server(port: int = 8000, host: str = "127.0.0.1") -> None:
 def run_worker() -> None:
     """Run the background jobs."""
     settings = Settings()
+    configure_logging()
     resources = Resources(settings, SmtpMailer(settings), create_file_store(settings))
     asyncio.run(worker.run_worker(resources))
 

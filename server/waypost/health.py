@@ -1,7 +1,9 @@
 from typing import Literal
 
 from fastapi import APIRouter
+from sqlalchemy import select
 
+from waypost.core.resources import DatabaseSession
 from waypost.core.schemas import ApiModel
 
 router = APIRouter(tags=["health"])
@@ -14,4 +16,11 @@ class HealthRead(ApiModel):
 @router.get("/health")
 async def get_health() -> HealthRead:
     """Answers while the process is running."""
+    return HealthRead(status="ok")
+
+
+@router.get("/ready")
+async def get_readiness(session: DatabaseSession) -> HealthRead:
+    """Returns 503 while the database is unreachable."""
+    await session.execute(select(1))
     return HealthRead(status="ok")

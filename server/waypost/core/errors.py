@@ -2,15 +2,24 @@
 
 from http import HTTPStatus
 
+from asyncpg import OperatorInterventionError, TooManyConnectionsError
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from sqlalchemy.exc import DBAPIError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
 from waypost.core.schemas import ApiModel
 from waypost.core.text import sanitize_text
 
 MAX_REPORTED_ERRORS = 50
+UNAVAILABILITY_ERRORS = (
+    OSError,
+    PoolTimeoutError,
+    OperatorInterventionError,
+    TooManyConnectionsError,
+)
 
 
 class ErrorBody(ApiModel):
@@ -41,6 +50,14 @@ class NotFoundError(ApiError):
         super().__init__(404, "not_found", f"no {entity_name} with id={entity_id}")
 
 
+def convert_unexpected_error(error: Exception) -> ApiError:
+    """503 when a dependency is down, such as PostgreSQL during a restart, and otherwise 500."""
+    is_disconnection = isinstance(error, DBAPIError) and error.connection_invalidated
+    if is_disconnection or isinstance(error, UNAVAILABILITY_ERRORS):
+        return ApiError(503, "service_unavailable", "database or file store is unavailable")
+    return ApiError(500, "internal_error", "unexpected server error")
+
+
 def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(_: Request, error: ApiError) -> JSONResponse:
@@ -62,7 +79,3 @@ def add_error_handlers(app: FastAPI) -> None:
         message = "; ".join(f"{path}: {detail['msg']}" for path, detail in details.items())
         field_errors = {path: detail["type"] for path, detail in details.items()}
         return ApiError(422, "invalid_request", message, field_errors).build_response()
-
-    @app.exception_handler(Exception)
-    async def handle_unexpected_error(_: Request, error: Exception) -> JSONResponse:
-        return ApiError(500, "internal_error", "unexpected server error").build_response()

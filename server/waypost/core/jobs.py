@@ -6,11 +6,8 @@ from contextlib import suppress
 from dataclasses import dataclass
 from datetime import timedelta
 
-import structlog
-
+from waypost.core.logs import log_error
 from waypost.core.resources import Resources
-
-logger = structlog.get_logger()
 
 
 @dataclass(frozen=True)
@@ -25,8 +22,8 @@ async def repeat_job(job: PeriodicJob, resources: Resources, stop_event: asyncio
     while not stop_event.is_set():
         try:
             await job.function(resources)
-        except Exception:
-            logger.exception("job_failed", job=job.function.__name__)
+        except Exception as error:
+            log_error("job_failed", error, job=job.function.__name__)
 
         with suppress(TimeoutError):
             await asyncio.wait_for(stop_event.wait(), job.interval.total_seconds())
