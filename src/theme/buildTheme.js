@@ -1,3 +1,4 @@
+import { deriveChartColors } from './chartColors';
 import {
   blendColors,
   findReadableShade,
@@ -78,6 +79,11 @@ export const buildTheme = (brand, mode) => {
   return {
     mode,
     colors,
+    chartColors: deriveChartColors(
+      [colors.primary, colors.secondary],
+      colors.surface,
+      mode,
+    ),
     statusBarStyle: colors.onBrand === WHITE ? 'light-content' : 'dark-content',
     spacing: SPACING,
     radii: RADII,

@@ -1,0 +1,50 @@
+import { colord, extend } from 'colord';
+import labPlugin from 'colord/plugins/lab';
+import { findReadableShade } from './contrast';
+
+extend([labPlugin]);
+
+export const CHART_COLOR_COUNT = 8;
+// CIEDE2000 difference, on colord's scale of 0 to 1.
+export const MIN_SERIES_DIFFERENCE = 0.14;
+export const MIN_SERIES_CONTRAST = { light: 1.8, dark: 3 };
+
+// In order of preference. There are spares, because those near a brand colour are skipped.
+const SERIES_PALETTE = [
+  '#1FA89A',
+  '#8659D6',
+  '#E0527E',
+  '#6B7688',
+  '#74AD2F',
+  '#4DB2F0',
+  '#96582A',
+  '#D9B310',
+  '#D63A22',
+  '#1F6FD6',
+  '#EE9BDB',
+  '#1C7038',
+  '#F28A3C',
+  '#B9B2A3',
+];
+
+export const getColorDifference = (first, second) =>
+  colord(first).delta(second);
+
+/** Distinguishable series colours that show on `surface`. `brandColors` come first. */
+export const deriveChartColors = (brandColors, surface, mode) => {
+  const chartColors = [];
+  for (const color of [...brandColors, ...SERIES_PALETTE]) {
+    const shade = findReadableShade(
+      color,
+      [surface],
+      MIN_SERIES_CONTRAST[mode],
+    );
+    const isDistinct = chartColors.every(
+      other => getColorDifference(shade, other) >= MIN_SERIES_DIFFERENCE,
+    );
+    if (isDistinct) {
+      chartColors.push(shade);
+    }
+  }
+  return chartColors.slice(0, CHART_COLOR_COUNT);
+};
