@@ -1,4 +1,5 @@
 import Ajv from 'ajv/dist/2020';
+import { Buffer } from 'node:buffer';
 import openApi from '../../server/openapi.json';
 
 const ajv = new Ajv({ strict: false, validateFormats: false }).addSchema(
@@ -41,8 +42,9 @@ const checkBody = (routeKey, location, body) => {
 export const checkRequestBody = (routeKey, body) =>
   checkBody(routeKey, ['requestBody'], body);
 
+/** A route answers with a file by giving a Buffer as its `data`. */
 export const checkResponse = (routeKey, { status, data }) => {
-  if (status !== 204) {
+  if (status !== 204 && !Buffer.isBuffer(data)) {
     checkBody(
       routeKey,
       ['responses', status >= 400 ? '4XX' : String(status)],

@@ -1,1 +1,12 @@
-export default {};
+const downloadUri = (uri, fileName) =>
+  Object.assign(document.createElement('a'), {
+    href: uri,
+    download: fileName,
+  }).click();
+
+/** Sharing is a browser download. */
+export default {
+  shareFile: async ({ uri, fileName }) => downloadUri(uri, fileName),
+  shareText: async text =>
+    downloadUri(URL.createObjectURL(new Blob([text])), 'shared.txt'),
+};

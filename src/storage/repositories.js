@@ -1,4 +1,5 @@
 import { openDatabase } from './database';
+import { openFiles } from './files';
 import { migrateDatabase } from './migrations';
 
 const USER_MIGRATIONS = [];
@@ -27,6 +28,8 @@ export const openUserStorage = async (device, userId) => {
   await migrateDatabase(database, USER_MIGRATIONS);
   return {
     caches: createRepository(database, 'cache'),
+    files: openFiles(device),
+    media: createRepository(database, 'media'),
     records: createRepository(database, 'record'),
     templateDrafts: createRepository(database, 'templateDraft'),
     templateVersions: createRepository(database, 'templateVersion'),

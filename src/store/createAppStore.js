@@ -4,6 +4,7 @@ import { createApiClient } from '../api/client';
 import cachesSlice from './cachesSlice';
 import connectivitySlice from './connectivitySlice';
 import { userDataCleared } from './lifecycleActions';
+import mediaSlice from './mediaSlice';
 import { onlineApi } from './onlineApi';
 import preferencesSlice from './preferencesSlice';
 import queueSlice from './queueSlice';
@@ -14,6 +15,7 @@ import templateVersionsSlice from './templateVersionsSlice';
 const reduceSlices = combineSlices(
   cachesSlice,
   connectivitySlice,
+  mediaSlice,
   onlineApi,
   preferencesSlice,
   queueSlice,

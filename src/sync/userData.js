@@ -27,6 +27,7 @@ export const readUserData = async storage => {
     records: records.values,
     unreadableCount: records.unreadableKeys.length,
     caches: caches.values,
+    media: (await storage.media.readAll()).values,
     templateVersions: (await storage.templateVersions.readAll()).values,
   };
 };

@@ -1,1 +1,4 @@
-export const createFakeSharing = () => ({});
+export const createFakeSharing = () => ({
+  shareFile: jest.fn(async () => {}),
+  shareText: jest.fn(async () => {}),
+});
