@@ -98,6 +98,32 @@ def upgrade() -> None:
         op.f("ix_group_memberships_group_id"), "group_memberships", ["group_id"], unique=False
     )
     op.create_table(
+        "media",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("submission_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("content_type", sa.Text(), nullable=False),
+        sa.Column("bytes", sa.Integer(), nullable=False),
+        sa.Column("sha256", sa.Text(), nullable=False),
+        sa.Column("received_bytes", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("part_keys", postgresql.ARRAY(sa.Text()), server_default="{}", nullable=False),
+        sa.Column("is_personal", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("claimed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_media_author_id")),
+        sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_media_org_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_media")),
+    )
+    op.create_index(
+        op.f("ix_media_created_at"),
+        "media",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("claimed_at IS NULL"),
+    )
+    op.create_table(
         "sign_in_codes",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("code_hash", sa.Text(), nullable=False),
@@ -197,6 +223,12 @@ def downgrade() -> None:
     op.drop_table("submissions")
     op.drop_table("template_versions")
     op.drop_table("sign_in_codes")
+    op.drop_index(
+        op.f("ix_media_created_at"),
+        table_name="media",
+        postgresql_where=sa.text("claimed_at IS NULL"),
+    )
+    op.drop_table("media")
     op.drop_index(op.f("ix_group_memberships_group_id"), table_name="group_memberships")
     op.drop_table("group_memberships")
     op.drop_index(op.f("ix_access_tokens_user_id"), table_name="access_tokens")

@@ -25,6 +25,9 @@ class FileStore(Protocol):
     def delete_file(self, key: str) -> None:
         """Delete a file. An unknown key is not an error."""
 
+    def delete_directory(self, key: str) -> None:
+        """Delete every file whose key starts with `key` and a slash."""
+
 
 class DirectoryFileStore:
     def __init__(self, root: Path) -> None:
@@ -50,6 +53,10 @@ class DirectoryFileStore:
     def delete_file(self, key: str) -> None:
         (self.root / key).unlink(missing_ok=True)
 
+    def delete_directory(self, key: str) -> None:
+        if (self.root / key).exists():
+            shutil.rmtree(self.root / key)
+
 
 class S3FileStore:
     """Credentials and endpoint come from boto3's standard AWS_* environment variables."""
@@ -72,6 +79,12 @@ class S3FileStore:
 
     def delete_file(self, key: str) -> None:
         self.client.delete_object(Bucket=self.bucket, Key=self.prefix + key)
+
+    def delete_directory(self, key: str) -> None:
+        paginator = self.client.get_paginator("list_objects_v2")
+        for page in paginator.paginate(Bucket=self.bucket, Prefix=f"{self.prefix}{key}/"):
+            for stored in page.get("Contents", []):
+                self.client.delete_object(Bucket=self.bucket, Key=stored["Key"])
 
 
 def create_file_store(settings: Settings) -> FileStore:

@@ -1,3 +1,6 @@
-from waypost.core.jobs import PeriodicJob
+from datetime import timedelta
 
-MEDIA_JOBS: list[PeriodicJob] = []
+from waypost.core.jobs import PeriodicJob
+from waypost.media.deletion import delete_unclaimed_media
+
+MEDIA_JOBS = [PeriodicJob(delete_unclaimed_media, timedelta(hours=1))]

@@ -9,7 +9,7 @@ from waypost.auth.dependencies import CurrentPrincipal
 from waypost.core.errors import ApiError
 from waypost.core.paging import Page
 from waypost.core.resources import DatabaseSession
-from waypost.submissions import batches, reading, revisions, writing
+from waypost.submissions import batches, media_router, reading, revisions, writing
 from waypost.submissions.schemas import (
     DeletionAcknowledgement,
     RevisionRead,
@@ -20,10 +20,11 @@ from waypost.submissions.schemas import (
     WriteAcknowledgement,
 )
 
-router = APIRouter(prefix="/submissions", tags=["submissions"])
+router = APIRouter(tags=["submissions"])
+router.include_router(media_router.router)
 
 
-@router.post("")
+@router.post("/submissions")
 async def create_submission(
     body: SubmissionWrite, session: DatabaseSession, principal: CurrentPrincipal
 ) -> WriteAcknowledgement:
@@ -31,7 +32,7 @@ async def create_submission(
     return await writing.save_submission(session, principal=principal, write=body)
 
 
-@router.post("/batch")
+@router.post("/submissions/batch")
 async def save_submission_batch(
     body: SubmissionBatch, session: DatabaseSession, principal: CurrentPrincipal
 ) -> SubmissionBatchResult:
@@ -39,7 +40,7 @@ async def save_submission_batch(
     return await batches.save_batch(session, principal=principal, items=body.items)
 
 
-@router.get("")
+@router.get("/submissions")
 async def list_submissions(
     query: Annotated[reading.SubmissionListQuery, Query()],
     session: DatabaseSession,
@@ -49,14 +50,14 @@ async def list_submissions(
     return await reading.list_submissions(session, principal=principal, query=query)
 
 
-@router.get("/{submission_id}")
+@router.get("/submissions/{submission_id}")
 async def get_submission(
     submission_id: UUID, session: DatabaseSession, principal: CurrentPrincipal
 ) -> SubmissionRead:
     return await reading.get_submission(session, principal=principal, submission_id=submission_id)
 
 
-@router.put("/{submission_id}")
+@router.put("/submissions/{submission_id}")
 async def update_submission(
     submission_id: UUID,
     body: SubmissionWrite,
@@ -69,7 +70,7 @@ async def update_submission(
     return await writing.save_submission(session, principal=principal, write=body)
 
 
-@router.delete("/{submission_id}")
+@router.delete("/submissions/{submission_id}")
 async def delete_submission(
     submission_id: UUID, session: DatabaseSession, principal: CurrentPrincipal
 ) -> DeletionAcknowledgement:
@@ -79,7 +80,7 @@ async def delete_submission(
     return DeletionAcknowledgement(id=submission_id, deleted_at=deleted_at)
 
 
-@router.get("/{submission_id}/revisions")
+@router.get("/submissions/{submission_id}/revisions")
 async def list_revisions(
     submission_id: UUID, session: DatabaseSession, principal: CurrentPrincipal
 ) -> Page[RevisionRead]:

@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypost.core.errors import ApiError, NotFoundError
 from waypost.submissions.creation import insert_new_submissions
+from waypost.submissions.media_claims import claim_media, find_media_error, lock_referenced_media
 from waypost.submissions.models import SubmissionRevision
 from waypost.submissions.revisions import add_revision, lock_submission
 from waypost.submissions.schemas import SubmissionWrite, WriteAcknowledgement
@@ -25,6 +26,10 @@ async def save_submissions(
     validations = await validate_writes(session, principal=principal, writes=writes)
     valid_writes = [result for result in validations.values() if isinstance(result, ValidWrite)]
     created_keys = await insert_new_submissions(session, valid_writes=valid_writes)
+    created_writes = [
+        valid for valid in valid_writes if (valid.write.id, valid.write.revision_id) in created_keys
+    ]
+    await claim_media(session, valid_writes=created_writes)
     submission_ids_by_task_id = {
         write.task_id: write.id
         for write in writes
@@ -63,6 +68,14 @@ async def validate_writes(
             validations[write.id, write.revision_id] = validate_write(write, context)
         except ApiError as error:
             validations[write.id, write.revision_id] = error
+
+    valid_writes = [result for result in validations.values() if isinstance(result, ValidWrite)]
+    media_by_id = await lock_referenced_media(
+        session, author_id=principal.user_id, valid_writes=valid_writes
+    )
+    for valid in valid_writes:
+        if media_error := find_media_error(valid, media_by_id):
+            validations[valid.write.id, valid.write.revision_id] = media_error
     return validations
 
 
@@ -91,6 +104,7 @@ async def apply_to_stored_submission(
         raise NotFoundError("submission", submission_id)
 
     await add_revision(session, principal=principal, submission=submission, valid=validation)
+    await claim_media(session, valid_writes=[validation])
     return submission.revision_id
 
 
