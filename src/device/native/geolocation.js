@@ -1,1 +1,94 @@
-export default {};
+import Geolocation from '@react-native-community/geolocation';
+import { Linking, Platform } from 'react-native';
+
+// On a phone without Play services, the library keeps Android's own location manager.
+Geolocation.setRNConfiguration({
+  skipPermissionRequests: true,
+  authorizationLevel: 'whenInUse',
+  enableBackgroundLocationUpdates: false,
+  locationProvider: 'playServices',
+});
+
+const WATCH_OPTIONS = {
+  enableHighAccuracy: true,
+  distanceFilter: 0,
+  maximumAge: 0,
+  interval: 1000,
+  fastestInterval: 1000,
+};
+
+// The library has one error code for "no signal yet" and "switched off". Only the messages differ.
+const SERVICE_DISABLED_MESSAGES = [
+  'Location services disabled.',
+  'No location provider available.',
+  'Location not available (FusedLocationProvider/settings).',
+];
+
+const isServiceDisabledError = error =>
+  SERVICE_DISABLED_MESSAGES.includes(error.message);
+
+const watchers = new Set();
+let watchId = null;
+
+const reportPosition = ({ coords, timestamp, mocked }) => {
+  // iOS marks an invalid coordinate with a negative accuracy.
+  if (coords.accuracy < 0) {
+    return;
+  }
+  const fix = {
+    lat: coords.latitude,
+    lng: coords.longitude,
+    accuracyMeters: coords.accuracy,
+    timestamp,
+    isMocked: Boolean(mocked),
+  };
+  watchers.forEach(watcher => watcher.onFix(fix));
+};
+
+const reportError = error => {
+  if (isServiceDisabledError(error)) {
+    watchers.forEach(watcher => watcher.onServiceDisabled());
+  }
+};
+
+// All watchers share one watch, because the library gives overlapping watches the same id.
+// It is restarted for a new watcher, because a disabled service is reported only at the start.
+const restartWatch = () => {
+  Geolocation.clearWatch(watchId);
+  watchId =
+    watchers.size > 0
+      ? Geolocation.watchPosition(reportPosition, reportError, WATCH_OPTIONS)
+      : null;
+};
+
+export default {
+  /**
+   * `watcher` has `onFix({ lat, lng, accuracyMeters, timestamp, isMocked })` and
+   * `onServiceDisabled()`. Returns the function that stops the watch.
+   */
+  watchPosition: watcher => {
+    watchers.add(watcher);
+    restartWatch();
+    return () => {
+      watchers.delete(watcher);
+      restartWatch();
+    };
+  },
+
+  /** iOS reports the permission as denied while Location Services is off. This tells them apart. */
+  isDeniedByDisabledService: async () =>
+    Platform.OS === 'ios' &&
+    new Promise(resolve => {
+      Geolocation.getCurrentPosition(
+        () => resolve(false),
+        error => resolve(isServiceDisabledError(error)),
+        { timeout: 1000 },
+      );
+    }),
+
+  /** iOS has no public link to the Location Services page. */
+  openServiceSettings: () =>
+    Platform.OS === 'android'
+      ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
+      : Linking.openSettings(),
+};

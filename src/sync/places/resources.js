@@ -1,1 +1,3 @@
-export const PLACE_RESOURCES = [];
+import { fetchPlaces } from '../../api/places';
+
+export const PLACE_RESOURCES = [{ name: 'places', fetchEntry: fetchPlaces }];
