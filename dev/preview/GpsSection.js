@@ -19,7 +19,11 @@ const GpsSection = () => (
       label="Position"
       options={POSITION_OPTIONS}
     />
-    <SimulationSelect name="gpsSignal" label="Signal" options={SIGNAL_OPTIONS} />
+    <SimulationSelect
+      name="gpsSignal"
+      label="Signal"
+      options={SIGNAL_OPTIONS}
+    />
     <SimulationCheckbox name="isGpsDisabled" label="Location switched off" />
     <SimulationCheckbox name="isGpsMocked" label="Mock location app" />
   </section>

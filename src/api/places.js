@@ -30,7 +30,10 @@ export const fetchPlaces = async (api, { etag }) => {
   if (!revisionEntry) {
     return null;
   }
-  return { etag: revisionEntry.etag, data: { items: await listAllPlaces(api) } };
+  return {
+    etag: revisionEntry.etag,
+    data: { items: await listAllPlaces(api) },
+  };
 };
 
 /**

@@ -34,7 +34,10 @@ const usePositionWatch = isEnabled => {
     const onFix = fix => {
       const now = Date.now();
       if (isFreshFix(fix, now)) {
-        setState({ ...INITIAL_STATE, position: convertFixToPosition(fix, now) });
+        setState({
+          ...INITIAL_STATE,
+          position: convertFixToPosition(fix, now),
+        });
         clearTimeout(expiryTimeout);
         expiryTimeout = setTimeout(
           () => setState(INITIAL_STATE),

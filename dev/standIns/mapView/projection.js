@@ -6,7 +6,8 @@ const MAX_SCALE = 256 * 2 ** 20;
 const clampNumber = (number, min, max) => Math.min(Math.max(number, min), max);
 
 export const projectPosition = ({ lat, lng }) => {
-  const radians = (clampNumber(lat, -MAX_LATITUDE, MAX_LATITUDE) * Math.PI) / 180;
+  const radians =
+    (clampNumber(lat, -MAX_LATITUDE, MAX_LATITUDE) * Math.PI) / 180;
   return {
     x: lng / 360 + 0.5,
     y: 0.5 - Math.asinh(Math.tan(radians)) / (2 * Math.PI),

@@ -38,7 +38,11 @@ const useCamera = ({ region, size, onRegionChange }) => {
         dragStart.current = null;
       } else if (start) {
         moveCamera(
-          panCamera(start.camera, clientX - start.clientX, clientY - start.clientY),
+          panCamera(
+            start.camera,
+            clientX - start.clientX,
+            clientY - start.clientY,
+          ),
         );
       }
     },

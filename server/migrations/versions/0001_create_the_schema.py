@@ -39,6 +39,22 @@ def upgrade() -> None:
         sa.UniqueConstraint("org_id", "name", name=op.f("uq_groups_org_id_name")),
     )
     op.create_table(
+        "places",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("is_archived", sa.Boolean(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_places_org_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_places")),
+    )
+    op.create_index(
+        op.f("ix_places_org_id_name_id"), "places", ["org_id", "name", "id"], unique=False
+    )
+    op.create_table(
         "templates",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
@@ -237,6 +253,8 @@ def downgrade() -> None:
     op.drop_table("users")
     op.drop_index(op.f("ix_templates_org_id"), table_name="templates")
     op.drop_table("templates")
+    op.drop_index(op.f("ix_places_org_id_name_id"), table_name="places")
+    op.drop_table("places")
     op.drop_table("groups")
     op.drop_table("rate_limit_windows")
     op.drop_table("organisations")

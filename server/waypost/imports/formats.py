@@ -6,7 +6,6 @@ from contextlib import contextmanager
 from io import BytesIO, StringIO
 from zipfile import ZipFile
 
-import filetype
 from openpyxl import load_workbook
 
 from waypost.core.errors import ApiError
@@ -30,9 +29,6 @@ def decode_text(content: bytes) -> str:
     try:
         return content.decode("utf-8-sig")
     except UnicodeDecodeError as error:
-        if media_type := filetype.guess_mime(content):
-            message = f"file of media_type={media_type} is neither CSV nor XLSX"
-            raise ImportFileError("import_unreadable", message) from error
         message = f"file is not UTF-8 at byte offset={error.start}; save it as CSV UTF-8 or XLSX"
         raise ImportFileError("import_not_utf8", message) from error
 

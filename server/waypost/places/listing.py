@@ -49,7 +49,7 @@ async def list_places(session: AsyncSession, *, org_id: UUID, query: PlaceQuery)
 
     rows = (await session.execute(statement)).all()
     page_rows = rows[: query.limit]
-    page = Page(items=[PlaceRead.model_validate(row) for row in page_rows])
+    page = Page[PlaceRead](items=[PlaceRead.model_validate(row) for row in page_rows])
     if len(rows) > query.limit:
         page.next_cursor = encode_cursor((page_rows[-1].sort_key, page_rows[-1].id))
     return page
