@@ -7,6 +7,7 @@ import appConfig from './app.json';
 import { resolveApiBaseUrl } from './src/api/baseUrl';
 import device from './src/device/native';
 import { createAppStore } from './src/store/createAppStore';
+import { clearNotificationsIfSignedOut } from './src/sync/notifications/localNotifications';
 import { syncInBackground } from './src/sync/triggers';
 
 const apiBaseUrl = resolveApiBaseUrl({
@@ -18,4 +19,9 @@ const store = createAppStore({ device, apiBaseUrl });
 const Root = () => <App device={device} store={store} />;
 
 AppRegistry.registerComponent(appConfig.name, () => Root);
-device.backgroundFetch.registerTask(() => store.dispatch(syncInBackground()));
+device.notifications.registerEventHandlers();
+device.backgroundFetch.registerTask(async () => {
+  await store.dispatch(syncInBackground());
+  // The server can end the session while no screen is mounted.
+  await store.dispatch(clearNotificationsIfSignedOut());
+});

@@ -6,6 +6,10 @@ import './preview/preview.css';
 import Workbench from './preview/Workbench';
 import device from './standIns';
 import apiAdapter from './standIns/apiAdapter';
+import {
+  addSimulatedNotifications,
+  receivePushEvents,
+} from './standIns/simulatedPushEvents';
 import { updateSimulation } from './standIns/simulation';
 
 // A wider window shows the workbench, whose phone frame loads this page at phone width.
@@ -15,8 +19,9 @@ const createApp = () => {
   const store = createAppStore({
     device,
     apiBaseUrl: process.env.API_URL,
-    apiAdapter,
+    apiAdapter: addSimulatedNotifications(apiAdapter),
   });
+  receivePushEvents(store);
 
   // Browser tests call these.
   window.updateSimulation = updateSimulation;

@@ -269,6 +269,67 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/notifications": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * List Notifications
+         * @description Newest first.
+         */
+        get: operations["list_notifications"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/notifications/read": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Mark Notifications Read
+         * @description Idempotent. Unknown ids are ignored.
+         */
+        post: operations["mark_notifications_read"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/notifications/stream": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Stream Events
+         * @description Server-sent events: `refresh` on connecting and when the user's data changes, otherwise
+         *     `heartbeat` every 30 s. The stream ends once the token is no longer accepted.
+         */
+        get: operations["stream_events"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/places": {
         parameters: {
             query?: never;
@@ -1131,6 +1192,67 @@ export interface components {
              */
             type: "multiChoice";
         };
+        /** NotificationDetails */
+        NotificationDetails: {
+            /**
+             * Start
+             * @description The task's start.
+             */
+            start?: string | null;
+            /**
+             * Occurrencecount
+             * @description Above 1 for a series of tasks.
+             * @default 1
+             */
+            occurrenceCount: number;
+            /**
+             * Format
+             * @description The report's file format.
+             */
+            format?: string | null;
+        };
+        /**
+         * NotificationKind
+         * @enum {string}
+         */
+        NotificationKind: "taskAssigned" | "taskRescheduled" | "taskCancelled" | "reportReady";
+        /** NotificationPage */
+        NotificationPage: {
+            /** Unreadcount */
+            unreadCount: number;
+            /** Items */
+            items: components["schemas"]["NotificationRead"][];
+            /** Nextcursor */
+            nextCursor?: string | null;
+        };
+        /** NotificationRead */
+        NotificationRead: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            kind: components["schemas"]["NotificationKind"];
+            /**
+             * Title
+             * @description The task's title, or the name of the report's template.
+             */
+            title: string;
+            /**
+             * Subjectid
+             * Format: uuid
+             * @description The id of the task or report.
+             */
+            subjectId: string;
+            details: components["schemas"]["NotificationDetails"];
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /** Readat */
+            readAt: string | null;
+        };
         /** NumberField */
         NumberField: {
             /** Id */
@@ -1422,6 +1544,19 @@ export interface components {
              * @enum {string}
              */
             type: "rating";
+        };
+        /** ReadReceipt */
+        ReadReceipt: {
+            /**
+             * Ids
+             * @default []
+             */
+            ids: string[];
+            /**
+             * Createduntil
+             * @description Also marks every notification created up to this instant.
+             */
+            createdUntil?: string | null;
         };
         /** RevisionRead */
         RevisionRead: {
@@ -2027,6 +2162,11 @@ export interface components {
              * @enum {string}
              */
             type: "time";
+        };
+        /** UnreadCount */
+        UnreadCount: {
+            /** Unreadcount */
+            unreadCount: number;
         };
         /**
          * UploadProgress
@@ -2845,6 +2985,100 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    list_notifications: {
+        parameters: {
+            query?: {
+                limit?: number;
+                cursor?: string | null;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["NotificationPage"];
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    mark_notifications_read: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ReadReceipt"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["UnreadCount"];
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    stream_events: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "text/event-stream": string;
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "text/event-stream": components["schemas"]["ErrorBody"];
                 };
             };
         };

@@ -1,9 +1,14 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useTheme } from '../theme';
 import HomeDrawer from './HomeDrawer';
+import NotificationObserver from './NotificationObserver';
 import { ROUTES } from './routes';
 import { STACK_SCREENS } from './stackScreens';
 
@@ -30,9 +35,15 @@ const AppNavigator = () => {
   const theme = useTheme();
   const navigationTheme = useMemo(() => buildNavigationTheme(theme), [theme]);
   const isMotionReduced = useReducedMotion();
+  const navigationRef = useNavigationContainerRef();
+  const [isReady, setIsReady] = useState(false);
 
   return (
-    <NavigationContainer theme={navigationTheme}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigationTheme}
+      onReady={() => setIsReady(true)}
+    >
       <Stack.Navigator
         screenOptions={isMotionReduced ? STILL_SCREEN_OPTIONS : SCREEN_OPTIONS}
       >
@@ -41,6 +52,7 @@ const AppNavigator = () => {
           <Stack.Screen key={name} name={name} component={component} />
         ))}
       </Stack.Navigator>
+      {isReady && <NotificationObserver navigation={navigationRef} />}
     </NavigationContainer>
   );
 };

@@ -6,6 +6,7 @@ import LicenceExpiredScreen from '../screens/SignIn/LicenceExpiredScreen';
 import SignInScreen from '../screens/SignIn/SignInScreen';
 import StartFailedScreen from '../screens/SignIn/StartFailedScreen';
 import { selectSessionStatus } from '../store/sessionSlice';
+import { clearNotificationsIfSignedOut } from '../sync/notifications/localNotifications';
 import {
   selectHasUser,
   startApp,
@@ -29,7 +30,8 @@ const SessionGate = () => {
   const { statusBarStyle } = useTheme();
   const dispatch = useDispatch();
   const hasUser = useSelector(selectHasUser);
-  const StatusScreen = SCREENS_BY_STATUS[useSelector(selectSessionStatus)];
+  const status = useSelector(selectSessionStatus);
+  const StatusScreen = SCREENS_BY_STATUS[status];
 
   useEffect(() => {
     dispatch(startApp());
@@ -40,6 +42,10 @@ const SessionGate = () => {
     () => (hasUser ? dispatch(startForegroundSync()) : undefined),
     [dispatch, hasUser],
   );
+
+  useEffect(() => {
+    dispatch(clearNotificationsIfSignedOut());
+  }, [dispatch, status]);
 
   return (
     <View style={styles.root}>

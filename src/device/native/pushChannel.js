@@ -1,1 +1,3 @@
-export default {};
+import { createEventStreamChannel } from '../../api/eventStream';
+
+export default createEventStreamChannel();

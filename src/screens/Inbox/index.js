@@ -1,1 +1,6 @@
-export default {};
+import { ROUTES } from '../../navigation/routes';
+import InboxScreen from './InboxScreen';
+
+export default {
+  [ROUTES.inbox]: InboxScreen,
+};

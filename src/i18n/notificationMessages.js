@@ -1,0 +1,19 @@
+import { formatLongDay, formatPair, formatTime } from './format';
+import i18next from './index';
+
+/** The line under a notification's title. It names the date, because "Tomorrow" would go stale. */
+export const getNotificationMessage = ({ kind, details }) => {
+  const { start, occurrenceCount = 1, format } = details;
+
+  if (start) {
+    return i18next.t(`notifications.messages.${kind}`, {
+      count: occurrenceCount,
+      start: formatPair(formatLongDay(start), formatTime(start)),
+    });
+  }
+  return format
+    ? i18next.t('notifications.messages.reportReady', {
+        fileFormat: format.toUpperCase(),
+      })
+    : i18next.t(`notifications.kinds.${kind}`);
+};

@@ -1,0 +1,63 @@
+import { useEffect } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { useDevice } from '../device/DeviceContext';
+import useNotificationPermission from '../hooks/useNotificationPermission';
+import { selectReminderMinutes } from '../store/selectors/notifications';
+import { selectUser } from '../store/sessionSlice';
+import { captureErrorCode } from '../sync/expectedErrors';
+import { watchPushEvents } from '../sync/notifications/pushEvents';
+import { markNotificationRead } from '../sync/notifications/readReceipts';
+import { rescheduleReminders } from '../sync/notifications/reminders';
+import { navigateToSubject } from './notificationRoutes';
+
+const usePushEvents = () => {
+  const dispatch = useDispatch();
+  const { isOnline, isWifi } = useSelector(state => state.connectivity);
+
+  // A connection does not survive a switch between Wi-Fi and mobile data.
+  useEffect(
+    () => (isOnline ? dispatch(watchPushEvents()) : undefined),
+    [dispatch, isOnline, isWifi],
+  );
+};
+
+const useReminders = () => {
+  const dispatch = useDispatch();
+  const reminderMinutes = useSelector(selectReminderMinutes);
+  const { status } = useNotificationPermission();
+
+  useEffect(() => {
+    dispatch(rescheduleReminders());
+  }, [dispatch, reminderMinutes, status]);
+};
+
+const useNotificationPresses = navigation => {
+  const dispatch = useDispatch();
+  const { notifications } = useDevice();
+  const userId = useSelector(selectUser).id;
+
+  useEffect(
+    () =>
+      notifications.subscribeToPresses(data => {
+        if (data.userId !== userId) {
+          return;
+        }
+        navigation.dispatch(navigateToSubject(data));
+        if (data.notificationId) {
+          captureErrorCode(dispatch(markNotificationRead(data.notificationId)));
+        }
+      }),
+    [dispatch, navigation, notifications, userId],
+  );
+};
+
+/** Connects a signed-in user to push events, reminders and presses. `navigation` must be ready. */
+const NotificationObserver = ({ navigation }) => {
+  usePushEvents();
+  useReminders();
+  useNotificationPresses(navigation);
+
+  return null;
+};
+
+export default NotificationObserver;
