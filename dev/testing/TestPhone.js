@@ -3,6 +3,7 @@ import { connectivityChanged } from '../../src/store/connectivitySlice';
 import { createAppStore } from '../../src/store/createAppStore';
 import { selectRecord } from '../../src/store/queueSlice';
 import { saveDraft, submitDraft } from '../../src/sync/drafts';
+import { storeMedia } from '../../src/sync/media/localMedia';
 import { requestSignInCode, signInWithCode } from '../../src/sync/session';
 import { syncNow } from '../../src/sync/synchronize';
 import { startApp } from '../../src/sync/triggers';
@@ -13,6 +14,13 @@ import {
   buildUser,
 } from './builders';
 import { createFakeDevice } from './fakes';
+
+const CONTENT_TYPES = {
+  photo: 'image/jpeg',
+  signature: 'image/png',
+  video: 'video/mp4',
+  file: 'application/pdf',
+};
 
 /** Lets pending promises and due timers run, after advancing the fake clock by `delayMs`. */
 export const advanceTime = (delayMs = 0) =>
@@ -86,8 +94,12 @@ export default class TestPhone {
     return this.selectState(selectRecord, id);
   }
 
-  async setOnline(isOnline) {
-    this.device.connectivity.setStatus({ isOnline });
+  setOnline(isOnline) {
+    return this.setConnectivity({ isOnline });
+  }
+
+  async setConnectivity(changes) {
+    this.device.connectivity.setStatus(changes);
     this.dispatch(
       connectivityChanged(await this.device.connectivity.getStatus()),
     );
@@ -102,6 +114,18 @@ export default class TestPhone {
       values: { store: 'Quayside Market' },
       ...attributes,
     };
+  }
+
+  /** Stores `content` as a capture does. Resolves to the item for the answer. */
+  storeMedia({ kind = 'photo', content, ...attributes }) {
+    return this.dispatch(
+      storeMedia({
+        kind,
+        contentType: CONTENT_TYPES[kind],
+        uri: this.device.files.createTemporaryFile(content),
+        ...attributes,
+      }),
+    );
   }
 
   /** Resolves to the draft's id. */

@@ -54,3 +54,19 @@ export const sumRemainingBytes = mediaList =>
     (total, media) => total + media.bytes - media.receivedBytes,
     0,
   );
+
+/** Describes the first incomplete file as number `position` of the `kindCount` files of its `kind`. */
+export const summarizeUpload = mediaList => {
+  const current =
+    mediaList.find(media => media.receivedBytes < media.bytes) ??
+    mediaList.at(-1);
+  const sameKind = mediaList.filter(media => media.kind === current.kind);
+  const totalBytes = sumBytes(mediaList);
+  return {
+    kind: current.kind,
+    position: sameKind.indexOf(current) + 1,
+    kindCount: sameKind.length,
+    sentBytes: totalBytes - sumRemainingBytes(mediaList),
+    totalBytes,
+  };
+};

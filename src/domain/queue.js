@@ -44,6 +44,13 @@ const applyTransientFailure = (record, { error, now }) => {
     : { ...record, ...failure, nextAttemptAt: now + delay };
 };
 
+/** The server has not applied the write. The first retry is immediate, and later ones back off. */
+const applyMissingMedia = (record, event) => ({
+  ...applyTransientFailure(record, event),
+  ...(record.failureCount === 0 && { nextAttemptAt: null }),
+  isOutcomeUnknown: false,
+});
+
 const applyRejection = (record, { error }) => ({
   ...record,
   status: 'failed',
@@ -70,8 +77,11 @@ export const transitionRecord = (record, event) => {
       return { ...record, isOutcomeUnknown: true };
     case 'attemptFailed':
       return applyTransientFailure(record, event);
+    case 'mediaMissing':
+      return applyMissingMedia(record, event);
     case 'rejected':
       return applyRejection(record, event);
+    case 'progressed':
     case 'requeued':
       return { ...record, ...WITHOUT_FAILURE, status: 'queued' };
     case 'reopened':

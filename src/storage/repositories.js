@@ -27,6 +27,7 @@ export const openUserStorage = async (device, userId) => {
   const database = openDatabase(device, `waypost-user-${userId}`);
   await migrateDatabase(database, USER_MIGRATIONS);
   return {
+    userId,
     caches: createRepository(database, 'cache'),
     files: openFiles(device),
     media: createRepository(database, 'media'),

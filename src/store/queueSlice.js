@@ -4,7 +4,12 @@ import { userDataLoaded } from './lifecycleActions';
 /** Drafts and unacknowledged writes. domain/queue.js describes a record. */
 const queueSlice = createSlice({
   name: 'queue',
-  initialState: { recordsById: {}, sendingIds: {}, unreadableCount: 0 },
+  initialState: {
+    recordsById: {},
+    // 'waiting' or 'sending', for each record that a job has taken.
+    jobStatusesById: {},
+    unreadableCount: 0,
+  },
   reducers: {
     recordsStored: (state, { payload: recordsById }) => {
       Object.assign(state.recordsById, recordsById);
@@ -12,17 +17,20 @@ const queueSlice = createSlice({
     recordsRemoved: (state, { payload: ids }) => {
       ids.forEach(id => delete state.recordsById[id]);
     },
-    sendingStarted: (state, { payload: ids }) => {
-      ids.forEach(id => (state.sendingIds[id] = true));
+    jobStarted: (state, { payload: ids }) => {
+      ids.forEach(id => (state.jobStatusesById[id] = 'waiting'));
     },
-    sendingFinished: (state, { payload: ids }) => {
-      ids.forEach(id => delete state.sendingIds[id]);
+    sendingStarted: (state, { payload: ids }) => {
+      ids.forEach(id => (state.jobStatusesById[id] = 'sending'));
+    },
+    jobFinished: (state, { payload: ids }) => {
+      ids.forEach(id => delete state.jobStatusesById[id]);
     },
   },
   extraReducers: builder => {
     builder.addCase(userDataLoaded, (_, { payload }) => ({
       recordsById: payload.records,
-      sendingIds: {},
+      jobStatusesById: {},
       unreadableCount: payload.unreadableCount,
     }));
   },
@@ -31,13 +39,17 @@ const queueSlice = createSlice({
 export const {
   recordsStored,
   recordsRemoved,
+  jobStarted,
   sendingStarted,
-  sendingFinished,
+  jobFinished,
 } = queueSlice.actions;
 
 export const selectRecordsById = state => state.queue.recordsById;
 export const selectRecord = (state, id) => state.queue.recordsById[id];
-export const selectIsSending = (state, id) => id in state.queue.sendingIds;
+export const selectHasActiveJob = (state, id) =>
+  id in state.queue.jobStatusesById;
+export const selectIsSending = (state, id) =>
+  state.queue.jobStatusesById[id] === 'sending';
 export const selectUnreadableCount = state => state.queue.unreadableCount;
 
 /** Most recently changed first. */

@@ -1,9 +1,9 @@
 import { getRetryDelay, RETRY_DELAYS_MS } from '../domain/queue';
 import {
-  selectIsSending,
+  jobFinished,
+  jobStarted,
+  selectHasActiveJob,
   selectQueuedRecords,
-  sendingFinished,
-  sendingStarted,
 } from '../store/queueSlice';
 import { captureErrorCode } from './expectedErrors';
 import { planDeletionJobs } from './jobs/deleteSubmissions';
@@ -29,7 +29,7 @@ const planJobs = (scope, records) =>
 /** Oldest first. */
 const getIdleRecords = state =>
   selectQueuedRecords(state)
-    .filter(record => !selectIsSending(state, record.id))
+    .filter(record => !selectHasActiveJob(state, record.id))
     .reverse();
 
 /** Jobs run side by side, so a slow or failing record never delays another. */
@@ -50,7 +50,7 @@ const createQueueWorker = scope => {
     try {
       storageErrorCode = await captureErrorCode(runJob(scope, job));
     } finally {
-      scope.dispatch(sendingFinished(job.records.map(record => record.id)));
+      scope.dispatch(jobFinished(job.records.map(record => record.id)));
     }
 
     // A storage failure leaves the records due, so an immediate restart would loop.
@@ -76,7 +76,7 @@ const createQueueWorker = scope => {
       records.filter((_, index) => delays[index] === 0),
     );
     scope.dispatch(
-      sendingStarted(jobs.flatMap(job => job.records.map(record => record.id))),
+      jobStarted(jobs.flatMap(job => job.records.map(record => record.id))),
     );
     for (const job of jobs) {
       const execution = executeJob(job).finally(() =>

@@ -5,6 +5,7 @@ import {
   selectRecord,
   selectRecords,
 } from '../store/queueSlice';
+import { removeSubmissionMedia } from './media/localMedia';
 
 // Storage is written before Redux, so the screen never shows an unsaved record as saved.
 // storeRecords and removeRecords are called inside scope.runExclusive.
@@ -23,6 +24,7 @@ export const removeRecords = async (scope, ids) => {
   if (ids.length > 0) {
     await scope.storage.records.removeMany(ids);
     scope.dispatch(recordsRemoved(ids));
+    await removeSubmissionMedia(scope, ids);
   }
 };
 

@@ -7,6 +7,7 @@ import { CACHED_RESOURCES, SESSION_RESOURCE } from './cachedResources';
 import { storeCacheEntry, updateCache } from './caches';
 import { captureErrorCode } from './expectedErrors';
 import { markLicenceActive } from './licence';
+import { pruneMediaCache, selectListedMediaIds } from './media/mediaCache';
 import { requeueRecords } from './records';
 
 const refreshResource = async (scope, resource) => {
@@ -36,9 +37,12 @@ const refreshResources = async scope => {
   await refreshResource(scope, SESSION_RESOURCE);
   await markLicenceActive(scope);
 
+  const previousMediaIds = selectListedMediaIds(scope.getState());
   const results = await Promise.allSettled(
     CACHED_RESOURCES.map(resource => refreshResource(scope, resource)),
   );
+  await captureErrorCode(pruneMediaCache(scope, previousMediaIds));
+
   const failure = results.find(result => result.status === 'rejected');
   if (failure) {
     throw failure.reason;

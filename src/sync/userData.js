@@ -1,4 +1,6 @@
+import { getUserCacheDirectory, SHARING_DIRECTORY } from '../domain/filePaths';
 import { captureErrorCode } from './expectedErrors';
+import { removeOrphanedMedia } from './media/orphanedMedia';
 import {
   listPublishedVersions,
   removeUnusedVersions,
@@ -11,7 +13,7 @@ export const readUserData = async storage => {
     storage.caches.readAll(),
   ]);
 
-  // The version that an unreadable record uses is unknown, so all versions are kept for it.
+  // The version and media of an unreadable record are unknown, so all of both are kept for it.
   if (records.unreadableKeys.length === 0) {
     const { templates, submissions } = caches.values;
     await captureErrorCode(
@@ -21,6 +23,7 @@ export const readUserData = async storage => {
         ...(submissions?.data.items ?? []),
       ]),
     );
+    await captureErrorCode(removeOrphanedMedia(storage, records.values));
   }
 
   return {
@@ -32,12 +35,15 @@ export const readUserData = async storage => {
   };
 };
 
-/** Removes the caches. Local records and their template versions stay for the user's return. */
+/** Removes the caches. Local records, with their template versions and media, stay for the user's return. */
 export const removeCachedUserData = async storage => {
   await storage.caches.removeMany(await storage.caches.listIds());
+  await storage.files.removePath(getUserCacheDirectory(storage.userId));
+  await storage.files.removePath(SHARING_DIRECTORY);
 
   const records = await storage.records.readAll();
   if (records.unreadableKeys.length === 0) {
     await removeUnusedVersions(storage, Object.values(records.values));
+    await removeOrphanedMedia(storage, records.values);
   }
 };

@@ -1,10 +1,34 @@
 import { buildLayout, listAnswers } from '../../../src/domain/forms/layout';
+import { listMediaItems } from '../../../src/domain/forms/mediaItems';
 import { findTitle } from '../../../src/domain/forms/summary';
 import {
   buildErrorResponse,
   buildPageResponse,
   buildResponse,
 } from '../responses';
+
+const findVersion = (data, { templateId, templateVersion }) =>
+  data.templateVersions.find(
+    item => item.templateId === templateId && item.version === templateVersion,
+  );
+
+const listMediaIds = (data, write) =>
+  listMediaItems(
+    listAnswers(buildLayout(findVersion(data, write).fields), write.values),
+  ).map(({ item }) => item.mediaId);
+
+const findMissingMediaError = (data, write) => {
+  const missingIds = listMediaIds(data, write).filter(id => {
+    const media = data.mediaById.get(id);
+    return !media || media.receivedBytes < media.bytes;
+  });
+  const fieldErrors = Object.fromEntries(
+    missingIds.map(id => [id, 'media_missing']),
+  );
+  return missingIds.length > 0
+    ? buildErrorResponse(409, 'media_missing', fieldErrors)
+    : null;
+};
 
 const buildSubmission = ({ data, user }, write) => {
   const {
@@ -16,9 +40,7 @@ const buildSubmission = ({ data, user }, write) => {
     createdAt,
     updatedAt,
   } = write;
-  const version = data.templateVersions.find(
-    item => item.templateId === templateId && item.version === templateVersion,
-  );
+  const version = findVersion(data, write);
 
   return {
     id,
@@ -39,7 +61,7 @@ const buildSubmission = ({ data, user }, write) => {
     consentedAt: write.consentedAt ?? null,
     withheldFieldIds: [],
     score: null,
-    mediaIds: [],
+    mediaIds: listMediaIds(data, write),
     lat: null,
     lng: null,
     placeName: null,
@@ -55,7 +77,8 @@ const saveWrite = (request, write) => {
   const isReplay = data.revisions.some(
     revision => revision.revisionId === revisionId,
   );
-  const rejection = data.rejectionsById.get(id);
+  const rejection =
+    data.rejectionsById.get(id) ?? findMissingMediaError(data, write);
 
   if (!isReplay && rejection) {
     return {

@@ -1,16 +1,18 @@
 import { Semaphore } from 'async-mutex';
 import { ApiError } from '../../api/errors';
 import { selectIsOnline } from '../../store/connectivitySlice';
+import { sendingStarted } from '../../store/queueSlice';
 import { selectSessionStatus } from '../../store/sessionSlice';
 import { applyQueueEvents } from '../records';
 
 /**
- * One request's worth of queued records.
+ * Queued records that are processed together. A job has either `uploadMedia` or `sendRecords`.
  *
  * @typedef {object} QueueJob
  * @property {import('../../domain/queue').LocalRecord[]} records
- * @property {Function} [prepareRecords] `(scope, records)`. The records stay editable during it.
- * @property {Function} sendRecords `(scope, records)`. Updates the caches for acknowledged
+ * @property {Function} [uploadMedia] `(scope)`. The records stay editable during it. Resolves to
+ *   `{ record, error }` for each failure; the other records stay queued for their next job.
+ * @property {Function} [sendRecords] `(scope, records)`. Updates the caches for acknowledged
  *   writes, then resolves to one `{ record, error }` each; `error` is an ApiError or null.
  */
 
@@ -31,27 +33,31 @@ const getOutcomeEvent = (scope, error) => {
   if (error.kind === 'rejected') {
     return { type: 'rejected', error };
   }
-  return canSendRequests(scope)
-    ? { type: 'attemptFailed', error, now: Date.now() }
-    : null;
+  const type =
+    error.code === 'media_missing' ? 'mediaMissing' : 'attemptFailed';
+  return canSendRequests(scope) ? { type, error, now: Date.now() } : null;
+};
+
+/** Waits for a free request slot. Resolves to null, without a request, if sending has paused. */
+export const runWriteRequest = (scope, sendRequest) =>
+  scope
+    .getInstance(createWriteSemaphore)
+    .runExclusive(() => (canSendRequests(scope) ? sendRequest() : null));
+
+const attemptWrite = async (scope, job) => {
+  const records = await applyQueueEvents(
+    scope,
+    job.records.map(record => ({ record, event: { type: 'attemptStarted' } })),
+  );
+  return records.length > 0 ? job.sendRecords(scope, records) : [];
 };
 
 const attemptJob = async (scope, job) => {
-  await job.prepareRecords?.(scope, job.records);
-
-  return scope.getInstance(createWriteSemaphore).runExclusive(async () => {
-    if (!canSendRequests(scope)) {
-      return [];
-    }
-    const records = await applyQueueEvents(
-      scope,
-      job.records.map(record => ({
-        record,
-        event: { type: 'attemptStarted' },
-      })),
-    );
-    return records.length > 0 ? job.sendRecords(scope, records) : [];
-  });
+  if (job.uploadMedia) {
+    return job.uploadMedia(scope);
+  }
+  scope.dispatch(sendingStarted(job.records.map(record => record.id)));
+  return (await runWriteRequest(scope, () => attemptWrite(scope, job))) ?? [];
 };
 
 /** @param {QueueJob} job */

@@ -3,8 +3,15 @@ import {
   createUnexpectedResponseError,
 } from '../../api/errors';
 import { saveSubmissionBatch } from '../../api/submissions';
+import {
+  selectMediaReferences,
+  selectPendingMedia,
+} from '../../store/selectors/media';
 import { selectUser } from '../../store/sessionSlice';
+import { moveMediaToCache } from '../media/mediaCache';
+import { handleMissingMedia } from '../media/missingMedia';
 import { addCachedSubmissions } from './submissionCache';
+import { planUploadJobs } from './uploadMedia';
 
 // Indexed by failureCount. Shrinking isolates a record that makes its whole batch fail.
 const BATCH_SIZES = [50, 10, 1];
@@ -54,13 +61,16 @@ const buildWrite = record => ({
   sentAt: new Date().toISOString(),
 });
 
-const buildSyncedSubmission = (record, user) => ({
+const buildSyncedSubmission = (state, record) => ({
   ...getSharedAttributes(record),
   status: 'synced',
   title: record.title,
   templateName: record.templateName,
-  authorId: user.id,
-  authorName: user.displayName,
+  authorId: selectUser(state).id,
+  authorName: selectUser(state).displayName,
+  mediaIds: selectMediaReferences(state, record).map(
+    ({ item }) => item.mediaId,
+  ),
   deletedAt: null,
 });
 
@@ -75,6 +85,13 @@ const getResultError = (record, result) => {
       );
 };
 
+const handleResult = async (scope, record, result) => {
+  const error = getResultError(record, result);
+  return error?.code === 'media_missing'
+    ? { record, error: await handleMissingMedia(scope, record, error) }
+    : { record, error };
+};
+
 const sendBatch = async (scope, records) => {
   const { items } = await saveSubmissionBatch(
     scope.api,
@@ -86,24 +103,36 @@ const sendBatch = async (scope, records) => {
     );
 
   // After a conflict another revision is current, and the next refresh downloads it.
-  const user = selectUser(scope.getState());
   await addCachedSubmissions(
     scope,
     records
       .filter(
         record => findResult(record)?.currentRevisionId === record.revisionId,
       )
-      .map(record => buildSyncedSubmission(record, user)),
+      .map(record => buildSyncedSubmission(scope.getState(), record)),
   );
 
-  return records.map(record => ({
-    record,
-    error: getResultError(record, findResult(record)),
-  }));
+  await moveMediaToCache(
+    scope,
+    records.filter(record => findResult(record)?.status === 'synced'),
+  );
+
+  return Promise.all(
+    records.map(record => handleResult(scope, record, findResult(record))),
+  );
 };
 
-export const planSaveJobs = records =>
-  splitIntoBatches(records).map(batch => ({
-    records: batch,
-    sendRecords: sendBatch,
-  }));
+/** A record is written once all its media is uploaded, so `synced` means that everything arrived. */
+export const planSaveJobs = (records, scope) => {
+  const state = scope.getState();
+  const writableRecords = records.filter(
+    record => selectPendingMedia(state, record).length === 0,
+  );
+  return [
+    ...splitIntoBatches(writableRecords).map(batch => ({
+      records: batch,
+      sendRecords: sendBatch,
+    })),
+    ...planUploadJobs(records, state),
+  ];
+};

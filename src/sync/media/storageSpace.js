@@ -11,6 +11,9 @@ import { createUserThunk } from '../userScope';
 const RESERVED_BYTES = 20 * MEBIBYTE;
 const MAX_CACHE_BYTES = 300 * MEBIBYTE;
 
+export const isStorageLow = freeBytes =>
+  freeBytes < MAX_MEDIA_BYTES.video + RESERVED_BYTES;
+
 /** Oldest first. */
 const listCachedFiles = async ({ storage, userId }) =>
   [

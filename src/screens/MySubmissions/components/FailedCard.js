@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import Button from '../../../components/Button';
 import DividedCard from '../../../components/DividedCard';
 import { Column, Row } from '../../../components/Layout';
@@ -7,6 +7,7 @@ import { getFailureMessage } from '../../../components/submissions/failureMessag
 import SubmissionRow from '../../../components/submissions/SubmissionRow';
 import Text from '../../../components/Text';
 import useAsyncAction from '../../../hooks/useAsyncAction';
+import { selectMediaReferences } from '../../../store/selectors/media';
 import { retryRecord } from '../../../sync/synchronize';
 import { makeStyles } from '../../../theme';
 
@@ -15,6 +16,13 @@ const FailedCard = ({ record }) => {
   const styles = useStyles();
   const dispatch = useDispatch();
   const [retrySending] = useAsyncAction(() => dispatch(retryRecord(record.id)));
+  const label = useSelector(
+    state =>
+      selectMediaReferences(state, record).find(
+        ({ path }) => record.fieldErrors[path] === record.errorCode,
+      )?.label,
+  );
+  const message = getFailureMessage(record);
 
   return (
     <DividedCard>
@@ -22,7 +30,9 @@ const FailedCard = ({ record }) => {
       <Row gap="md" style={styles.reason}>
         <Column fill>
           <Text variant="caption" color="textMuted">
-            {getFailureMessage(record)}
+            {label
+              ? t('mySubmissions.fieldFailure', { label, message })
+              : message}
           </Text>
         </Column>
         <Button

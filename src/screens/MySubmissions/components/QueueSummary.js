@@ -1,18 +1,28 @@
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import Button from '../../../components/Button';
 import { Column, Row } from '../../../components/Layout';
 import Text from '../../../components/Text';
+import { formatBytes } from '../../../i18n/formatBytes';
+import { selectQueuedBytes } from '../../../store/selectors/media';
 import { makeStyles } from '../../../theme';
 
 const QueueSummary = ({ records, onSync }) => {
   const { t } = useTranslation();
   const styles = useStyles();
+  const queuedBytes = useSelector(selectQueuedBytes);
+  const count = records.length;
 
   return (
     <Row gap="md" style={styles.row}>
       <Column fill>
         <Text variant="caption" color="textMuted">
-          {t('mySubmissions.waitingCount', { count: records.length })}
+          {queuedBytes > 0
+            ? t('mySubmissions.waitingCountWithSize', {
+                count,
+                size: formatBytes(queuedBytes),
+              })
+            : t('mySubmissions.waitingCount', { count })}
         </Text>
       </Column>
       <Button variant="link" label={t('sync.syncNow')} onPress={onSync} />
