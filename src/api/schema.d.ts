@@ -246,6 +246,81 @@ export interface paths {
         delete?: never;
         options?: never;
         head?: never;
+        /**
+         * Update Organisation
+         * @description Change the attributes that the body has. Either all of them change or none does.
+         */
+        patch: operations["update_organisation"];
+        trace?: never;
+    };
+    "/organisation/branding-options": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Branding Options */
+        get: operations["get_branding_options"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/organisation/logo": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Logo */
+        get: operations["get_logo"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/organisation/logo/content": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Logo Content */
+        get: operations["get_logo_content"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/organisation/logo/preview": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Preview Logo
+         * @description Check, trim and resize a JPEG, PNG or WebP of up to 15 MB. Nothing is stored.
+         */
+        post: operations["preview_logo"];
+        delete?: never;
+        options?: never;
+        head?: never;
         patch?: never;
         trace?: never;
     };
@@ -636,6 +711,13 @@ export interface components {
              * @enum {string}
              */
             type: "barcode";
+        };
+        /** BrandingOptions */
+        BrandingOptions: {
+            /** Timezones */
+            timeZones: components["schemas"]["TimeZoneOption"][];
+            /** Defaultmenu */
+            defaultMenu: components["schemas"]["MenuItem"][];
         };
         /** CalculatedField */
         CalculatedField: {
@@ -1044,6 +1126,21 @@ export interface components {
              */
             offersPlaces: boolean;
         };
+        /** Logo */
+        Logo: {
+            /** Pngbase64 */
+            pngBase64: string;
+            /**
+             * Aspectratio
+             * @description Width divided by height, from 1 to 4.
+             */
+            aspectRatio: number;
+            /**
+             * Islight
+             * @description Whether the logo needs a dark background.
+             */
+            isLight: boolean;
+        };
         /** LongTextField */
         LongTextField: {
             /** Id */
@@ -1324,12 +1421,38 @@ export interface components {
              * Format: date
              */
             licenceEnds: string;
+            /**
+             * Logourl
+             * @description A path on this API that needs a token.
+             */
+            logoUrl: string | null;
             /** Primarycolor */
             primaryColor: string;
             /** Secondarycolor */
             secondaryColor: string;
             /** Menu */
             menu: components["schemas"]["MenuItem"][];
+        };
+        /**
+         * OrganisationUpdate
+         * @description An absent or null attribute is unchanged, except that a null `logoBase64` removes it.
+         */
+        OrganisationUpdate: {
+            /** Name */
+            name?: string | null;
+            /** Timezone */
+            timeZone?: string | null;
+            /** Primarycolor */
+            primaryColor?: string | null;
+            /** Secondarycolor */
+            secondaryColor?: string | null;
+            /** Menu */
+            menu?: components["schemas"]["MenuItem"][] | null;
+            /**
+             * Logobase64
+             * @description A JPEG, PNG or WebP image.
+             */
+            logoBase64?: string | null;
         };
         /** Page[GroupRead] */
         Page_GroupRead_: {
@@ -2163,6 +2286,17 @@ export interface components {
              */
             type: "time";
         };
+        /** TimeZoneOption */
+        TimeZoneOption: {
+            /** Id */
+            id: string;
+            /** City */
+            city: string;
+            /** Country */
+            country: string | null;
+            /** Offsetminutes */
+            offsetMinutes: number;
+        };
         /** UnreadCount */
         UnreadCount: {
             /** Unreadcount */
@@ -2943,6 +3077,159 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["OrganisationRead"];
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    update_organisation: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["OrganisationUpdate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["OrganisationRead"];
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    get_branding_options: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["BrandingOptions"];
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    get_logo: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Logo"];
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    get_logo_content: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "image/png": string;
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    preview_logo: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/octet-stream": string;
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Logo"];
                 };
             };
             /** @description The request was refused */

@@ -1,9 +1,11 @@
 import { createSlice } from '@reduxjs/toolkit';
 
+export const THEME_MODES = ['system', 'light', 'dark'];
+
 /** Settings of the phone. They survive sign-out. */
 const preferencesSlice = createSlice({
   name: 'preferences',
-  initialState: { lastEmail: '' },
+  initialState: { lastEmail: '', themeMode: 'system', brand: null },
   reducers: {
     preferencesUpdated: (state, { payload }) => ({ ...state, ...payload }),
   },
@@ -17,5 +19,19 @@ export const savePreferences = changes => async (dispatch, _, services) => {
 };
 
 export const selectPreferences = state => state.preferences;
+export const selectThemeMode = state => state.preferences.themeMode;
+
+/** Calls `onChange(themeMode)` whenever the mode changes. Returns the function that stops it. */
+export const watchThemeMode = (store, onChange) => {
+  let previousMode = selectThemeMode(store.getState());
+
+  return store.subscribe(() => {
+    const themeMode = selectThemeMode(store.getState());
+    if (themeMode !== previousMode) {
+      previousMode = themeMode;
+      onChange(themeMode);
+    }
+  });
+};
 
 export default preferencesSlice;

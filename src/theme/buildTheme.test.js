@@ -17,6 +17,7 @@ const BACKGROUNDS_BY_TEXT_ROLE = {
     TONES.map(tone => [tone, ['surface', 'background', `${tone}Tint`]]),
   ),
   text: ['surface', 'background', ...TONES.map(tone => `${tone}Tint`)],
+  textMuted: ['surface', 'background', 'textMutedTint', 'accentTint'],
   onBrand: ['brand', 'brandGradientEnd'],
   onBrandMuted: ['brand', 'brandGradientEnd'],
   onPrimary: ['primary'],
@@ -85,4 +86,28 @@ describe.each(['light', 'dark'])('in %s mode', mode => {
       );
     });
   });
+});
+
+test.each([
+  ['#FFFFFF', 'light'],
+  ['#000000', 'dark'],
+])(
+  'fills controls with the secondary colour for %s in %s mode',
+  (primaryColor, mode) => {
+    const { colors } = buildTheme(
+      { primaryColor, secondaryColor: '#dc3545' },
+      mode,
+    );
+
+    expect(colors).toMatchObject({ brand: primaryColor, primary: '#dc3545' });
+  },
+);
+
+test.each([
+  ['#14284B', 'light-content'],
+  ['#FFD23F', 'dark-content'],
+])('sets the status bar on %s to %s', (primaryColor, expectedStyle) => {
+  const theme = buildTheme({ primaryColor, secondaryColor: '#dc3545' }, 'dark');
+
+  expect(theme.statusBarStyle).toBe(expectedStyle);
 });

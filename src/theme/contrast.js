@@ -6,8 +6,15 @@ extend([a11yPlugin]);
 
 export const MIN_TEXT_CONTRAST = 4.5;
 const LIGHTNESS_STEP = 0.02;
+const MAX_ACHROMATIC_CHANNEL_RANGE = 20;
 
 export const getContrast = (first, second) => colord(first).contrast(second);
+
+/** Whether `color` is white, black or nearly grey. */
+export const isAchromatic = color => {
+  const { r, g, b } = colord(color).toRgb();
+  return Math.max(r, g, b) - Math.min(r, g, b) <= MAX_ACHROMATIC_CHANNEL_RANGE;
+};
 
 /** `color` at `opacity` over `base`, as an opaque colour. */
 export const blendColors = (color, base, opacity) => {

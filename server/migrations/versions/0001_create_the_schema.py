@@ -19,6 +19,7 @@ def upgrade() -> None:
         sa.Column("primary_color", sa.Text(), nullable=False),
         sa.Column("secondary_color", sa.Text(), nullable=False),
         sa.Column("menu", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("logo_id", sa.Uuid(), nullable=True),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_organisations")),
     )
     op.create_table(

@@ -2,7 +2,7 @@
 
 from typing import Annotated, Any, Literal
 
-from pydantic import Field, StringConstraints
+from pydantic import AfterValidator, Field, StringConstraints
 
 from waypost.core.schemas import ApiModel, Sanitized
 
@@ -27,6 +27,20 @@ class MenuItem(ApiModel):
     icon: str = Field(pattern=r"^[a-z0-9-]{1,60}$")
     order: int = Field(ge=0, le=100)
     is_hidden: bool = False
+
+
+def normalize_menu(items: list[MenuItem]) -> list[MenuItem]:
+    """Validate a whole menu, sort it and number its items from 0."""
+    if sorted(item.key for item in items) != sorted(DEFAULT_ICONS):
+        raise ValueError(f"menu must have each of keys={list(DEFAULT_ICONS)} exactly once")
+    if any(item.key == "admin" and item.is_hidden for item in items):
+        raise ValueError("the item with key='admin' cannot have isHidden=true")
+
+    sorted_items = sorted(items, key=lambda item: item.order)
+    return [item.model_copy(update={"order": index}) for index, item in enumerate(sorted_items)]
+
+
+Menu = Annotated[list[MenuItem], AfterValidator(normalize_menu)]
 
 
 def build_default_menu() -> list[dict[str, Any]]:

@@ -56,7 +56,11 @@ const Header = ({ title, subtitle, action, onBack }) => {
 };
 
 const useStyles = makeStyles(({ colors, sizes, spacing }) => ({
-  header: { backgroundColor: colors.brand },
+  header: {
+    borderBottomWidth: 1,
+    borderColor: colors.brandBorder,
+    backgroundColor: colors.brand,
+  },
   row: { minHeight: sizes.header, paddingHorizontal: spacing.sm },
   spacer: { width: sizes.touchTarget },
 }));

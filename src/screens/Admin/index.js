@@ -1,1 +1,6 @@
-export default {};
+import { ROUTES } from '../../navigation/routes';
+import AdminScreen from './AdminScreen';
+
+export default {
+  [ROUTES.admin]: AdminScreen,
+};

@@ -1,1 +1,6 @@
-export default {};
+import { ROUTES } from '../../navigation/routes';
+import BrandingScreen from './BrandingScreen';
+
+export default {
+  [ROUTES.branding]: BrandingScreen,
+};

@@ -33,6 +33,7 @@ const DrawerContent = ({ navigation }) => {
       label: t('mySubmissions.title'),
       count: unsentCount,
     },
+    { route: ROUTES.records, icon: 'table-large', label: t('admin.records') },
     { route: ROUTES.settings, icon: 'tune', label: t('settings.title') },
   ];
 
@@ -93,7 +94,11 @@ const DrawerContent = ({ navigation }) => {
 
 const useStyles = makeStyles(({ colors }) => ({
   drawer: { flex: 1, backgroundColor: colors.surface },
-  brand: { backgroundColor: colors.brand },
+  brand: {
+    borderBottomWidth: 1,
+    borderColor: colors.brandBorder,
+    backgroundColor: colors.brand,
+  },
 }));
 
 export default DrawerContent;

@@ -24,6 +24,8 @@ const useStyles = makeStyles(({ colors, radii, spacing }) => ({
     paddingBottom: CARD_OVERLAP,
     borderBottomLeftRadius: radii.sheet,
     borderBottomRightRadius: radii.sheet,
+    borderBottomWidth: 1,
+    borderColor: colors.brandBorder,
     backgroundColor: colors.brand,
   },
   content: {

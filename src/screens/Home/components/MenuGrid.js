@@ -1,4 +1,4 @@
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Card from '../../../components/Card';
 import IconBadge from '../../../components/IconBadge';
 import { Column, Row } from '../../../components/Layout';
@@ -12,9 +12,10 @@ const LARGE_FONT_SCALE = 1.3;
 
 const MenuTile = ({ item, onPress }) => {
   const styles = useStyles();
+  const Container = onPress ? Touchable : View;
 
   return (
-    <Touchable onPress={onPress} style={styles.tile}>
+    <Container onPress={onPress} style={styles.tile}>
       <IconBadge icon={item.icon} size={52} />
       <Text
         variant="captionStrong"
@@ -24,14 +25,15 @@ const MenuTile = ({ item, onPress }) => {
       >
         {item.label}
       </Text>
-    </Touchable>
+    </Container>
   );
 };
 
-/** Three tiles a row. An item that is alone in its row spans it. */
+/** Three tiles a row. An item that is alone in its row spans it. Without `onSelect`, tiles are static. */
 const MenuGrid = ({ items, onSelect }) => {
   const columnCount =
     useWindowDimensions().fontScale > LARGE_FONT_SCALE ? 2 : 3;
+  const getPressHandler = item => onSelect && (() => onSelect(item));
 
   return (
     <Column gap="sm">
@@ -43,10 +45,10 @@ const MenuGrid = ({ items, onSelect }) => {
                 <ListRow
                   icon={item.icon}
                   title={item.label}
-                  onPress={() => onSelect(item)}
+                  onPress={getPressHandler(item)}
                 />
               ) : (
-                <MenuTile item={item} onPress={() => onSelect(item)} />
+                <MenuTile item={item} onPress={getPressHandler(item)} />
               )}
             </Card>
           ))}

@@ -2,10 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { useSelector } from 'react-redux';
 import { Column } from '../../../components/Layout';
 import OrganisationLogo from '../../../components/OrganisationLogo';
 import Text from '../../../components/Text';
 import { useDevice } from '../../../device/DeviceContext';
+import { selectBrand } from '../../../store/selectors/branding';
 import { makeStyles, useTheme } from '../../../theme';
 
 const MAX_COMPACT_HEIGHT = 700;
@@ -28,11 +30,13 @@ const BrandGradient = () => {
   );
 };
 
+/** Shows the brand of the last organisation on this phone, or Waypost's own. */
 const SignInLayout = ({ children }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { AwareScrollView } = useDevice().keyboard;
+  const brand = useSelector(selectBrand);
   const isTall = useWindowDimensions().height > MAX_COMPACT_HEIGHT;
 
   return (
@@ -54,10 +58,15 @@ const SignInLayout = ({ children }) => {
             { marginTop: insets.top },
           ]}
         >
-          <OrganisationLogo size={56} />
-          <Column gap="xs">
-            <Text variant="figure" color="onBrand" maxFontSizeMultiplier={1.3}>
-              {t('common.appName')}
+          <OrganisationLogo organisation={brand} size={56} />
+          <Column gap="xs" style={styles.titles}>
+            <Text
+              variant="figure"
+              color="onBrand"
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.3}
+            >
+              {brand?.name ?? t('common.appName')}
             </Text>
             <Text variant="input" color="onBrandMuted">
               {t('signIn.tagline')}
@@ -75,6 +84,7 @@ const SignInLayout = ({ children }) => {
 const useStyles = makeStyles(({ colors, radii, spacing }) => ({
   screen: { flex: 1, backgroundColor: colors.surface },
   hero: { padding: spacing.xl, paddingBottom: spacing.xl + radii.sheet },
+  titles: { alignSelf: 'stretch' },
   tallHero: {
     paddingTop: spacing.xl * 2.5,
     paddingBottom: spacing.xl * 1.5 + radii.sheet,

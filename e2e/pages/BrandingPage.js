@@ -1,0 +1,74 @@
+import { expect } from '@playwright/test';
+import BasePage from './BasePage';
+
+// The list starts a drag, and settles after one, on animation frames.
+const DRAG_DELAY_MS = 400;
+
+export default class BrandingPage extends BasePage {
+  static async open(home) {
+    await home.openMenuItem('Admin');
+    await home.getRow('Branding and menus').click();
+    return new BrandingPage(home.page);
+  }
+
+  getColorInput(label) {
+    return this.getInput(`${label}, hex code`);
+  }
+
+  openTab(name) {
+    return this.page.getByRole('tab', { name }).click();
+  }
+
+  selectOption(groupLabel, name) {
+    return this.page
+      .getByRole('radiogroup', { name: groupLabel })
+      .getByRole('radio', { name })
+      .click();
+  }
+
+  /** `source` is "gallery" or "files". */
+  async pickLogo(source, file) {
+    await this.getRow(/^Logo/).click();
+    const fileChooser = this.page.waitForEvent('filechooser');
+    await this.chooseInSheet(`Choose from ${source}`);
+    await (await fileChooser).setFiles(file);
+    await expect(this.getRow(/^Logo/)).toBeVisible();
+  }
+
+  async chooseMenuAction(label, action) {
+    await this.getRow(new RegExp(`^${label}`)).click();
+    await this.chooseInSheet(new RegExp(`^${action}`));
+  }
+
+  async renameMenuItem(label, newLabel) {
+    await this.chooseMenuAction(label, 'Rename');
+    await this.getInput('Name').fill(newLabel);
+    await this.chooseInSheet('Done');
+  }
+
+  async changeMenuIcon(label, iconLabel) {
+    await this.chooseMenuAction(label, 'Change icon');
+    await this.getInput('Search icons').fill(iconLabel);
+    await this.sheet
+      .getByRole('radio', { name: iconLabel, exact: true })
+      .click();
+    await expect(this.sheet).toBeHidden();
+  }
+
+  async dragMenuItem(label, targetLabel) {
+    await this.getButton(`Reorder ${label}`).hover();
+    const { x, y, width, height } = await this.getButton(
+      `Reorder ${targetLabel}`,
+    ).boundingBox();
+    await this.page.mouse.down();
+    await this.page.waitForTimeout(DRAG_DELAY_MS);
+    await this.page.mouse.move(x + width / 2, y + height / 2, { steps: 20 });
+    await this.page.waitForTimeout(DRAG_DELAY_MS);
+    await this.page.mouse.up();
+  }
+
+  async saveChanges() {
+    await this.getButton('Save for everyone').click();
+    await expect(this.page.getByText(/^Saved\./)).toBeVisible();
+  }
+}

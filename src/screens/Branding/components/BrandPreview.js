@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Chip from '../../../components/inputs/Chip';
+import { Column, Row } from '../../../components/Layout';
+import SectionHeading from '../../../components/SectionHeading';
+import { useTheme } from '../../../theme';
+import BrandThemeProvider from '../../../theme/BrandThemeProvider';
+import HomePreview from './HomePreview';
+
+const MODE_ICONS = { light: 'white-balance-sunny', dark: 'weather-night' };
+
+const BrandPreview = ({ brand }) => {
+  const { t } = useTranslation();
+  const [previewMode, setPreviewMode] = useState(useTheme().mode);
+
+  return (
+    <Column gap="xs">
+      <SectionHeading
+        title={t('branding.preview.title')}
+        trailing={
+          <Row
+            role="radiogroup"
+            aria-label={t('branding.preview.mode')}
+            gap="xs"
+          >
+            {Object.entries(MODE_ICONS).map(([mode, icon]) => (
+              <Chip
+                key={mode}
+                role="radio"
+                aria-checked={mode === previewMode}
+                icon={icon}
+                label={t(`branding.appearance.${mode}`)}
+                isSelected={mode === previewMode}
+                onPress={() => setPreviewMode(mode)}
+              />
+            ))}
+          </Row>
+        }
+      />
+      <BrandThemeProvider brand={brand} mode={previewMode}>
+        <HomePreview brand={brand} />
+      </BrandThemeProvider>
+    </Column>
+  );
+};
+
+export default BrandPreview;
