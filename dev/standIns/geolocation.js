@@ -53,7 +53,6 @@ const watchPosition = ({ onFix, onServiceDisabled }) => {
 
 export default {
   watchPosition,
-  isDeniedByDisabledService: async () => false,
   /** Simulates a user who switches location on and returns to the app. */
   openServiceSettings: async () => updateSimulation({ isGpsDisabled: false }),
 };

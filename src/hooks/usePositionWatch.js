@@ -21,6 +21,7 @@ const usePositionWatch = isEnabled => {
   const { geolocation, permissions } = useDevice();
   const isInForeground = useIsInForeground();
   const [state, setState] = useState(INITIAL_STATE);
+  const [restartCount, setRestartCount] = useState(0);
 
   useEffect(() => {
     if (!isEnabled || !isInForeground) {
@@ -60,9 +61,9 @@ const usePositionWatch = isEnabled => {
       clearTimeout(expiryTimeout);
       setState(INITIAL_STATE);
     };
-  }, [geolocation, permissions, isEnabled, isInForeground]);
+  }, [geolocation, permissions, isEnabled, isInForeground, restartCount]);
 
-  return state;
+  return { ...state, restartWatch: () => setRestartCount(restartCount + 1) };
 };
 
 export default usePositionWatch;

@@ -14,7 +14,6 @@ export const createFakeGeolocation = () => {
       watchers.add(watcher);
       return () => watchers.delete(watcher);
     },
-    isDeniedByDisabledService: jest.fn(async () => false),
     openServiceSettings: jest.fn(),
 
     countWatchers: () => watchers.size,

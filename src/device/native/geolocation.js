@@ -1,5 +1,5 @@
 import Geolocation from '@react-native-community/geolocation';
-import { Linking, Platform } from 'react-native';
+import { Linking } from 'react-native';
 
 // On a phone without Play services, the library keeps Android's own location manager.
 Geolocation.setRNConfiguration({
@@ -19,13 +19,9 @@ const WATCH_OPTIONS = {
 
 // The library has one error code for "no signal yet" and "switched off". Only the messages differ.
 const SERVICE_DISABLED_MESSAGES = [
-  'Location services disabled.',
   'No location provider available.',
   'Location not available (FusedLocationProvider/settings).',
 ];
-
-const isServiceDisabledError = error =>
-  SERVICE_DISABLED_MESSAGES.includes(error.message);
 
 const watchers = new Set();
 let watchId = null;
@@ -46,7 +42,7 @@ const reportPosition = ({ coords, timestamp, mocked }) => {
 };
 
 const reportError = error => {
-  if (isServiceDisabledError(error)) {
+  if (SERVICE_DISABLED_MESSAGES.includes(error.message)) {
     watchers.forEach(watcher => watcher.onServiceDisabled());
   }
 };
@@ -75,20 +71,7 @@ export default {
     };
   },
 
-  /** iOS reports the permission as denied while Location Services is off. This tells them apart. */
-  isDeniedByDisabledService: async () =>
-    Platform.OS === 'ios' &&
-    new Promise(resolve => {
-      Geolocation.getCurrentPosition(
-        () => resolve(false),
-        error => resolve(isServiceDisabledError(error)),
-        { timeout: 1000 },
-      );
-    }),
-
-  /** iOS has no public link to the Location Services page. */
+  /** Only Android reports a disabled service. iOS reports it as a denied permission. */
   openServiceSettings: () =>
-    Platform.OS === 'android'
-      ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
-      : Linking.openSettings(),
+    Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS'),
 };

@@ -11,22 +11,25 @@ import { getFailureMessage } from '../../../components/submissions/failureMessag
 import SubmissionStatusTag from '../../../components/submissions/SubmissionStatusTag';
 import Text from '../../../components/Text';
 import { buildLayout, listAnswers } from '../../../domain/forms/layout';
-import { calculateScore } from '../../../domain/forms/summary';
+import { calculateScore, findLocation } from '../../../domain/forms/summary';
+import LocationEvidence from '../../../fields/location/LocationEvidence';
+import LocationMap from '../../../fields/location/LocationMap';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import { formatNumber, formatTimestamp } from '../../../i18n/format';
 import { selectUser } from '../../../store/sessionSlice';
+import { makeStyles } from '../../../theme';
 
 const SubmissionSummary = ({ submission, version }) => {
   const { t } = useTranslation();
+  const styles = useStyles();
   const user = useSelector(selectUser);
   const authorName = submission.authorName ?? user.displayName;
-  const score = useMemo(
-    () =>
-      calculateScore(
-        listAnswers(buildLayout(version.fields), submission.values),
-      ),
+  const answers = useMemo(
+    () => listAnswers(buildLayout(version.fields), submission.values),
     [version, submission.values],
   );
+  const location = findLocation(answers);
+  const score = calculateScore(answers);
   const scoreText =
     score !== null && t('submission.score', { score: formatNumber(score) });
 
@@ -39,12 +42,24 @@ const SubmissionSummary = ({ submission, version }) => {
         <Notice message={getErrorMessage('outcome_unknown')} />
       )}
       <DividedCard>
-        <ListRow
-          leading={<Avatar name={authorName} />}
-          title={authorName}
-          subtitle={formatTimestamp(submission.createdAt)}
-          trailing={<SubmissionStatusTag submission={submission} />}
-        />
+        <Column>
+          <ListRow
+            leading={<Avatar name={authorName} />}
+            title={authorName}
+            subtitle={formatTimestamp(submission.createdAt)}
+            trailing={<SubmissionStatusTag submission={submission} />}
+          />
+          {location && (
+            <Column
+              testID="submission-location"
+              gap="md"
+              style={styles.location}
+            >
+              <LocationMap location={location} />
+              <LocationEvidence location={location} />
+            </Column>
+          )}
+        </Column>
         {scoreText && (
           <Column gap="sm" padding="lg">
             <Text variant="sheetTitle">{scoreText}</Text>
@@ -55,5 +70,9 @@ const SubmissionSummary = ({ submission, version }) => {
     </Column>
   );
 };
+
+const useStyles = makeStyles(({ spacing }) => ({
+  location: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+}));
 
 export default SubmissionSummary;

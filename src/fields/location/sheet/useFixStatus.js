@@ -1,0 +1,38 @@
+import { useEffect, useState } from 'react';
+import usePositionWatch from '../../../hooks/usePositionWatch';
+
+export const FIX_TIMEOUT_MS = 15000;
+
+/**
+ * Adds a `status` to the position watch: serviceDisabled, searching, improving or accurate.
+ * After the timeout, searching becomes noFix and improving becomes inaccurate. The watch continues.
+ */
+const useFixStatus = targetAccuracyMeters => {
+  const { position, isServiceDisabled, restartWatch } = usePositionWatch(true);
+  const [hasTimedOut, setHasTimedOut] = useState(false);
+
+  useEffect(() => {
+    const timeout = setTimeout(() => setHasTimedOut(true), FIX_TIMEOUT_MS);
+    return () => {
+      clearTimeout(timeout);
+      setHasTimedOut(false);
+    };
+  }, [isServiceDisabled]);
+
+  const getStatus = () => {
+    if (isServiceDisabled) {
+      return 'serviceDisabled';
+    }
+    if (!position) {
+      return hasTimedOut ? 'noFix' : 'searching';
+    }
+    if (position.accuracyMeters <= targetAccuracyMeters) {
+      return 'accurate';
+    }
+    return hasTimedOut ? 'inaccurate' : 'improving';
+  };
+
+  return { position, status: getStatus(), restartWatch };
+};
+
+export default useFixStatus;
