@@ -31,5 +31,7 @@ def build_settings(*, database_url: str, storage_directory: Path, **overrides: o
         "smtp_url": "smtp://localhost:1025",
         "mail_from": "Waypost <waypost@example.com>",
         "storage_url": storage_directory.resolve().as_uri(),
+        # The preview listens on another port than the API.
+        "passkey_origin_pattern": r"http://localhost:\d+",
     }
     return Settings(**defaults | overrides)

@@ -1,7 +1,7 @@
 """An organisation under test, with a signed-in HTTP client per user."""
 
 from datetime import date
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 from httpx import ASGITransport, AsyncClient
 
@@ -57,6 +57,15 @@ class Tenant:
             )
             token = await issue_token(session, user_id=user.id)
         return UserClient(self.app, user=user, token=token)
+
+    async def add_api_key(self, rights, *, creator=None):
+        """Return a client whose bearer token is a new API key. Its `user_id` is the key's id."""
+        body = {"label": "Warehouse system", "rights": rights}
+        response = await (creator or self.admin).post("/api-keys", json=body)
+        created = response.raise_for_status().json()
+        async with self.session_factory() as session:
+            service_account = await session.get_one(User, UUID(created["id"]))
+        return UserClient(self.app, user=service_account, token=created["key"])
 
     async def update_row(self, model, row_id, **attributes):
         async with self.session_factory.begin() as session:

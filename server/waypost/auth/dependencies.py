@@ -31,6 +31,15 @@ async def get_current_principal(session: DatabaseSession, token: BearerToken) ->
 CurrentPrincipal = Annotated[Principal, Depends(get_current_principal)]
 
 
+async def get_user_principal(principal: CurrentPrincipal) -> Principal:
+    principal.require_user_session()
+    return principal
+
+
+# A signed-in user, as opposed to an API key.
+UserPrincipal = Annotated[Principal, Depends(get_user_principal)]
+
+
 def require_right(right: Right) -> Callable[[Principal], Awaitable[Principal]]:
     """Build a dependency: `Annotated[Principal, Depends(require_right(Right.BUILD_FORMS))]`."""
 

@@ -57,7 +57,10 @@ async def verify_sign_in(
 
 @router.get("/session")
 async def get_session(session: DatabaseSession, principal: CurrentPrincipal) -> SessionRead:
-    return await service.get_session_details(session, user_id=principal.user_id)
+    """For an API key, `user` is its service account with the rights that it has now."""
+    details = await service.get_session_details(session, user_id=principal.user_id)
+    details.user.rights = sorted(principal.rights)
+    return details
 
 
 @router.delete("/session", status_code=204)

@@ -26,7 +26,7 @@ async def send_sign_in_code(resources: Resources, *, email: str) -> None:
         organisation = await get_organisation(session, org_id=user.org_id)
         code = await issue_code(session, user_id=user.id, secret_key=resources.settings.secret_key)
 
-    message = build_code_email(recipient=email, code=code, organisation=organisation)
+    message = build_code_email(recipient=email, code=code, organisation=organisation, logo=None)
     await resources.mailer.send_message(message)
 
 

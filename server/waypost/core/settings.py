@@ -1,10 +1,16 @@
 """Server settings, read from environment variables."""
 
+import re
+from typing import Annotated
+
 from pydantic import AnyUrl, Field, HttpUrl, SecretStr, field_validator
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 from sqlalchemy import URL, make_url
 
 LOOPBACK_HOSTS = frozenset({"localhost", "127.0.0.1", "[::1]"})
+
+AppleAppId = Annotated[str, Field(pattern=r"^[A-Z0-9]{10}\.[\w.-]+$")]
+CertificateFingerprint = Annotated[str, Field(pattern=r"^[0-9A-Fa-f]{2}(:[0-9A-Fa-f]{2}){31}$")]
 
 
 class DatabaseSettings(BaseSettings):
@@ -24,6 +30,20 @@ class Settings(DatabaseSettings):
     smtp_url: AnyUrl = Field(repr=False)
     mail_from: str
     storage_url: AnyUrl
+
+    # The apps that may use this server's passkeys. Each variable is a comma-separated list.
+    ios_app_ids: Annotated[list[AppleAppId], NoDecode] = []
+    android_package_names: Annotated[list[str], NoDecode] = ["com.waypost.field"]
+    android_cert_fingerprints: Annotated[list[CertificateFingerprint], NoDecode] = []
+    # Matches the web origins that may use them too.
+    passkey_origin_pattern: re.Pattern[str] | None = None
+
+    @field_validator(
+        "ios_app_ids", "android_package_names", "android_cert_fingerprints", mode="before"
+    )
+    @classmethod
+    def split_list(cls, value: object) -> object:
+        return value.replace(",", " ").split() if isinstance(value, str) else value
 
     @field_validator("public_url")
     @classmethod

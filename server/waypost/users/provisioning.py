@@ -34,6 +34,7 @@ async def provision_organisation(
         name: Group(org_id=organisation.id, name=name, rights=rights)
         for name, rights in DEFAULT_GROUP_RIGHTS.items()
     }
+    groups["Field users"].is_default = True
     session.add_all(groups.values())
 
     await create_user(

@@ -1,5 +1,6 @@
 """Rights, the default groups, and the principal that holds rights during a request."""
 
+from collections.abc import Iterable
 from dataclasses import dataclass
 from enum import StrEnum
 from uuid import UUID
@@ -47,7 +48,17 @@ class Principal:
     group_ids: frozenset[UUID]
     rights: frozenset[Right]
     time_zone: str
+    is_api_key: bool = False
 
     def require_right(self, right: Right) -> None:
         if right not in self.rights:
             raise ApiError(403, "missing_right", f"user_id={self.user_id} lacks right={right}")
+
+    def require_rights(self, rights: Iterable[str]) -> None:
+        for right in rights:
+            self.require_right(Right(right))
+
+    def require_user_session(self) -> None:
+        if self.is_api_key:
+            message = f"api_key_id={self.user_id} cannot perform an operation reserved for users"
+            raise ApiError(403, "user_session_required", message)
