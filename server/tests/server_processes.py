@@ -8,7 +8,7 @@ import sys
 from collections.abc import AsyncIterator, Iterator
 from contextlib import asynccontextmanager, contextmanager, suppress
 from pathlib import Path
-from typing import NamedTuple
+from typing import IO, NamedTuple
 
 from httpx import AsyncClient, TransportError
 
@@ -29,7 +29,9 @@ def find_free_port() -> int:
 
 
 @contextmanager
-def run_command(settings: Settings, *arguments: str) -> Iterator[subprocess.Popen]:
+def run_command(
+    settings: Settings, *arguments: str, log_file: IO | None = None
+) -> Iterator[subprocess.Popen]:
     """Run `python -m waypost` with `arguments` until the context exits."""
     variables = {
         name.upper(): str(value)
@@ -38,7 +40,9 @@ def run_command(settings: Settings, *arguments: str) -> Iterator[subprocess.Pope
     variables["SECRET_KEY"] = settings.secret_key.get_secret_value()
     command = [sys.executable, "-m", "waypost", *arguments]
 
-    with subprocess.Popen(command, cwd=SERVER_DIRECTORY, env=os.environ | variables) as process:
+    with subprocess.Popen(
+        command, cwd=SERVER_DIRECTORY, env=os.environ | variables, stderr=log_file
+    ) as process:
         try:
             yield process
         finally:
@@ -56,10 +60,12 @@ async def wait_until_serving(process: subprocess.Popen, url: str) -> None:
 
 
 @asynccontextmanager
-async def run_server_process(settings: Settings) -> AsyncIterator[ServerProcess]:
+async def run_server_process(
+    settings: Settings, *, log_file: IO | None = None
+) -> AsyncIterator[ServerProcess]:
     port = find_free_port()
     url = f"http://127.0.0.1:{port}"
-    with run_command(settings, "run-server", "--port", str(port)) as process:
+    with run_command(settings, "run-server", "--port", str(port), log_file=log_file) as process:
         await wait_until_serving(process, url)
         yield ServerProcess(url, process.pid)
 

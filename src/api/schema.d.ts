@@ -368,6 +368,120 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/dashboards": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Widgets */
+        get: operations["list_widgets"];
+        put?: never;
+        /** Create Widget */
+        post: operations["create_widget"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/dashboards/values": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * List Widget Values
+         * @description Every widget with its values, in order.
+         */
+        get: operations["list_widget_values"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/dashboards/preview": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Preview Widget
+         * @description The values of a widget that is not saved.
+         */
+        post: operations["preview_widget"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/dashboards/order": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /**
+         * Reorder Widgets
+         * @description Unknown ids are ignored, and unlisted widgets go last.
+         */
+        put: operations["reorder_widgets"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/dashboards/{widget_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Widget */
+        get: operations["get_widget"];
+        /** Update Widget */
+        put: operations["update_widget"];
+        post?: never;
+        /** Delete Widget */
+        delete: operations["delete_widget"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/dashboards/{widget_id}/values": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Widget Values */
+        get: operations["get_widget_values"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/media": {
         parameters: {
             query?: never;
@@ -1262,6 +1376,30 @@ export interface components {
              */
             formula: string;
         };
+        /** ChartPoint */
+        ChartPoint: {
+            /**
+             * Kind
+             * @enum {string}
+             */
+            kind: "interval" | "category" | "noPlace" | "other";
+            /** Key */
+            key: string;
+            /**
+             * Label
+             * @description The name of a category.
+             */
+            label?: string | null;
+            /** From */
+            from?: string | null;
+            /** To */
+            to?: string | null;
+            /**
+             * Value
+             * @description Null for an average of no answers.
+             */
+            value: number | null;
+        };
         /** ConditionRule */
         ConditionRule: {
             /** Fieldid */
@@ -2084,6 +2222,20 @@ export interface components {
         Page_UserSummary_: {
             /** Items */
             items: components["schemas"]["UserSummary"][];
+            /** Nextcursor */
+            nextCursor?: string | null;
+        };
+        /** Page[WidgetRead] */
+        Page_WidgetRead_: {
+            /** Items */
+            items: components["schemas"]["WidgetRead"][];
+            /** Nextcursor */
+            nextCursor?: string | null;
+        };
+        /** Page[WidgetWithValues] */
+        Page_WidgetWithValues_: {
+            /** Items */
+            items: components["schemas"]["WidgetWithValues"][];
             /** Nextcursor */
             nextCursor?: string | null;
         };
@@ -3174,6 +3326,214 @@ export interface components {
             /** Rules */
             rules: components["schemas"]["ConditionRule"][];
         };
+        /** WidgetDefinition */
+        WidgetDefinition: {
+            /**
+             * Templateid
+             * Format: uuid
+             */
+            templateId: string;
+            /**
+             * Metric
+             * @enum {string}
+             */
+            metric: "count" | "sum" | "avg";
+            /**
+             * Fieldid
+             * @description The numeric field of a sum or average. `$score` averages scores.
+             */
+            fieldId?: string | "$score" | null;
+            /**
+             * Chart
+             * @enum {string}
+             */
+            chart: "number" | "bar" | "line" | "pie";
+            /** Groupby */
+            groupBy?: ("day" | "week" | "month" | "author" | "place" | "option") | null;
+            /**
+             * Groupfieldid
+             * @description The choice or yesNo field of groupBy=option. A count may name it in fieldId.
+             */
+            groupFieldId?: string | null;
+            /**
+             * Period
+             * @description Overrides the request's period.
+             */
+            period?: ("today" | "last7Days" | "last30Days" | "thisMonth" | "thisYear" | "last365Days") | null;
+            /** Target */
+            target?: number | null;
+            /**
+             * Targetdays
+             * @description Makes the target of a count or sum a rate, which is scaled to the period.
+             */
+            targetDays?: number | null;
+            /**
+             * Targetdirection
+             * @default atLeast
+             * @enum {string}
+             */
+            targetDirection: "atLeast" | "atMost";
+        };
+        /** WidgetOrder */
+        WidgetOrder: {
+            /** Ids */
+            ids: string[];
+        };
+        /** WidgetRead */
+        WidgetRead: {
+            /**
+             * Templateid
+             * Format: uuid
+             */
+            templateId: string;
+            /**
+             * Metric
+             * @enum {string}
+             */
+            metric: "count" | "sum" | "avg";
+            /**
+             * Fieldid
+             * @description The numeric field of a sum or average. `$score` averages scores.
+             */
+            fieldId?: string | "$score" | null;
+            /**
+             * Chart
+             * @enum {string}
+             */
+            chart: "number" | "bar" | "line" | "pie";
+            /** Groupby */
+            groupBy?: ("day" | "week" | "month" | "author" | "place" | "option") | null;
+            /**
+             * Groupfieldid
+             * @description The choice or yesNo field of groupBy=option. A count may name it in fieldId.
+             */
+            groupFieldId?: string | null;
+            /**
+             * Period
+             * @description Overrides the request's period.
+             */
+            period?: ("today" | "last7Days" | "last30Days" | "thisMonth" | "thisYear" | "last365Days") | null;
+            /** Target */
+            target?: number | null;
+            /**
+             * Targetdays
+             * @description Makes the target of a count or sum a rate, which is scaled to the period.
+             */
+            targetDays?: number | null;
+            /**
+             * Targetdirection
+             * @default atLeast
+             * @enum {string}
+             */
+            targetDirection: "atLeast" | "atMost";
+            /** Title */
+            title: string;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Orgid
+             * Format: uuid
+             */
+            orgId: string;
+        };
+        /** WidgetValues */
+        WidgetValues: {
+            /**
+             * From
+             * Format: date
+             */
+            from: string;
+            /**
+             * To
+             * Format: date
+             */
+            to: string;
+            /**
+             * Isavailable
+             * @description False once a field has become personal or changed its type.
+             * @default true
+             */
+            isAvailable: boolean;
+            /**
+             * Value
+             * @description Over the whole period. Null for groupBy=option, whose categories can overlap.
+             */
+            value?: number | null;
+            /**
+             * Points
+             * @description Empty without groupBy.
+             * @default []
+             */
+            points: components["schemas"]["ChartPoint"][];
+            /**
+             * Unit
+             * @default
+             */
+            unit: string;
+            /**
+             * Target
+             * @description For each point, or else for `value`.
+             */
+            target?: number | null;
+        };
+        /** WidgetWithValues */
+        WidgetWithValues: {
+            widget: components["schemas"]["WidgetRead"];
+            values: components["schemas"]["WidgetValues"];
+        };
+        /** WidgetWrite */
+        WidgetWrite: {
+            /**
+             * Templateid
+             * Format: uuid
+             */
+            templateId: string;
+            /**
+             * Metric
+             * @enum {string}
+             */
+            metric: "count" | "sum" | "avg";
+            /**
+             * Fieldid
+             * @description The numeric field of a sum or average. `$score` averages scores.
+             */
+            fieldId?: string | "$score" | null;
+            /**
+             * Chart
+             * @enum {string}
+             */
+            chart: "number" | "bar" | "line" | "pie";
+            /** Groupby */
+            groupBy?: ("day" | "week" | "month" | "author" | "place" | "option") | null;
+            /**
+             * Groupfieldid
+             * @description The choice or yesNo field of groupBy=option. A count may name it in fieldId.
+             */
+            groupFieldId?: string | null;
+            /**
+             * Period
+             * @description Overrides the request's period.
+             */
+            period?: ("today" | "last7Days" | "last30Days" | "thisMonth" | "thisYear" | "last365Days") | null;
+            /** Target */
+            target?: number | null;
+            /**
+             * Targetdays
+             * @description Makes the target of a count or sum a rate, which is scaled to the period.
+             */
+            targetDays?: number | null;
+            /**
+             * Targetdirection
+             * @default atLeast
+             * @enum {string}
+             */
+            targetDirection: "atLeast" | "atMost";
+            /** Title */
+            title: string;
+        };
         /** WriteAcknowledgement */
         WriteAcknowledgement: {
             /**
@@ -4081,6 +4441,293 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content?: never;
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    list_widgets: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_WidgetRead_"];
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    create_widget: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["WidgetWrite"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["WidgetRead"];
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    list_widget_values: {
+        parameters: {
+            query?: {
+                period?: "today" | "last7Days" | "last30Days" | "thisMonth" | "thisYear" | "last365Days";
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_WidgetWithValues_"];
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    preview_widget: {
+        parameters: {
+            query?: {
+                period?: "today" | "last7Days" | "last30Days" | "thisMonth" | "thisYear" | "last365Days";
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["WidgetDefinition"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["WidgetValues"];
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    reorder_widgets: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["WidgetOrder"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    get_widget: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                widget_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["WidgetRead"];
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    update_widget: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                widget_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["WidgetWrite"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["WidgetRead"];
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    delete_widget: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                widget_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    get_widget_values: {
+        parameters: {
+            query?: {
+                period?: "today" | "last7Days" | "last30Days" | "thisMonth" | "thisYear" | "last365Days";
+            };
+            header?: never;
+            path: {
+                widget_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["WidgetValues"];
+                };
             };
             /** @description The request was refused */
             "4XX": {

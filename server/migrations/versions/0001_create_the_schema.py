@@ -126,6 +126,33 @@ def upgrade() -> None:
     op.create_index(op.f("ix_api_keys_created_by"), "api_keys", ["created_by"], unique=False)
     op.create_index(op.f("ix_api_keys_org_id"), "api_keys", ["org_id"], unique=False)
     op.create_table(
+        "dashboard_widgets",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("order", sa.Integer(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("template_id", sa.Uuid(), nullable=False),
+        sa.Column("metric", sa.Text(), nullable=False),
+        sa.Column("field_id", sa.Text(), nullable=True),
+        sa.Column("chart", sa.Text(), nullable=False),
+        sa.Column("group_by", sa.Text(), nullable=True),
+        sa.Column("group_field_id", sa.Text(), nullable=True),
+        sa.Column("period", sa.Text(), nullable=True),
+        sa.Column("target", sa.Double(), nullable=True),
+        sa.Column("target_days", sa.Integer(), nullable=True),
+        sa.Column("target_direction", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisations.id"], name=op.f("fk_dashboard_widgets_org_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["template_id"], ["templates.id"], name=op.f("fk_dashboard_widgets_template_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_dashboard_widgets")),
+    )
+    op.create_index(
+        op.f("ix_dashboard_widgets_org_id"), "dashboard_widgets", ["org_id"], unique=False
+    )
+    op.create_table(
         "group_memberships",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("group_id", sa.Uuid(), nullable=False),
@@ -341,6 +368,8 @@ def downgrade() -> None:
     op.drop_table("media")
     op.drop_index(op.f("ix_group_memberships_group_id"), table_name="group_memberships")
     op.drop_table("group_memberships")
+    op.drop_index(op.f("ix_dashboard_widgets_org_id"), table_name="dashboard_widgets")
+    op.drop_table("dashboard_widgets")
     op.drop_index(op.f("ix_api_keys_org_id"), table_name="api_keys")
     op.drop_index(op.f("ix_api_keys_created_by"), table_name="api_keys")
     op.drop_table("api_keys")

@@ -1,10 +1,11 @@
 """The test process raises the events, and a second server process holds the streams."""
 
-from contextlib import AsyncExitStack, aclosing, asynccontextmanager
+from contextlib import AsyncExitStack, aclosing
 
 import pytest
 from sqlalchemy import text
 
+from tests.notifications.streams import open_stream
 from tests.server_processes import connect_user, run_server_process
 from waypost.auth.tokens import revoke_token
 from waypost.core.database import POOL_SIZE
@@ -26,22 +27,6 @@ async def server(settings):
 
 def get_token(user):
     return user.headers["Authorization"].removeprefix("Bearer ")
-
-
-@asynccontextmanager
-async def open_stream(server, user):
-    """Yield the names of the events that follow the initial refresh."""
-    async with (
-        connect_user(server, user) as client,
-        client.stream("GET", "/notifications/stream") as response,
-    ):
-        event_names = (
-            line.removeprefix("event: ")
-            async for line in response.aiter_lines()
-            if line.startswith("event: ")
-        )
-        assert await anext(event_names) == "refresh"
-        yield event_names
 
 
 async def test_an_event_reaches_a_stream_on_another_process(server, tenant, notify_user):

@@ -1,0 +1,103 @@
+"""Names and orders the categories of a chart, and folds the smallest into "other"."""
+
+from collections.abc import Mapping, Sequence
+from typing import Any, Literal, NamedTuple
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Uuid, any_, literal, select
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from waypost.dashboards.aggregation import Subtotal
+from waypost.dashboards.schemas import ChartPoint, WidgetDefinition
+from waypost.forms.fields.choice import ChoiceField
+from waypost.forms.fields.registry import FieldDef
+from waypost.places.models import Place
+from waypost.users.models import User
+
+MAX_PIE_CATEGORIES = 6
+MAX_CATEGORIES = 8
+
+
+class Category(NamedTuple):
+    kind: Literal["category", "noPlace", "other"]
+    key: str
+    label: str | None
+    subtotal: Subtotal
+
+
+def get_option_labels(field: FieldDef) -> dict[str, str]:
+    if isinstance(field, ChoiceField):
+        return {option.id: option.label for option in field.options}
+    return {"true": field.format_value(True), "false": field.format_value(False)}
+
+
+def list_option_categories(
+    fields: Sequence[FieldDef], subtotals: Mapping[Any, Subtotal]
+) -> list[Category]:
+    """List the current options in form order, then the removed ones that have answers.
+
+    `fields` holds the field's definitions, oldest first. An option gets its latest label.
+    """
+    labels = {key: label for field in fields for key, label in get_option_labels(field).items()}
+    current_ids = get_option_labels(fields[-1]).keys()
+    removed_ids = [key for key in labels if key in subtotals and key not in current_ids]
+    return [
+        Category("category", key, labels[key], subtotals.get(key, Subtotal()))
+        for key in [*current_ids, *removed_ids]
+    ]
+
+
+async def list_author_categories(
+    session: AsyncSession, *, subtotals: Mapping[Any, Subtotal]
+) -> list[Category]:
+    authors = await session.execute(
+        select(User.id, User.display_name).where(User.id == build_id_list(subtotals))
+    )
+    return [Category("category", str(key), name, subtotals[key]) for key, name in authors]
+
+
+async def list_place_categories(
+    session: AsyncSession, *, org_id: UUID, subtotals: Mapping[Any, Subtotal]
+) -> list[Category]:
+    """A place id comes from the phone, so one outside the organisation counts as no place."""
+    places = await session.execute(
+        select(Place.id, Place.name).where(
+            Place.org_id == org_id, Place.id == build_id_list(subtotals)
+        )
+    )
+    names = {place.id: place.name for place in places}
+    categories = [
+        Category("category", str(key), name, subtotals[key]) for key, name in names.items()
+    ]
+
+    if unplaced := [subtotal for key, subtotal in subtotals.items() if key not in names]:
+        categories.append(Category("noPlace", "$noPlace", None, sum(unplaced, Subtotal())))
+    return categories
+
+
+def build_id_list(subtotals: Mapping[Any, Subtotal]) -> ColumnElement[Any]:
+    """One array parameter, because there can be more ids than a statement has parameters."""
+    return any_(literal(list(subtotals), ARRAY(Uuid)))
+
+
+def build_category_points(
+    categories: list[Category], definition: WidgetDefinition
+) -> list[ChartPoint]:
+    metric = definition.metric
+    max_count = MAX_PIE_CATEGORIES if definition.chart == "pie" else MAX_CATEGORIES
+
+    # A few options keep the order of the form, which is often a scale.
+    if definition.group_by != "option" or len(categories) > max_count:
+        categories = sorted(
+            (category for category in categories if category.subtotal.count),
+            key=lambda category: (-abs(category.subtotal.get_value(metric) or 0), category.key),
+        )
+    if len(categories) > max_count:
+        remainder = sum((category.subtotal for category in categories[max_count - 1 :]), Subtotal())
+        categories = [*categories[: max_count - 1], Category("other", "$other", None, remainder)]
+
+    return [
+        ChartPoint(kind=kind, key=key, label=label, value=subtotal.get_value(metric))
+        for kind, key, label, subtotal in categories
+    ]

@@ -1,0 +1,107 @@
+"""Locates a widget's fields in every version of its template."""
+
+from collections import defaultdict
+from collections.abc import Mapping
+from dataclasses import dataclass
+from typing import NamedTuple, cast
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from waypost.core.errors import NotFoundError
+from waypost.dashboards.schemas import SCORE_FIELD_ID, WidgetDefinition
+from waypost.forms.fields.choice import ChoiceField, YesNoField
+from waypost.forms.fields.numeric import NumericField
+from waypost.forms.fields.registry import FieldDef
+from waypost.forms.layout import FormLayout
+from waypost.templates.models import Template
+from waypost.templates.version_cache import load_versions
+
+MEASURE_TYPES = (NumericField,)
+OPTION_TYPES = (ChoiceField, YesNoField)
+
+
+class AnswerPath(NamedTuple):
+    """Where one template version stores a field's answers."""
+
+    field_id: str
+    repeat_id: str | None
+    is_list: bool
+
+
+class Source(NamedTuple):
+    """Versions that store the widget's fields in the same way, so one statement reads them."""
+
+    versions: list[int]
+    measure_path: AnswerPath | None
+    option_path: AnswerPath | None
+
+
+@dataclass(frozen=True)
+class TemplateHistory:
+    layouts_by_version: Mapping[int, FormLayout]
+
+    def find_fields(self, field_id: str, types: tuple[type, ...]) -> dict[int, FieldDef]:
+        """Map each version in which the field can be aggregated to the field, oldest first.
+
+        The field's latest definition must qualify. Marking a field as personal therefore also
+        withdraws its earlier answers, while unmarking it does not publish them.
+        """
+        fields = {
+            version: layout.fields_by_id[field_id]
+            for version, layout in self.layouts_by_version.items()
+            if field_id in layout.fields_by_id
+        }
+        usable_fields = {
+            version: field
+            for version, field in fields.items()
+            if isinstance(field, types) and not field.is_personal
+        }
+        return usable_fields if max(fields, default=0) in usable_fields else {}
+
+    def find_paths(
+        self, field_id: str | None, types: tuple[type, ...]
+    ) -> dict[int, AnswerPath | None]:
+        """Without a field to read, every version qualifies and has no path."""
+        if field_id is None or field_id == SCORE_FIELD_ID:
+            return dict.fromkeys(self.layouts_by_version)
+        return {
+            version: AnswerPath(
+                field_id,
+                repeat_id=self.layouts_by_version[version].get_repeat_id(field_id),
+                is_list=field.type == "multiChoice",
+            )
+            for version, field in self.find_fields(field_id, types).items()
+        }
+
+    def list_sources(self, definition: WidgetDefinition) -> list[Source]:
+        measure_paths = self.find_paths(definition.field_id, MEASURE_TYPES)
+        option_paths = self.find_paths(definition.group_field_id, OPTION_TYPES)
+
+        versions_by_paths = defaultdict(list)
+        for version in measure_paths.keys() & option_paths.keys():
+            versions_by_paths[measure_paths[version], option_paths[version]].append(version)
+        return [Source(versions, *paths) for paths, versions in versions_by_paths.items()]
+
+    def get_unit(self, field_id: str | None) -> str:
+        if field_id is None:
+            return ""
+        if field_id == SCORE_FIELD_ID:
+            return "%"
+        *_, latest_field = self.find_fields(field_id, MEASURE_TYPES).values()
+        return cast(NumericField, latest_field).unit
+
+
+async def load_history(
+    session: AsyncSession, *, org_id: UUID, template_id: UUID
+) -> TemplateHistory:
+    latest_version = await session.scalar(
+        select(Template.version).where(Template.org_id == org_id, Template.id == template_id)
+    )
+    if not latest_version:
+        raise NotFoundError("published template", template_id)
+
+    numbers = range(1, latest_version + 1)
+    versions = await load_versions(session, keys=[(template_id, number) for number in numbers])
+    return TemplateHistory({number: versions[template_id, number].layout for number in numbers})
