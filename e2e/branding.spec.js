@@ -136,6 +136,22 @@ test('an admin reorders the menu and changes an icon', async ({
   expect(menu[0]).toMatchObject({ key: 'calendar', icon: 'truck' });
 });
 
+test('an admin resets a changed menu', async ({ tenant, phone }) => {
+  const { menu: defaultMenu } = await getOrganisation(tenant);
+  const [forms, ...otherItems] = defaultMenu;
+  await updateOrganisation(tenant, {
+    menu: [{ ...forms, label: 'Job sheets', order: 9 }, ...otherItems],
+  });
+  const branding = await BrandingPage.open(await phone.signIn(tenant.admin));
+  await branding.openTab('Menu');
+
+  await branding.getButton('Reset the menu').click();
+  await branding.saveChanges();
+
+  await expect(branding.getButton('Reorder Forms')).toBeVisible();
+  expect((await getOrganisation(tenant)).menu).toEqual(defaultMenu);
+});
+
 test('Admin cannot be hidden', async ({ tenant, phone }) => {
   const branding = await BrandingPage.open(await phone.signIn(tenant.admin));
   await branding.openTab('Menu');

@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 import BasePage from './BasePage';
 
-// The list starts a drag, and settles after one, on animation frames.
-const DRAG_DELAY_MS = 400;
+// Longer than a tab transition, and than the start or the end of a drag.
+const ANIMATION_DELAY_MS = 600;
 
 export default class BrandingPage extends BasePage {
   static async open(home) {
@@ -15,8 +15,9 @@ export default class BrandingPage extends BasePage {
     return this.getInput(`${label}, hex code`);
   }
 
-  openTab(name) {
-    return this.page.getByRole('tab', { name }).click();
+  async openTab(name) {
+    await this.page.getByRole('tab', { name }).click();
+    await this.page.waitForTimeout(ANIMATION_DELAY_MS);
   }
 
   selectOption(groupLabel, name) {
@@ -61,9 +62,9 @@ export default class BrandingPage extends BasePage {
       `Reorder ${targetLabel}`,
     ).boundingBox();
     await this.page.mouse.down();
-    await this.page.waitForTimeout(DRAG_DELAY_MS);
+    await this.page.waitForTimeout(ANIMATION_DELAY_MS);
     await this.page.mouse.move(x + width / 2, y + height / 2, { steps: 20 });
-    await this.page.waitForTimeout(DRAG_DELAY_MS);
+    await this.page.waitForTimeout(ANIMATION_DELAY_MS);
     await this.page.mouse.up();
   }
 

@@ -67,10 +67,11 @@ test('branding editor', async ({ phone, signInAs, captureScreen }) => {
 
   await branding.pickLogo('files', TEXT_FILE);
   await branding.getColorInput('Secondary colour').fill('12345');
+  await branding.getColorInput('Secondary colour').blur();
+  await captureScreen('branding-look-errors');
   await branding.getRow(/^Time zone/).click();
   await captureScreen('branding-time-zone');
   await branding.closeSheet();
-  await captureScreen('branding-look-errors');
 
   await branding.openTab('Menu');
   await branding.chooseMenuAction('Search', 'Hide');
@@ -81,6 +82,7 @@ test('branding editor', async ({ phone, signInAs, captureScreen }) => {
   await captureScreen('branding-menu');
 
   await branding.chooseMenuAction('Insights', 'Change icon');
+  await branding.getInput('Search icons').hover();
   await captureScreen('branding-menu-icons');
 });
 

@@ -18,7 +18,7 @@ const drawLogo = ({ width, height, color, text }) => {
     2 * Math.PI,
   );
   context.stroke();
-  context.font = `${height * 0.62}px Inter-Bold`;
+  context.font = `bold ${height * 0.62}px sans-serif`;
   context.textBaseline = 'middle';
   context.fillText(text, markSize * 1.1, height * 0.53);
   return canvas.toDataURL('image/png').split(',')[1];

@@ -1,12 +1,6 @@
-import { colord, extend } from 'colord';
-import labPlugin from 'colord/plugins/lab';
-import { findReadableShade } from './contrast';
-
-extend([labPlugin]);
+import { areDistinguishable, findReadableShade } from './contrast';
 
 export const CHART_COLOR_COUNT = 8;
-// CIEDE2000 difference, on colord's scale of 0 to 1.
-export const MIN_SERIES_DIFFERENCE = 0.14;
 export const MIN_SERIES_CONTRAST = { light: 1.8, dark: 3 };
 
 // In order of preference. There are spares, because those near a brand colour are skipped.
@@ -27,9 +21,6 @@ const SERIES_PALETTE = [
   '#B9B2A3',
 ];
 
-export const getColorDifference = (first, second) =>
-  colord(first).delta(second);
-
 /** Distinguishable series colours that show on `surface`. `brandColors` come first. */
 export const deriveChartColors = (brandColors, surface, mode) => {
   const chartColors = [];
@@ -39,10 +30,7 @@ export const deriveChartColors = (brandColors, surface, mode) => {
       [surface],
       MIN_SERIES_CONTRAST[mode],
     );
-    const isDistinct = chartColors.every(
-      other => getColorDifference(shade, other) >= MIN_SERIES_DIFFERENCE,
-    );
-    if (isDistinct) {
+    if (chartColors.every(other => areDistinguishable(shade, other))) {
       chartColors.push(shade);
     }
   }

@@ -1,14 +1,20 @@
 import { colord, extend } from 'colord';
 import a11yPlugin from 'colord/plugins/a11y';
+import labPlugin from 'colord/plugins/lab';
 import { BLACK, NEUTRAL_COLORS, WHITE } from './tokens';
 
-extend([a11yPlugin]);
+extend([a11yPlugin, labPlugin]);
 
 export const MIN_TEXT_CONTRAST = 4.5;
+// CIEDE2000, on colord's scale of 0 to 1.
+const MIN_COLOR_DIFFERENCE = 0.14;
 const LIGHTNESS_STEP = 0.02;
 const MAX_ACHROMATIC_CHANNEL_RANGE = 20;
 
 export const getContrast = (first, second) => colord(first).contrast(second);
+
+export const areDistinguishable = (first, second) =>
+  colord(first).delta(second) >= MIN_COLOR_DIFFERENCE;
 
 /** Whether `color` is white, black or nearly grey. */
 export const isAchromatic = color => {

@@ -1,4 +1,5 @@
 import {
+  areDistinguishable,
   blendColors,
   findReadableShade,
   getContrast,
@@ -8,7 +9,9 @@ import {
 import { BLACK, NEUTRAL_COLORS, WHITE } from './tokens';
 
 const TINT_OPACITY = 0.12;
-const BRIGHT_TINT_OPACITY = 0.22;
+const BRIGHT_TINT_OPACITY = 0.3;
+const MAX_BRIGHT_CONTRAST = 1.8;
+const MID_SHADE_CONTRAST = 3;
 const GRADIENT_OPACITY = 0.22;
 const PALE_GRADIENT_OPACITY = 0.1;
 // Two fills with less contrast than this need a line between them.
@@ -62,35 +65,54 @@ const chooseControlColor = ({ primaryColor, secondaryColor }, mode) => {
   return [primaryColor, secondaryColor].find(isUsable) ?? text;
 };
 
+/** A bright colour, such as yellow, is a different colour once it is dark enough to read. */
+const deriveAccent = (primary, mode) => {
+  const { surface, background, text } = NEUTRAL_COLORS[mode];
+
+  return getContrast(primary, surface) < MAX_BRIGHT_CONTRAST
+    ? text
+    : findReadableShade(
+        primary,
+        [surface, background],
+        MIN_ACCENT_CONTRAST[mode],
+      );
+};
+
+const deriveAccentTint = ({ primary, accent }, mode) => {
+  const { surface, textMuted } = NEUTRAL_COLORS[mode];
+  const isBright = getContrast(primary, surface) < MAX_BRIGHT_CONTRAST;
+  // The tint of a very dark colour looks grey, so a mid shade of it is tinted.
+  const source =
+    mode === 'dark'
+      ? accent
+      : findReadableShade(primary, [BLACK], MID_SHADE_CONTRAST);
+  const tint = blendColors(
+    source,
+    surface,
+    isBright ? BRIGHT_TINT_OPACITY : TINT_OPACITY,
+  );
+
+  return findReadableShade(tint, [accent, textMuted]);
+};
+
 const deriveControlColors = (brand, mode) => {
-  const { surface, background } = NEUTRAL_COLORS[mode];
+  const { surface, text, error } = NEUTRAL_COLORS[mode];
   const getFill = color =>
     findReadableShade(color, [surface], MIN_FILL_CONTRAST[mode]);
 
   const primary = getFill(chooseControlColor(brand, mode));
   const secondary = getFill(brand.secondaryColor);
-  const onPrimary = getTextColorOn(primary);
-  const textShade = findReadableShade(
-    primary,
-    [surface, background],
-    MIN_ACCENT_CONTRAST[mode],
-  );
-  // The text shade of a bright colour is much darker, so its tint would lose the hue.
-  const accentTint =
-    mode === 'light' && onPrimary !== WHITE
-      ? blendColors(primary, surface, BRIGHT_TINT_OPACITY)
-      : blendColors(textShade, surface, TINT_OPACITY);
+  const accent = deriveAccent(primary, mode);
 
   return {
     primary,
-    onPrimary,
+    onPrimary: getTextColorOn(primary),
     secondary,
     onSecondary: getTextColorOn(secondary),
-    accent: textShade,
-    accentTint: findReadableShade(accentTint, [
-      textShade,
-      NEUTRAL_COLORS[mode].textMuted,
-    ]),
+    accent,
+    accentTint: deriveAccentTint({ primary, accent }, mode),
+    // In a red brand, an input outlined in the accent would look invalid.
+    focus: areDistinguishable(accent, error) ? accent : text,
   };
 };
 

@@ -32,7 +32,7 @@ const ColorField = ({ name, color }) => {
   };
 
   return (
-    <Column gap="sm" style={styles.field}>
+    <Column gap="xs" style={styles.field}>
       <Column gap="sm" style={styles.inputArea}>
         <Row wrap gap="sm">
           <Text variant="label" style={styles.label}>
@@ -82,7 +82,7 @@ const ColorField = ({ name, color }) => {
 };
 
 const useStyles = makeStyles(({ spacing }) => ({
-  field: { paddingTop: spacing.md, paddingBottom: spacing.sm },
+  field: { paddingVertical: spacing.sm },
   inputArea: { paddingHorizontal: spacing.lg },
   label: { flexGrow: 1, flexBasis: 80 },
   input: { width: 164 },

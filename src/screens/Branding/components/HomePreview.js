@@ -19,7 +19,7 @@ const ControlSamples = () => {
   const styles = useStyles();
 
   return (
-    <Card padding="md">
+    <Card style={styles.samples}>
       <Row gap="lg">
         <Column fill gap="sm">
           <Text variant="captionStrong">
@@ -66,6 +66,7 @@ const HomePreview = ({ brand }) => {
 
 const useStyles = makeStyles(({ colors, radii, spacing }) => ({
   frame: { backgroundColor: colors.background },
+  samples: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   button: {
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,

@@ -11,6 +11,7 @@ import { selectBrand } from '../../../store/selectors/branding';
 import { makeStyles, useTheme } from '../../../theme';
 
 const MAX_COMPACT_HEIGHT = 700;
+const MAX_SHORT_TITLE_LENGTH = 28;
 // Keeps the step's button above the keyboard, together with its input.
 const INPUT_BOTTOM_OFFSET = 110;
 
@@ -37,6 +38,7 @@ const SignInLayout = ({ children }) => {
   const insets = useSafeAreaInsets();
   const { AwareScrollView } = useDevice().keyboard;
   const brand = useSelector(selectBrand);
+  const title = brand?.name ?? t('common.appName');
   const isTall = useWindowDimensions().height > MAX_COMPACT_HEIGHT;
 
   return (
@@ -61,12 +63,14 @@ const SignInLayout = ({ children }) => {
           <OrganisationLogo organisation={brand} size={56} />
           <Column gap="xs" style={styles.titles}>
             <Text
-              variant="figure"
+              variant={
+                title.length > MAX_SHORT_TITLE_LENGTH ? 'sheetTitle' : 'figure'
+              }
               color="onBrand"
-              numberOfLines={2}
+              numberOfLines={3}
               maxFontSizeMultiplier={1.3}
             >
-              {brand?.name ?? t('common.appName')}
+              {title}
             </Text>
             <Text variant="input" color="onBrandMuted">
               {t('signIn.tagline')}
