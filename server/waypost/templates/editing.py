@@ -1,16 +1,20 @@
 """Changes a template's working copy and status."""
 
+from collections.abc import Sequence
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import select
+from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypost.core.clock import get_now
 from waypost.core.errors import ApiError, NotFoundError
-from waypost.forms.definition import find_definition_errors
-from waypost.forms.fields.registry import FIELD_LIST
+from waypost.forms.definition import find_compatibility_errors, find_definition_errors
+from waypost.forms.fields.registry import FIELD_LIST, FieldDef
 from waypost.templates.models import Template, TemplateStatus, TemplateVersion
 from waypost.templates.schemas import TemplateCreate, TemplateUpdate
+from waypost.templates.version_cache import load_versions
 from waypost.users.service import list_groups
 
 
@@ -47,13 +51,16 @@ async def create_template(session: AsyncSession, *, org_id: UUID, body: Template
     return template
 
 
+def require_current_base(template: Template, base_updated_at: datetime | None) -> None:
+    if base_updated_at not in (None, template.updated_at):
+        message = f"baseUpdatedAt={base_updated_at} is not updatedAt={template.updated_at}"
+        raise ApiError(409, "edit_conflict", message)
+
+
 async def update_template(
     session: AsyncSession, *, template: Template, body: TemplateUpdate
 ) -> None:
-    if body.base_updated_at not in (None, template.updated_at):
-        message = f"baseUpdatedAt={body.base_updated_at} is not updatedAt={template.updated_at}"
-        raise ApiError(409, "edit_conflict", message)
-
+    require_current_base(template, body.base_updated_at)
     await apply_changes(session, template=template, body=body)
 
     published = await session.get(TemplateVersion, (template.id, template.version))
@@ -65,12 +72,23 @@ async def update_template(
     )
 
 
+async def find_publishing_errors(
+    session: AsyncSession, *, template: Template, fields: Sequence[FieldDef]
+) -> dict[str, str]:
+    """Every version counts, because a field that the latest one lacks still has answers."""
+    keys = [(template.id, version) for version in range(1, template.version + 1)]
+    errors: dict[str, str] = {}
+    for published in (await load_versions(session, keys=keys)).values():
+        errors |= find_compatibility_errors(fields, published.layout.fields)
+    return errors | find_definition_errors(fields)
+
+
 async def publish_template(session: AsyncSession, *, template: Template) -> None:
     """Publishing an unchanged template creates no version, so a repeated request is harmless."""
     fields = FIELD_LIST.validate_python(template.fields)
     if not fields:
         raise ApiError(422, "template_empty", f"template_id={template.id} has no fields")
-    if errors := find_definition_errors(fields):
+    if errors := await find_publishing_errors(session, template=template, fields=fields):
         raise ApiError(422, "template_invalid", f"{len(errors)} field(s) have errors", errors)
 
     if template.has_unpublished_changes:
@@ -91,3 +109,22 @@ async def publish_template(session: AsyncSession, *, template: Template) -> None
 def set_status(template: Template, status: TemplateStatus) -> None:
     template.status = status
     template.updated_at = get_now()
+
+
+def restore_template(template: Template) -> None:
+    """Make the latest published version available again. The working copy stays unpublished."""
+    set_status(template, TemplateStatus.PUBLISHED if template.version else TemplateStatus.DRAFT)
+
+
+async def delete_template(session: AsyncSession, *, template: Template) -> None:
+    template_id = template.id
+    if template.version:
+        message = f"template_id={template_id} has version={template.version}; archive it instead"
+        raise ApiError(409, "template_published", message)
+
+    await session.delete(template)
+    try:
+        await session.flush()
+    except IntegrityError as error:
+        message = f"template_id={template_id} is referenced by another row"
+        raise ApiError(409, "template_in_use", message) from error

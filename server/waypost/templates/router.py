@@ -11,6 +11,7 @@ from waypost.templates.models import Template, TemplateStatus
 from waypost.templates.schemas import (
     MAX_VERSION,
     TemplateCreate,
+    TemplatePrecondition,
     TemplateRead,
     TemplateSummary,
     TemplateUpdate,
@@ -66,7 +67,10 @@ async def update_template(
 
 
 @router.post("/{template_id}/publish")
-async def publish_template(session: DatabaseSession, template: LockedTemplate) -> TemplateRead:
+async def publish_template(
+    session: DatabaseSession, template: LockedTemplate, body: TemplatePrecondition | None = None
+) -> TemplateRead:
+    editing.require_current_base(template, body.base_updated_at if body else None)
     await editing.publish_template(session, template=template)
     return TemplateRead.model_validate(template)
 
@@ -75,6 +79,18 @@ async def publish_template(session: DatabaseSession, template: LockedTemplate) -
 async def archive_template(template: LockedTemplate) -> TemplateRead:
     editing.set_status(template, TemplateStatus.ARCHIVED)
     return TemplateRead.model_validate(template)
+
+
+@router.post("/{template_id}/restore")
+async def restore_template(template: LockedTemplate) -> TemplateRead:
+    editing.restore_template(template)
+    return TemplateRead.model_validate(template)
+
+
+@router.delete("/{template_id}", status_code=204)
+async def delete_template(session: DatabaseSession, template: LockedTemplate) -> None:
+    """Deletes a template that was never published."""
+    await editing.delete_template(session, template=template)
 
 
 @router.get("/{template_id}/versions/{version}")

@@ -32,10 +32,14 @@ class TemplateCreate(ApiModel):
         return sorted_fields
 
 
-class TemplateUpdate(TemplateCreate):
+class TemplatePrecondition(ApiModel):
     base_updated_at: AwareDatetime | None = Field(
         default=None, description="The updatedAt that was edited. A stale one gets 409."
     )
+
+
+class TemplateUpdate(TemplatePrecondition, TemplateCreate):
+    pass
 
 
 class TemplateSummary(ApiModel):

@@ -2,6 +2,7 @@ import { FIELD_RULES } from './fieldRules';
 import { findOption } from './fieldRules/choice';
 import { getReferencedIds, parseFormula } from './formulas';
 import { buildLayout } from './layout';
+import { MAX_COUNTS_PER_SUBMISSION } from './mediaItems';
 
 // react-hook-form reserves these keys.
 const RESERVED_IDS = ['prototype', 'root'];
@@ -31,6 +32,24 @@ const findFormulaError = (field, layout) => {
     .find(Boolean);
 };
 
+/** Whether an answer to `source` can equal `value`. */
+const isComparableValue = (value, source) => {
+  if (source.options) {
+    return Boolean(findOption(source, value));
+  }
+  if (FIELD_RULES[source.type].isNumeric) {
+    return typeof value === 'number';
+  }
+  if (source.type === 'yesNo') {
+    return typeof value === 'boolean';
+  }
+  return typeof value === 'string' && value.trim() !== '';
+};
+
+export const isRuleComplete = (rule, source) =>
+  UNARY_OPERATORS.includes(rule.operator) ||
+  isComparableValue(rule.value, source);
+
 const findRuleError = (rule, { field, layout, earlierIds }) => {
   const source = layout.fieldsById.get(rule.fieldId);
   if (!source) {
@@ -46,13 +65,7 @@ const findRuleError = (rule, { field, layout, earlierIds }) => {
   ) {
     return 'condition_field_in_repeat';
   }
-  if (UNARY_OPERATORS.includes(rule.operator)) {
-    return null;
-  }
-  const isUnknownOption = source.options && !findOption(source, rule.value);
-  return (rule.value ?? '') === '' || isUnknownOption
-    ? 'condition_value_missing'
-    : null;
+  return isRuleComplete(rule, source) ? null : 'condition_value_missing';
 };
 
 const findStructureError = (field, layout) => {
@@ -85,11 +98,27 @@ const findFieldError = context => {
   );
 };
 
+/** Finds the always-required media fields that exceed what one submission may hold. */
+const findRequiredMediaErrors = layout => {
+  const requiredFields = layout.sections
+    .filter(section => !section.header?.visibilityCondition)
+    .flatMap(section => section.fields)
+    .filter(field => field.required && !field.visibilityCondition);
+
+  return Object.fromEntries(
+    Object.entries(MAX_COUNTS_PER_SUBMISSION)
+      .flatMap(([type, maxCount]) =>
+        requiredFields.filter(field => field.type === type).slice(maxCount),
+      )
+      .map(field => [field.id, 'too_many_required_media']),
+  );
+};
+
 /** Maps the id of each field that prevents publishing to the code of its first problem. */
 export const findDefinitionErrors = fields => {
   const layout = buildLayout(fields);
   const earlierIds = new Set();
-  const errors = {};
+  const errors = findRequiredMediaErrors(layout);
 
   for (const field of fields) {
     const code = findFieldError({ field, layout, earlierIds });
@@ -97,6 +126,29 @@ export const findDefinitionErrors = fields => {
       errors[field.id] = code;
     }
     earlierIds.add(field.id);
+  }
+  return errors;
+};
+
+/**
+ * Finds the fields whose answers would be stored differently than in a published version. Reports
+ * and charts read a field by its id across versions, so an id keeps one value type and one path.
+ */
+export const findCompatibilityErrors = (fields, publishedFields) => {
+  const layout = buildLayout(fields);
+  const publishedLayout = buildLayout(publishedFields);
+  const errors = {};
+
+  for (const { id, type } of fields) {
+    const publishedField = publishedLayout.fieldsById.get(id);
+    if (!publishedField) {
+      continue;
+    }
+    if (type !== publishedField.type) {
+      errors[id] = 'type_changed';
+    } else if (layout.getRepeatId(id) !== publishedLayout.getRepeatId(id)) {
+      errors[id] = 'repeat_changed';
+    }
   }
   return errors;
 };
