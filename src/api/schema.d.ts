@@ -909,7 +909,11 @@ export interface paths {
         /** Update Template */
         put: operations["update_template"];
         post?: never;
-        delete?: never;
+        /**
+         * Delete Template
+         * @description Deletes a template that was never published.
+         */
+        delete: operations["delete_template"];
         options?: never;
         head?: never;
         patch?: never;
@@ -943,6 +947,23 @@ export interface paths {
         put?: never;
         /** Archive Template */
         post: operations["archive_template"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/templates/{template_id}/restore": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Restore Template */
+        post: operations["restore_template"];
         delete?: never;
         options?: never;
         head?: never;
@@ -2899,6 +2920,14 @@ export interface components {
              * @description Personal values are erased after this time.
              */
             retentionDays?: number | null;
+        };
+        /** TemplatePrecondition */
+        TemplatePrecondition: {
+            /**
+             * Baseupdatedat
+             * @description The updatedAt that was edited. A stale one gets 409.
+             */
+            baseUpdatedAt?: string | null;
         };
         /** TemplateRead */
         TemplateRead: {
@@ -5622,7 +5651,71 @@ export interface operations {
             };
         };
     };
+    delete_template: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                template_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
     publish_template: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                template_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: {
+            content: {
+                "application/json": components["schemas"]["TemplatePrecondition"] | null;
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["TemplateRead"];
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    archive_template: {
         parameters: {
             query?: never;
             header?: never;
@@ -5653,7 +5746,7 @@ export interface operations {
             };
         };
     };
-    archive_template: {
+    restore_template: {
         parameters: {
             query?: never;
             header?: never;

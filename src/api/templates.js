@@ -15,3 +15,44 @@ export const getTemplateVersion = async (
     'fields',
     await api.get(`/templates/${templateId}/versions/${templateVersion}`),
   );
+
+/** @returns {Promise<Schemas['TemplateRead']>} */
+export const getTemplate = async (api, templateId) =>
+  getBodyWith('fields', await api.get(`/templates/${templateId}`));
+
+/** @returns {Promise<{ template: Schemas['TemplateRead'], publishedVersion: Schemas['TemplateVersionRead'] | null }>} */
+export const getWorkingCopy = async (api, templateId) => {
+  const template = await getTemplate(api, templateId);
+  const publishedVersion =
+    template.version > 0
+      ? await getTemplateVersion(api, {
+          templateId,
+          templateVersion: template.version,
+        })
+      : null;
+  return { template, publishedVersion };
+};
+
+/** @param {Schemas['TemplateCreate']} body */
+export const createTemplate = async (api, body) =>
+  getBodyWith('fields', await api.post('/templates', body));
+
+/** @param {Schemas['TemplateUpdate'] & { templateId: string }} update */
+export const updateTemplate = async (api, { templateId, ...body }) =>
+  getBodyWith('fields', await api.put(`/templates/${templateId}`, body));
+
+export const publishTemplate = async (api, { templateId, baseUpdatedAt }) =>
+  getBodyWith(
+    'fields',
+    await api.post(`/templates/${templateId}/publish`, { baseUpdatedAt }),
+  );
+
+export const archiveTemplate = async (api, templateId) =>
+  getBodyWith('fields', await api.post(`/templates/${templateId}/archive`));
+
+export const restoreTemplate = async (api, templateId) =>
+  getBodyWith('fields', await api.post(`/templates/${templateId}/restore`));
+
+export const deleteTemplate = async (api, templateId) => {
+  await api.delete(`/templates/${templateId}`);
+};

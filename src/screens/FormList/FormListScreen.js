@@ -7,17 +7,20 @@ import OfflineBanner from '../../components/screen/OfflineBanner';
 import Screen from '../../components/screen/Screen';
 import CachedContent from '../../components/states/CachedContent';
 import { matchesQuery } from '../../domain/text';
+import useHasRight from '../../hooks/useHasRight';
 import { useMenuLabel } from '../../hooks/useMenu';
 import useSyncNow from '../../hooks/useSyncNow';
+import { ROUTES } from '../../navigation/routes';
 import { selectFillableVersions } from '../../store/selectors/templates';
 import FormListEmpty from './components/FormListEmpty';
 import TemplateCard from './components/TemplateCard';
 
 const MAX_TEMPLATES_WITHOUT_SEARCH = 7;
 
-const FormListScreen = () => {
+const FormListScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const title = useMenuLabel('forms');
+  const canBuildForms = useHasRight('buildForms');
   const versions = useSelector(selectFillableVersions);
   const [startSync] = useSyncNow();
   const [query, setQuery] = useState('');
@@ -25,7 +28,16 @@ const FormListScreen = () => {
     versions.length > MAX_TEMPLATES_WITHOUT_SEARCH || query !== '';
 
   return (
-    <Screen title={title}>
+    <Screen
+      title={title}
+      action={
+        canBuildForms && {
+          icon: 'pencil-outline',
+          label: t('formList.editForms'),
+          onPress: () => navigation.navigate(ROUTES.templateList),
+        }
+      }
+    >
       <OfflineBanner message={t('formList.offline')} />
       <CachedContent name="templates">
         <List

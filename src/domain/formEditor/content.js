@@ -1,0 +1,73 @@
+const SETTING_NAMES = [
+  'name',
+  'consentNotice',
+  'allowedGroupIds',
+  'retentionDays',
+];
+
+/** The attributes of a template that the editor changes. */
+export const getContent = template => ({
+  ...Object.fromEntries(SETTING_NAMES.map(name => [name, template[name]])),
+  // The server sorts by `order` and keeps the list's own order among equal values.
+  fields: template.fields.map(field => ({ ...field, order: 0 })),
+});
+
+const isObject = value => typeof value === 'object' && value !== null;
+
+/** Compares JSON values, ignoring the order of keys. */
+const isDeepEqual = (first, second) =>
+  isObject(first) && isObject(second) && first !== second
+    ? Object.keys({ ...first, ...second }).every(key =>
+        isDeepEqual(first[key], second[key]),
+      )
+    : first === second;
+
+export const hasSameContent = (first, second) =>
+  isDeepEqual(getContent(first), getContent(second));
+
+/**
+ * Lists `{ kind, field }` for each added, changed or removed field, then `{ kind }` for a new
+ * order and for each changed setting. A setting that `previous` lacks is not compared.
+ */
+export const listContentChanges = (previous, next) => {
+  const [previousFields, nextFields] = [previous, next].map(
+    content =>
+      new Map(getContent(content).fields.map(field => [field.id, field])),
+  );
+  const changes = [];
+
+  for (const [id, field] of nextFields) {
+    if (!previousFields.has(id)) {
+      changes.push({ kind: 'added', field });
+    } else if (!isDeepEqual(previousFields.get(id), field)) {
+      changes.push({
+        kind: 'changed',
+        field,
+        previousField: previousFields.get(id),
+      });
+    }
+  }
+  for (const [id, field] of previousFields) {
+    if (!nextFields.has(id)) {
+      changes.push({ kind: 'removed', field });
+    }
+  }
+
+  const previousOrder = [...previousFields.keys()].filter(id =>
+    nextFields.has(id),
+  );
+  const nextOrder = [...nextFields.keys()].filter(id => previousFields.has(id));
+  if (!isDeepEqual(previousOrder, nextOrder)) {
+    changes.push({ kind: 'reordered' });
+  }
+
+  const changedSettings = SETTING_NAMES.filter(
+    name => name in previous && !isDeepEqual(previous[name], next[name]),
+  );
+  return [...changes, ...changedSettings.map(kind => ({ kind }))];
+};
+
+export const listChangedAttributes = (previousField, field) =>
+  Object.keys(field).filter(
+    name => !isDeepEqual(previousField[name], field[name]),
+  );

@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import Button from '../../../components/Button';
+import BottomBar from '../../../components/screen/BottomBar';
+import useSheet from '../../../components/sheets/useSheet';
+import useAsyncAction from '../../../hooks/useAsyncAction';
+import { useEditor } from '../EditorContext';
+import useFieldActions from '../hooks/useFieldActions';
+import FieldTypeSheet from './FieldTypeSheet';
+
+const EditorActionBar = ({ saving, canAddField, onRestore }) => {
+  const { t } = useTranslation();
+  const { template, content, isDirty } = useEditor();
+  const { addField } = useFieldActions();
+  const typeSheet = useSheet();
+  const [restoreForm, isRestoring] = useAsyncAction(onRestore);
+  const isPublishable =
+    content.fields.length > 0 && (isDirty || template.hasUnpublishedChanges);
+
+  return (
+    <>
+      <BottomBar>
+        {canAddField && (
+          <Button
+            variant="outline"
+            icon="plus"
+            label={t('formEditor.addField')}
+            onPress={typeSheet.open}
+          />
+        )}
+        {template.status === 'archived' ? (
+          <Button
+            label={t('formEditor.actions.restore')}
+            isBusy={isRestoring}
+            onPress={restoreForm}
+          />
+        ) : (
+          <Button
+            label={t('formEditor.publish.action')}
+            disabled={!isPublishable || saving.isSaving}
+            isBusy={saving.isPublishing}
+            onPress={saving.reviewDraft}
+          />
+        )}
+      </BottomBar>
+      <FieldTypeSheet
+        sheet={typeSheet}
+        title={t('formEditor.addField')}
+        onSelect={type => addField(type, content.fields.at(-1)?.id)}
+      />
+    </>
+  );
+};
+
+export default EditorActionBar;

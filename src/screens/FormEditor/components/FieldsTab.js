@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import List from '../../../components/screen/List';
+import SortableList from '../../../components/SortableList';
+import EmptyState from '../../../components/states/EmptyState';
+import { getFieldBlock } from '../../../domain/formEditor/fieldList';
+import {
+  describeCondition,
+  describeField,
+  getFieldLabel,
+} from '../descriptions';
+import { EDITOR_ROUTES, useEditor } from '../EditorContext';
+import FieldRow from './FieldRow';
+
+// SortableList mounts every row. A longer form is virtualised and reordered with "Move".
+const MAX_DRAGGABLE_FIELDS = 150;
+
+const FieldsTab = () => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { content, fieldsById, problems, updateFields } = useEditor();
+  const { fields } = content;
+  const openField = useCallback(
+    fieldId => navigation.navigate(EDITOR_ROUTES.field, { fieldId }),
+    [navigation],
+  );
+
+  const renderField = (field, _index, dragHandle) => (
+    <FieldRow
+      field={field}
+      description={describeField(field, fieldsById)}
+      childCount={
+        field.type === 'section' && fieldsById.has(field.id)
+          ? getFieldBlock(fields, field.id).length - 1
+          : 0
+      }
+      conditionText={
+        field.visibilityCondition &&
+        describeCondition(field.visibilityCondition, fieldsById)
+      }
+      problemCode={problems[field.id]}
+      dragHandle={dragHandle}
+      onOpen={openField}
+    />
+  );
+
+  if (fields.length === 0) {
+    return (
+      <ScrollView>
+        <EmptyState
+          icon="form-select"
+          title={t('formEditor.noFields')}
+          message={t('formEditor.noFieldsHint')}
+        />
+      </ScrollView>
+    );
+  }
+  if (fields.length > MAX_DRAGGABLE_FIELDS) {
+    return <List items={fields} renderItem={renderField} />;
+  }
+  return (
+    <SortableList
+      items={fields}
+      renderItem={renderField}
+      getItemLabel={getFieldLabel}
+      onReorder={reorderedFields => updateFields(() => reorderedFields)}
+    />
+  );
+};
+
+export default FieldsTab;

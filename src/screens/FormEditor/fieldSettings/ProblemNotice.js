@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import Button from '../../../components/Button';
+import { Column } from '../../../components/Layout';
+import Notice from '../../../components/Notice';
+import { replaceFieldIds } from '../../../domain/formEditor/fieldList';
+import { COMPATIBILITY_CODES } from '../../../domain/formEditor/problems';
+import { getProblemMessage } from '../descriptions';
+import { EDITOR_ROUTES, useEditor } from '../EditorContext';
+
+const ProblemNotice = ({ fieldId, code }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { updateFields } = useEditor();
+
+  const replaceFieldId = () => {
+    navigation.popTo(EDITOR_ROUTES.form);
+    updateFields(fields => replaceFieldIds(fields, [fieldId]));
+  };
+
+  return (
+    <Column padding="sm">
+      <Notice tone="error" message={getProblemMessage(code)}>
+        {COMPATIBILITY_CODES.includes(code) && (
+          <Button
+            variant="link"
+            label={t('formEditor.field.makeNew')}
+            onPress={replaceFieldId}
+          />
+        )}
+      </Notice>
+    </Column>
+  );
+};
+
+export default ProblemNotice;
