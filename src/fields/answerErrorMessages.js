@@ -22,6 +22,9 @@ export const getAnswerErrorMessage = (code, field) =>
       'answerErrors.invalid_value',
     ],
     {
+      // Selects a message such as required_photo where one exists.
+      context: field.type,
+      maxCount: field.maxCount,
       min: formatNumber(field.min),
       max: formatNumber(field.max),
       maxLength: formatNumber(getMaxLength(field)),

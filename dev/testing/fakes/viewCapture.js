@@ -1,1 +1,3 @@
-export const createFakeViewCapture = () => ({});
+export const createFakeViewCapture = files => ({
+  captureView: jest.fn(async () => files.createTemporaryFile()),
+});

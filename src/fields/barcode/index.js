@@ -1,5 +1,10 @@
+import CharacterCount from '../common/CharacterCount';
+import BarcodeInput from './BarcodeInput';
+
 export default {
   icon: 'barcode-scan',
-  Input: () => null,
-  formatValue: () => '',
+  Input: BarcodeInput,
+  Badge: CharacterCount,
+  isTyped: true,
+  formatValue: String,
 };

@@ -2,12 +2,25 @@ import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import IconButton from '../../components/IconButton';
 import BottomBar from '../../components/screen/BottomBar';
+import useAsyncAction from '../../hooks/useAsyncAction';
 import { makeStyles } from '../../theme';
 
 /** Previous, Save draft, and Next or Submit. `onSubmit` is called only for a valid form. */
 const FormActionBar = ({ paging, onSaveDraft, onSubmit, isSubmitting }) => {
   const { t } = useTranslation();
   const styles = useStyles();
+
+  // Both actions close the form, which would drop files that are still being imported.
+  const [saveDraft] = useAsyncAction(async () => {
+    await paging.waitForImports();
+    await onSaveDraft();
+  });
+  const [submitForm, isChecking] = useAsyncAction(async () => {
+    await paging.waitForImports();
+    if (paging.validateAllPages()) {
+      await onSubmit();
+    }
+  });
 
   const previousButton = paging.pageIndex > 0 && (
     <IconButton
@@ -25,7 +38,7 @@ const FormActionBar = ({ paging, onSaveDraft, onSubmit, isSubmitting }) => {
         <Button
           variant="outline"
           label={t('formFill.saveDraft')}
-          onPress={onSaveDraft}
+          onPress={saveDraft}
           style={styles.compact}
         />
       )}
@@ -33,8 +46,8 @@ const FormActionBar = ({ paging, onSaveDraft, onSubmit, isSubmitting }) => {
         <Button
           icon="send"
           label={t('formFill.submit')}
-          isBusy={isSubmitting}
-          onPress={() => paging.validateAllPages() && onSubmit()}
+          isBusy={isChecking || isSubmitting}
+          onPress={submitForm}
           style={styles.compact}
         />
       ) : (

@@ -34,7 +34,11 @@ const RepeatList = ({ paging, rejectionCodes }) => {
       title: t('formFill.removeRowTitle'),
       message: t('formFill.removeRowMessage'),
       confirmLabel: t('formFill.removeRowConfirm'),
-      onConfirm: () => rows.remove(rowIndex),
+      // An import writes to the path that its row had when it started.
+      onConfirm: async () => {
+        await answerForm.waitForImports();
+        rows.remove(rowIndex);
+      },
     });
 
   const renderRowHeader = ({ rowIndex }) => (

@@ -16,6 +16,7 @@ const createResolver = layout => rawValues => {
 
 const createAnswerForm = (form, layout) => {
   const listeners = new Set();
+  const pendingImports = new Set();
   let evaluation = evaluateForm(layout, form.getValues());
   let serializedValues = JSON.stringify(form.getValues());
 
@@ -30,6 +31,13 @@ const createAnswerForm = (form, layout) => {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
+    /** Awaits `promise`, which adds picked files to an answer, and makes waitForImports do so too. */
+    trackImport: promise => {
+      pendingImports.add(promise);
+      return promise.finally(() => pendingImports.delete(promise));
+    },
+    /** Rejects if a pending import fails. */
+    waitForImports: () => Promise.all(pendingImports),
     // react-hook-form also emits its values when an input mounts, which is not a change.
     handleValues: rawValues => {
       const nextSerializedValues = JSON.stringify(rawValues);

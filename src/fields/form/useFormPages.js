@@ -69,6 +69,7 @@ const useFormPages = (answerForm, initialPath) => {
     goToPage,
     goToNextPage: () =>
       validatePages([pages[pageIndex]]) && goToPage(pageIndex + 1),
+    waitForImports: answerForm.waitForImports,
     validateAllPages: () => validatePages(pages),
   };
 };

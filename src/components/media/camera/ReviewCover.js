@@ -1,0 +1,16 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../../theme';
+
+/** Hides the live picture behind what was just captured. */
+const ReviewCover = ({ children }) => (
+  <View
+    style={[
+      StyleSheet.absoluteFill,
+      { backgroundColor: useTheme().colors.background },
+    ]}
+  >
+    {children}
+  </View>
+);
+
+export default ReviewCover;

@@ -1,0 +1,78 @@
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import Button from '../../components/Button';
+import { Column, Row } from '../../components/Layout';
+import { sanitizeText } from '../../domain/text';
+import CameraDeniedNotice from '../common/CameraDeniedNotice';
+import TypedInput from '../common/TypedInput';
+import useCameraAccess from '../common/useCameraAccess';
+import { useFormContext } from '../FormContext';
+import ScannerModal from './ScannerModal';
+
+const BarcodeInput = props => {
+  const { t } = useTranslation();
+  const cameraAccess = useCameraAccess(useFormContext().saveNow);
+  const inputRef = useRef(null);
+  const [isManualEntry, setIsManualEntry] = useState(false);
+  const { field, onChange, onBlur } = props;
+
+  // The input can take the focus only after the scanner has unmounted.
+  useEffect(() => {
+    if (isManualEntry) {
+      inputRef.current.focus();
+    }
+  }, [isManualEntry]);
+
+  const openScanner = () => {
+    Keyboard.dismiss();
+    setIsManualEntry(false);
+    cameraAccess.openCamera();
+  };
+
+  const acceptCode = text => {
+    cameraAccess.closeCamera();
+    onChange(sanitizeText(text));
+    onBlur();
+  };
+
+  const startManualEntry = () => {
+    cameraAccess.closeCamera();
+    setIsManualEntry(true);
+  };
+
+  return (
+    <>
+      <Row gap="sm">
+        <Column fill>
+          <TypedInput
+            {...props}
+            inputProps={{
+              ref: inputRef,
+              placeholder: t('capture.barcode.placeholder'),
+              autoCapitalize: 'none',
+              autoCorrect: false,
+            }}
+          />
+        </Column>
+        <Button
+          variant="outline"
+          icon="barcode-scan"
+          label={t('capture.barcode.scan')}
+          onPress={openScanner}
+        />
+      </Row>
+      <CameraDeniedNotice access={cameraAccess} />
+      {cameraAccess.isOpen && (
+        <ScannerModal
+          title={field.label}
+          onScan={acceptCode}
+          onManualEntry={startManualEntry}
+          onClose={cameraAccess.closeCamera}
+        />
+      )}
+    </>
+  );
+};
+
+export default BarcodeInput;

@@ -1,0 +1,178 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { buildField } from '../../../dev/testing/builders';
+import { getDraftValues, openForm } from '../../../dev/testing/openForm';
+import {
+  enterText,
+  pressElement,
+  settleApp,
+} from '../../../dev/testing/renderApp';
+import { selectQueuedRecords } from '../../store/queueSlice';
+
+const FIELDS = [
+  buildField('store', 'text'),
+  buildField('share', 'number'),
+  buildField('shelf', 'photo'),
+];
+
+/** Does not advance the clock, so no autosave can run. */
+const pressWithoutDelay = async name => {
+  fireEvent.press(screen.getAllByRole('button', { name })[0]);
+  await settleApp(0);
+};
+
+const addPhoto = async () => {
+  await pressElement('Take photo');
+  await pressWithoutDelay('Use photo');
+};
+
+const pickPhotos = async ({ device }, count) => {
+  device.gallery.pickPhotos.mockResolvedValueOnce(
+    Array.from({ length: count }, () => ({
+      uri: device.files.createTemporaryFile(),
+    })),
+  );
+  await pressWithoutDelay('Gallery');
+};
+
+test('keeps both answers when the process is killed as the camera opens', async () => {
+  const phone = await openForm(FIELDS);
+  await enterText('store', 'Mill Lane');
+  await enterText('share', '42');
+  await pressWithoutDelay('Camera');
+  expect(screen.getByRole('button', { name: 'Take photo' })).toBeOnTheScreen();
+
+  await phone.restartApp();
+
+  expect(getDraftValues(phone)).toMatchObject({ store: 'Mill Lane', share: '42' });
+});
+
+test('keeps an accepted photo when the process is killed with the camera open', async () => {
+  const phone = await openForm(FIELDS);
+  await pressElement('Camera');
+  await addPhoto();
+
+  await phone.restartApp();
+
+  expect(getDraftValues(phone).shelf).toMatchObject([{ captureSource: 'camera' }]);
+});
+
+test('stores nothing for a photo that is retaken', async () => {
+  const phone = await openForm(FIELDS);
+  await pressElement('Camera');
+  await pressElement('Take photo');
+
+  await pressElement('Retake');
+
+  expect(getDraftValues(phone)).toBeUndefined();
+});
+
+test('stores the position with a photo when location is permitted', async () => {
+  const phone = await openForm(FIELDS);
+  await pressElement('Camera');
+  act(() => phone.device.geolocation.emitFix({ lat: 51.5, lng: -2.5 }));
+
+  await addPhoto();
+
+  expect(getDraftValues(phone).shelf).toMatchObject([{ lat: 51.5, lng: -2.5 }]);
+});
+
+test('leaves the GPS off when location has not been permitted', async () => {
+  const phone = await openForm(FIELDS);
+  phone.device.permissions.statuses.location = 'undetermined';
+
+  await pressElement('Camera');
+
+  expect(phone.device.geolocation.countWatchers()).toBe(0);
+});
+
+test('closes the camera at the limit of the field', async () => {
+  await openForm([buildField('shelf', 'photo', { maxCount: 2 })]);
+  await pressElement('Camera');
+
+  await addPhoto();
+  await addPhoto();
+
+  expect(screen.getByText('2 of 2')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Take photo|Camera/ })).toBeNull();
+});
+
+test('counts photos over the whole submission', async () => {
+  const phone = await openForm([
+    buildField('before', 'photo'),
+    buildField('after', 'photo'),
+  ]);
+
+  await pickPhotos(phone, 10);
+
+  expect(screen.getByText('10 of 10 in total')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Camera' })).toBeNull();
+});
+
+test('offers no gallery for a camera-only field', async () => {
+  await openForm([buildField('shelf', 'photo', { isCameraOnly: true })]);
+
+  expect(screen.queryByRole('button', { name: 'Gallery' })).toBeNull();
+});
+
+test('reports low storage instead of opening the camera', async () => {
+  const phone = await openForm(FIELDS);
+  phone.device.files.capacityBytes = 1000;
+
+  await pressElement('Camera');
+
+  expect(screen.getByText(/This phone is nearly full/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Take photo' })).toBeNull();
+});
+
+test('keeps the photo in review when it cannot be stored', async () => {
+  const phone = await openForm(FIELDS);
+  await pressElement('Camera');
+  phone.device.images.resizeImage.mockRejectedValueOnce(new Error('ENOSPC'));
+  await addPhoto();
+  expect(screen.getByText(/We couldn’t add that photo/)).toBeOnTheScreen();
+
+  await pressElement('Use photo');
+
+  expect(getDraftValues(phone).shelf).toHaveLength(1);
+});
+
+test('adds the other picked photos when one cannot be decoded', async () => {
+  const phone = await openForm(FIELDS);
+  phone.device.images.resizeImage.mockRejectedValueOnce(new Error('corrupt'));
+
+  await pickPhotos(phone, 3);
+
+  expect(getDraftValues(phone).shelf).toHaveLength(2);
+  expect(screen.getByText(/We couldn’t add that photo/)).toBeOnTheScreen();
+});
+
+test('submits a photo that was still being imported when Submit was pressed', async () => {
+  const phone = await openForm(FIELDS);
+  const { gallery, files } = phone.device;
+  const photos = [{ uri: files.createTemporaryFile() }];
+  gallery.pickPhotos.mockReturnValueOnce(
+    new Promise(resolve => setTimeout(resolve, 500, photos)),
+  );
+  await act(() => phone.setOnline(false));
+  await pressWithoutDelay('Gallery');
+
+  await pressElement('Submit');
+
+  expect(phone.selectState(selectQueuedRecords)).toMatchObject([
+    { values: { shelf: [{ captureSource: 'gallery' }] } },
+  ]);
+});
+
+test('switches the torch off when the camera is flipped', async () => {
+  const phone = await openForm(FIELDS);
+  await pressElement('Camera');
+  await pressElement('Torch', 'switch');
+  expect(phone.device.camera.viewProps.isTorchOn).toBe(true);
+
+  await pressElement('Switch camera');
+
+  expect(phone.device.camera.viewProps).toMatchObject({
+    position: 'front',
+    isTorchOn: false,
+  });
+});
