@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import BasePage from './BasePage';
+import CapturePage from './CapturePage';
 import MySubmissionsPage from './MySubmissionsPage';
 
 export default class FormFillPage extends BasePage {
@@ -25,6 +26,48 @@ export default class FormFillPage extends BasePage {
     await this.getQuestion(path).getByRole('button').first().click();
     await this.sheet.locator('input').fill(isoText);
     await this.chooseInSheet('Done');
+  }
+
+  pressInQuestion(path, name) {
+    return this.getQuestion(path).getByRole('button', { name, exact: true }).click();
+  }
+
+  /** Presses the question's button called `name`, and waits for the full-screen view that it opens. */
+  async openCapture(path, name) {
+    await this.pressInQuestion(path, name);
+    await expect(this.sheet).toBeVisible();
+    return new CapturePage(this.page);
+  }
+
+  async takePhotos(path, count) {
+    const camera = await this.openCapture(path, 'Camera');
+    for (let index = 0; index < count; index += 1) {
+      await camera.takePhoto();
+    }
+    await camera.chooseInSheet('Done');
+  }
+
+  async recordVideo(path) {
+    await (await this.openCapture(path, 'Record')).recordVideo();
+  }
+
+  async addSignature(path, signerName) {
+    const pad = await this.openCapture(path, 'Tap to sign');
+    await pad.getInput('Name of the person signing').fill(signerName);
+    await pad.drawSignature();
+    await pad.chooseInSheet('Save signature');
+  }
+
+  async attachFile(path, file) {
+    const chooserPromise = this.page.waitForEvent('filechooser');
+    await this.pressInQuestion(path, 'Attach a file');
+    await (await chooserPromise).setFiles(file);
+    await expect(this.getButton(`Open ${file.name}`)).toBeVisible();
+  }
+
+  async scanBarcode(path) {
+    await this.pressInQuestion(path, 'Scan');
+    await expect(this.getQuestion(path).getByRole('textbox')).not.toBeEmpty();
   }
 
   goToNextSection() {
