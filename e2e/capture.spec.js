@@ -15,7 +15,10 @@ const openForm = async ({ phone, tenant }, type) => {
 const getViewedPhoto = viewer =>
   viewer.sheet.getByRole('img', { name: 'Photo', exact: true });
 
-test('acceptance 4: a denied camera shows the settings message and the draft still saves', async ({ phone, tenant }) => {
+test('acceptance 4: a denied camera shows the settings message and the draft still saves', async ({
+  phone,
+  tenant,
+}) => {
   await phone.updateSimulation({ cameraPermission: 'denied' });
   const form = await openForm({ phone, tenant }, 'photo');
   await form.fillAnswers({ Store: 'Quayside Market' });
@@ -27,7 +30,10 @@ test('acceptance 4: a denied camera shows the settings message and the draft sti
   await expect(submissions.getText('Quayside Market')).toBeVisible();
 });
 
-test('returning from settings with the camera allowed clears the message', async ({ phone, tenant }) => {
+test('returning from settings with the camera allowed clears the message', async ({
+  phone,
+  tenant,
+}) => {
   await phone.updateSimulation({ cameraPermission: 'denied' });
   const form = await openForm({ phone, tenant }, 'photo');
   await form.getButton('Camera').click();
@@ -49,12 +55,19 @@ test('a busy camera starts after a retry', async ({ phone, tenant }) => {
   await expect(camera.getButton('Take photo')).toBeEnabled();
 });
 
-test('the viewer deletes the photo that was swiped to', async ({ phone, tenant }) => {
+test('the viewer deletes the photo that was swiped to', async ({
+  phone,
+  tenant,
+}) => {
   const form = await openForm({ phone, tenant }, 'photo');
   await form.takePhotos('shelf', 2);
   const viewer = await form.openCapture('shelf', 'Open photo 1');
   await viewer.setCaption('End cap');
-  await viewer.dragPointer('End cap', [[0.95, 0.2], [0.8, 0.2], [0.05, 0.2]]);
+  await viewer.dragPointer('End cap', [
+    [0.95, 0.2],
+    [0.8, 0.2],
+    [0.05, 0.2],
+  ]);
   await expect(viewer.getText('Photo 2 of 2')).toBeVisible();
 
   await viewer.getButton('Delete photo').click();
@@ -64,7 +77,10 @@ test('the viewer deletes the photo that was swiped to', async ({ phone, tenant }
   await expect(viewer.getText('End cap')).toBeVisible();
 });
 
-test('an arrow is stored in the photo at its full size of 2,048 px', async ({ phone, tenant }) => {
+test('an arrow is stored in the photo at its full size of 2,048 px', async ({
+  phone,
+  tenant,
+}) => {
   const form = await openForm({ phone, tenant }, 'photo');
   await form.takePhotos('shelf', 1);
   const viewer = await form.openCapture('shelf', 'Open photo 1');
@@ -76,7 +92,9 @@ test('an arrow is stored in the photo at its full size of 2,048 px', async ({ ph
   await viewer.getButton('Undo').click();
   await viewer.chooseInSheet('Save drawing');
 
-  const { width, height, centreColor } = await inspectImage(getViewedPhoto(viewer));
+  const { width, height, centreColor } = await inspectImage(
+    getViewedPhoto(viewer),
+  );
   const [red, , blue] = centreColor;
   expect({ width, height }).toEqual({ width: 1536, height: 2048 });
   expect(red).toBeGreaterThan(240);
@@ -90,10 +108,15 @@ test('a signature needs the name of its signer', async ({ phone, tenant }) => {
 
   await pad.getButton('Save signature').click();
 
-  await expect(pad.getText('Enter the name of the person signing')).toBeVisible();
+  await expect(
+    pad.getText('Enter the name of the person signing'),
+  ).toBeVisible();
 });
 
-test('discarding a new signature keeps the previous one', async ({ phone, tenant }) => {
+test('discarding a new signature keeps the previous one', async ({
+  phone,
+  tenant,
+}) => {
   const form = await openForm({ phone, tenant }, 'signature');
   await form.addSignature('approval', 'Sam Doe');
   const pad = await form.openCapture('approval', 'Sign again');
@@ -107,7 +130,10 @@ test('discarding a new signature keeps the previous one', async ({ phone, tenant
   await expect(form.getText('Signed by Sam Doe')).toBeVisible();
 });
 
-test('the scanner hands over to the keyboard for a code it cannot read', async ({ phone, tenant }) => {
+test('the scanner hands over to the keyboard for a code it cannot read', async ({
+  phone,
+  tenant,
+}) => {
   await phone.updateSimulation({ isBarcodeUnreadable: true });
   const form = await openForm({ phone, tenant }, 'barcode');
   const scanner = await form.openCapture('code', 'Scan');

@@ -72,4 +72,6 @@ const VideoView = ({ ref, ...props }) => {
   );
 };
 
-export default { PhotoView, VideoView };
+const removeCapture = async uri => URL.revokeObjectURL(uri);
+
+export default { PhotoView, VideoView, removeCapture };

@@ -19,7 +19,11 @@ export default {
 
   overlayImage: async (uri, overlayUri) => {
     const image = await loadImage(uri);
-    return saveLayers([image, await loadImage(overlayUri)], image, 'image/jpeg');
+    return saveLayers(
+      [image, await loadImage(overlayUri)],
+      image,
+      'image/jpeg',
+    );
   },
 
   createVideoPoster: async (uri, maxSide) => {

@@ -3,9 +3,20 @@ import BasePage from './BasePage';
 
 // Points are fractions of the drawing area's width and height.
 const SIGNATURE_POINTS = [
-  [0.14, 0.6], [0.24, 0.36], [0.3, 0.38], [0.22, 0.62], [0.36, 0.48], [0.38, 0.62],
-  [0.47, 0.48], [0.49, 0.62], [0.63, 0.38], [0.57, 0.37], [0.57, 0.63], [0.68, 0.5],
-  [0.7, 0.6], [0.88, 0.52],
+  [0.14, 0.6],
+  [0.24, 0.36],
+  [0.3, 0.38],
+  [0.22, 0.62],
+  [0.36, 0.48],
+  [0.38, 0.62],
+  [0.47, 0.48],
+  [0.49, 0.62],
+  [0.63, 0.38],
+  [0.57, 0.37],
+  [0.57, 0.63],
+  [0.68, 0.5],
+  [0.7, 0.6],
+  [0.88, 0.52],
 ];
 
 /** The full-screen camera, scanner, viewer and drawing surfaces. */
@@ -49,7 +60,10 @@ export default class CapturePage extends BasePage {
 
   async drawArrow() {
     await this.getOption('Arrow').click();
-    await this.dragPointer('Drawing area', [[0.2, 0.8], [0.6, 0.4]]);
+    await this.dragPointer('Drawing area', [
+      [0.2, 0.8],
+      [0.6, 0.4],
+    ]);
   }
 
   async setCaption(text) {

@@ -29,7 +29,9 @@ export default class FormFillPage extends BasePage {
   }
 
   pressInQuestion(path, name) {
-    return this.getQuestion(path).getByRole('button', { name, exact: true }).click();
+    return this.getQuestion(path)
+      .getByRole('button', { name, exact: true })
+      .click();
   }
 
   /** Presses the question's button called `name`, and waits for the full-screen view that it opens. */

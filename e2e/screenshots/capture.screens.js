@@ -7,7 +7,11 @@ const openForm = async ({ phone, tenant }) => {
   return home.startForm('Store visit');
 };
 
-test('capture: camera, viewer and annotation', async ({ phone, tenant, captureScreen }) => {
+test('capture: camera, viewer and annotation', async ({
+  phone,
+  tenant,
+  captureScreen,
+}) => {
   test.slow();
   const form = await openForm({ phone, tenant });
   await captureScreen('capture-fields-empty');
@@ -34,7 +38,11 @@ test('capture: camera, viewer and annotation', async ({ phone, tenant, captureSc
   await captureScreen('capture-caption');
 });
 
-test('capture: video, scanner, file and signature', async ({ phone, tenant, captureScreen }) => {
+test('capture: video, scanner, file and signature', async ({
+  phone,
+  tenant,
+  captureScreen,
+}) => {
   test.slow();
   const form = await openForm({ phone, tenant });
   await phone.updateSimulation({ isBarcodeUnreadable: true });

@@ -11,7 +11,10 @@ test('rotates a JPEG with big-endian orientation 6 by 90 degrees', () => {
     `ffd8 ${JFIF_SEGMENT} ffe1 0022 457869660000 4d4d002a00000008 0001 0112 0003 00000001 00060000`,
   );
 
-  expect(getUprightTransform(bytes)).toEqual({ degrees: 90, isMirrored: false });
+  expect(getUprightTransform(bytes)).toEqual({
+    degrees: 90,
+    isMirrored: false,
+  });
 });
 
 test('finds little-endian orientation 7 after another tag', () => {
@@ -19,7 +22,10 @@ test('finds little-endian orientation 7 after another tag', () => {
     'ffd8 ffe1 002e 457869660000 49492a0008000000 0200 0001 0300 01000000 00080000 1201 0300 01000000 07000000',
   );
 
-  expect(getUprightTransform(bytes)).toEqual({ degrees: 270, isMirrored: true });
+  expect(getUprightTransform(bytes)).toEqual({
+    degrees: 270,
+    isMirrored: true,
+  });
 });
 
 test.each([

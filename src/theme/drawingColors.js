@@ -1,6 +1,8 @@
 import { NEUTRAL_COLORS, WHITE } from './tokens';
 
-// These colours are stored in pictures, so they follow neither the brand nor dark mode.
+// These colours follow neither the brand nor dark mode, because they are conventional or stored in pictures.
+
+export const RECORDING_COLOR = '#FF3B30';
 
 export const SIGNATURE_COLORS = {
   paper: WHITE,

@@ -18,7 +18,12 @@ const drawFrame = (canvas, { drawScene, zoom, isTorchOn }) => {
   context.resetTransform();
 
   const centre = [width / 2, height / 2];
-  const lighting = context.createRadialGradient(...centre, 0, ...centre, height * 0.7);
+  const lighting = context.createRadialGradient(
+    ...centre,
+    0,
+    ...centre,
+    height * 0.7,
+  );
   lighting.addColorStop(0, isTorchOn ? '#FFF8E066' : '#FFF8E00D');
   lighting.addColorStop(0.55, '#0000');
   lighting.addColorStop(1, '#0007');

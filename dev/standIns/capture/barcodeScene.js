@@ -4,7 +4,11 @@ const INK_COLOR = '#1B1F27';
 
 /** A parcel whose label shows `code`. The bars are decorative. */
 export const drawBarcodeScene = (context, code) => {
-  const cardboard = createGradient(context, [0, 0, 900, 1200], ['#CFA56F', '#9C7444']);
+  const cardboard = createGradient(
+    context,
+    [0, 0, 900, 1200],
+    ['#CFA56F', '#9C7444'],
+  );
   fillRectangle(context, cardboard, [0, 0, 900, 1200]);
   fillRectangle(context, '#E6CB9C99', [0, 190, 900, 130]);
   fillRectangle(context, '#0003', [0, 253, 900, 4]);

@@ -4,7 +4,11 @@ const SKIN_COLOR = '#C98F68';
 
 /** A field worker in a hard hat, as the front camera sees them. */
 export const drawPortraitScene = context => {
-  const wall = createGradient(context, [0, 0, 900, 1200], ['#D5DEE8', '#8796A8']);
+  const wall = createGradient(
+    context,
+    [0, 0, 900, 1200],
+    ['#D5DEE8', '#8796A8'],
+  );
   fillRectangle(context, wall, [-300, 0, 1500, 1200]);
 
   fillRectangle(context, '#27364D', [90, 830, 720, 420], [220, 220, 0, 0]);

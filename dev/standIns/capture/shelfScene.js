@@ -62,7 +62,11 @@ const PACKAGES = [
 const drawShelf = (context, shelfIndex, variant) => {
   const { drawPackage, width, count } =
     PACKAGES[(shelfIndex + variant) % PACKAGES.length];
-  const backPanel = createGradient(context, [0, -250, 0, 0], ['#1F232A', '#69707B']);
+  const backPanel = createGradient(
+    context,
+    [0, -250, 0, 0],
+    ['#1F232A', '#69707B'],
+  );
   const edge = createGradient(context, [0, 0, 0, 40], ['#EEF0F3', '#AEB4BE']);
   fillRectangle(context, backPanel, [-300, -250, 1500, 250]);
   fillRectangle(context, edge, [-300, 0, 1500, 40]);

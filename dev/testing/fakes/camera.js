@@ -25,7 +25,10 @@ export const createFakeCamera = files => {
   const CameraView = ({ ref, ...props }) => {
     fake.viewProps = props;
     useFakeCameraStart(props);
-    useImperativeHandle(ref, () => ({ takePhoto: fake.takePhoto, startRecording }));
+    useImperativeHandle(ref, () => ({
+      takePhoto: fake.takePhoto,
+      startRecording,
+    }));
     return null;
   };
 
@@ -33,6 +36,7 @@ export const createFakeCamera = files => {
     PhotoView: CameraView,
     VideoView: CameraView,
     takePhoto: jest.fn(async () => files.createTemporaryFile()),
+    removeCapture: jest.fn(async () => {}),
     viewProps: null,
   };
   return fake;

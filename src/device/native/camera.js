@@ -1,3 +1,4 @@
+import { exists, unlink } from '@dr.pogodin/react-native-fs';
 import { useImperativeHandle } from 'react';
 import {
   CommonResolutions,
@@ -5,6 +6,7 @@ import {
   useVideoOutput,
 } from 'react-native-vision-camera';
 import CameraPreview from './CameraPreview';
+import { convertUriToPath } from './files';
 
 // A minute takes about 30 MB.
 const VIDEO_BITS_PER_SECOND = 4000000;
@@ -55,7 +57,23 @@ const VideoView = ({ ref, hasAudio, ...props }) => {
     },
   }));
 
-  return <CameraPreview output={output} resizeMode="contain" {...props} />;
+  // A new output has a new controller, which CameraPreview reads only when it starts.
+  return (
+    <CameraPreview
+      key={hasAudio}
+      output={output}
+      resizeMode="contain"
+      {...props}
+    />
+  );
+};
+
+/** A file that has been moved away is not an error. */
+const removeCapture = async uri => {
+  const path = convertUriToPath(uri);
+  if (await exists(path)) {
+    await unlink(path);
+  }
 };
 
 /**
@@ -65,4 +83,4 @@ const VideoView = ({ ref, hasAudio, ...props }) => {
  * - VideoView's ref has `startRecording(options)`, which resolves to the function that stops it.
  *   `onFinish` receives the URI of a temporary MP4, also when a limit ends the recording.
  */
-export default { PhotoView, VideoView };
+export default { PhotoView, VideoView, removeCapture };

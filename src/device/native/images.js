@@ -42,7 +42,9 @@ export default {
   /** Stretches the transparent image at `overlayUri` over the image at `uri`. */
   overlayImage: async (uri, overlayUri) => {
     const image = await Images.loadFromFileAsync(convertUriToPath(uri));
-    const overlay = await Images.loadFromFileAsync(convertUriToPath(overlayUri));
+    const overlay = await Images.loadFromFileAsync(
+      convertUriToPath(overlayUri),
+    );
     return saveJpeg(
       await image.renderIntoAsync(overlay, 0, 0, image.width, image.height),
     );

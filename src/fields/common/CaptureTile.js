@@ -5,7 +5,14 @@ import Touchable from '../../components/Touchable';
 import { makeStyles, useTheme } from '../../theme';
 
 /** A tinted button that starts a capture. It shares a Row equally, or with `isSquare` fills a grid cell. */
-const CaptureTile = ({ icon, label, isBusy = false, isSquare, onPress, ...props }) => {
+const CaptureTile = ({
+  icon,
+  label,
+  isBusy = false,
+  isSquare,
+  onPress,
+  ...props
+}) => {
   const styles = useStyles();
   const { colors } = useTheme();
 

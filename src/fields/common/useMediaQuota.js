@@ -19,7 +19,8 @@ const useMediaQuota = (field, value) => {
   const submissionCount = useEvaluation(
     useFormContext().answerForm,
     ({ questions }) =>
-      listMediaItems(questions).filter(({ kind }) => kind === field.type).length,
+      listMediaItems(questions).filter(({ kind }) => kind === field.type)
+        .length,
   );
   const fieldQuota = buildQuota(value?.length ?? 0, field.maxCount);
   const submissionQuota = buildQuota(

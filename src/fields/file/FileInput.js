@@ -48,7 +48,9 @@ const FileInput = props => {
             />
           </Row>
           <Text variant="caption" color="textMuted">
-            {t('capture.file.limit', { size: formatBytes(MAX_MEDIA_BYTES.file) })}
+            {t('capture.file.limit', {
+              size: formatBytes(MAX_MEDIA_BYTES.file),
+            })}
           </Text>
         </>
       )}

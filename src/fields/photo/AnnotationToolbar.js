@@ -40,7 +40,10 @@ const AnnotationToolbar = ({ brush, onChange }) => {
             aria-checked={color === brush.color}
             aria-label={t(`capture.annotation.colors.${name}`)}
             onPress={() => onChange({ ...brush, color })}
-            style={[styles.color, color === brush.color && styles.selectedColor]}
+            style={[
+              styles.color,
+              color === brush.color && styles.selectedColor,
+            ]}
           >
             <View style={[styles.swatch, { backgroundColor: color }]} />
           </Touchable>

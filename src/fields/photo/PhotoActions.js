@@ -26,7 +26,10 @@ const PhotoActions = ({ answer, item, uri, onRemove }) => {
   const styles = useStyles();
   const captionSheet = useSheet();
   const [isAnnotating, setIsAnnotating] = useState(false);
-  const { removalSheet, confirmRemoval } = useRemovalConfirmation('photo', onRemove);
+  const { removalSheet, confirmRemoval } = useRemovalConfirmation(
+    'photo',
+    onRemove,
+  );
 
   return (
     <>

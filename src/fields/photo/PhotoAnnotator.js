@@ -55,7 +55,12 @@ const PhotoAnnotator = ({ uri, onSave, onClose }) => {
         onPress: drawing.undoStroke,
       }}
     >
-      <Column fill align="center" justify="center" onLayout={handleContainerLayout}>
+      <Column
+        fill
+        align="center"
+        justify="center"
+        onLayout={handleContainerLayout}
+      >
         {containerSize && (
           <FittedImage
             uri={uri}

@@ -6,6 +6,7 @@ import {
   ShutterControls,
 } from '../../components/media/camera/CameraControls';
 import ReviewCover from '../../components/media/camera/ReviewCover';
+import useCaptureCleanup from '../../components/media/camera/useCaptureCleanup';
 import useViewfinder from '../../components/media/camera/useViewfinder';
 import Viewfinder from '../../components/media/camera/Viewfinder';
 import DarkModal from '../../components/media/DarkModal';
@@ -67,6 +68,7 @@ const PhotoCamera = ({ title, answer, onClose }) => {
     onClose,
   });
   const lastItem = answer.items.at(-1);
+  useCaptureCleanup(photo?.uri);
 
   const [takePhoto, isCapturing] = useAsyncAction(
     async () =>
@@ -115,7 +117,9 @@ const PhotoCamera = ({ title, answer, onClose }) => {
           label={t('capture.photo.take')}
           isBusy={isCapturing}
           onPress={takePhoto}
-          trailing={lastItem && <DoneButton lastItem={lastItem} onPress={onClose} />}
+          trailing={
+            lastItem && <DoneButton lastItem={lastItem} onPress={onClose} />
+          }
         />
       )}
       <ConfirmSheet sheet={closeSheet} />

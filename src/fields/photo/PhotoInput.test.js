@@ -43,7 +43,10 @@ test('keeps both answers when the process is killed as the camera opens', async 
 
   await phone.restartApp();
 
-  expect(getDraftValues(phone)).toMatchObject({ store: 'Mill Lane', share: '42' });
+  expect(getDraftValues(phone)).toMatchObject({
+    store: 'Mill Lane',
+    share: '42',
+  });
 });
 
 test('keeps an accepted photo when the process is killed with the camera open', async () => {
@@ -53,10 +56,12 @@ test('keeps an accepted photo when the process is killed with the camera open', 
 
   await phone.restartApp();
 
-  expect(getDraftValues(phone).shelf).toMatchObject([{ captureSource: 'camera' }]);
+  expect(getDraftValues(phone).shelf).toMatchObject([
+    { captureSource: 'camera' },
+  ]);
 });
 
-test('stores nothing for a photo that is retaken', async () => {
+test('keeps nothing of a photo that is retaken', async () => {
   const phone = await openForm(FIELDS);
   await pressElement('Camera');
   await pressElement('Take photo');
@@ -64,6 +69,7 @@ test('stores nothing for a photo that is retaken', async () => {
   await pressElement('Retake');
 
   expect(getDraftValues(phone)).toBeUndefined();
+  expect(phone.device.camera.removeCapture).toHaveBeenCalledTimes(1);
 });
 
 test('stores the position with a photo when location is permitted', async () => {
@@ -93,7 +99,9 @@ test('closes the camera at the limit of the field', async () => {
   await addPhoto();
 
   expect(screen.getByText('2 of 2')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: /Take photo|Camera/ })).toBeNull();
+  expect(
+    screen.queryByRole('button', { name: /Take photo|Camera/ }),
+  ).toBeNull();
 });
 
 test('counts photos over the whole submission', async () => {

@@ -12,7 +12,7 @@ import PhotoPager from './PhotoPager';
 
 const styles = StyleSheet.create({
   // A fixed height, so that photos keep their size during a swipe.
-  details: { flexGrow: 0, flexShrink: 0, height: 120 },
+  details: { flexGrow: 0, flexShrink: 0, height: 124 },
 });
 
 /** With `answer`, from usePhotoAnswer, the photos can be changed. */
@@ -46,7 +46,7 @@ const PhotoViewer = ({ title, items, initialIndex, answer, onClose }) => {
         onIndexChange={setSelectedIndex}
       />
       <ScrollView style={styles.details}>
-        <Column gap="sm" padding="md">
+        <Column gap="sm" padding="lg">
           <MediaLoadNotice file={file} />
           {Boolean(item.caption) && <Text variant="value">{item.caption}</Text>}
           <CaptureDetails item={item} />

@@ -32,7 +32,9 @@ const SignatureInput = props => {
       captureSource: 'drawing',
       capturedAt: new Date().toISOString(),
     };
-    await (item ? answer.replaceItem(item, signature) : answer.addItem(signature));
+    await (item
+      ? answer.replaceItem(item, signature)
+      : answer.addItem(signature));
   };
 
   return (

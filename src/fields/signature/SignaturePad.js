@@ -36,7 +36,10 @@ const SignaturePad = ({ field, initialName = '', onSave, onClose }) => {
   const [saveSignature, isSaving] = useAsyncAction(async () => {
     setIsChecked(true);
     if (signerName) {
-      const uri = await viewCapture.captureView(exportRef, SIGNATURE_PIXEL_SIZE);
+      const uri = await viewCapture.captureView(
+        exportRef,
+        SIGNATURE_PIXEL_SIZE,
+      );
       await onSave({ uri, signerName });
       onClose();
     }

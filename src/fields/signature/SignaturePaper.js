@@ -33,7 +33,12 @@ const SignaturePaper = ({ drawing, exportRef }) => {
 
   return (
     <View style={styles.frame}>
-      <View ref={exportRef} aria-hidden collapsable={false} style={styles.export}>
+      <View
+        ref={exportRef}
+        aria-hidden
+        collapsable={false}
+        style={styles.export}
+      >
         <Svg {...EXPORT_SIZE}>
           <Rect {...EXPORT_SIZE} fill={SIGNATURE_COLORS.paper} />
           {!isEmpty && (

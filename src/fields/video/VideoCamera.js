@@ -7,6 +7,7 @@ import {
   ShutterControls,
 } from '../../components/media/camera/CameraControls';
 import ReviewCover from '../../components/media/camera/ReviewCover';
+import useCaptureCleanup from '../../components/media/camera/useCaptureCleanup';
 import useViewfinder from '../../components/media/camera/useViewfinder';
 import Viewfinder from '../../components/media/camera/Viewfinder';
 import DarkModal from '../../components/media/DarkModal';
@@ -54,6 +55,7 @@ const RecorderModal = ({ title, microphone, onAccept, onClose }) => {
     title: t('capture.video.discardTitle'),
     onClose,
   });
+  useCaptureCleanup(video?.uri);
 
   const [acceptVideo, isSaving] = useAsyncAction(async () => {
     await onAccept(video);
@@ -80,7 +82,9 @@ const RecorderModal = ({ title, microphone, onAccept, onClose }) => {
           )
         }
       >
-        {isRecording && <RecordingCountdown startedAtMs={recorder.startedAtMs} />}
+        {isRecording && (
+          <RecordingCountdown startedAtMs={recorder.startedAtMs} />
+        )}
         {!isRecording && !hasAudio && (
           <MicrophoneDeniedNotice onOpenSettings={microphone.openSettings} />
         )}

@@ -21,7 +21,10 @@ import VideoPreview from './VideoPreview';
 
 const AttachedVideo = ({ title, item, onRemove }) => {
   const { t } = useTranslation();
-  const { removalSheet, confirmRemoval } = useRemovalConfirmation('video', onRemove);
+  const { removalSheet, confirmRemoval } = useRemovalConfirmation(
+    'video',
+    onRemove,
+  );
   const { capturedAt, bytes } = item;
 
   return (
@@ -85,7 +88,11 @@ const VideoInput = props => {
   return (
     <>
       {item && (
-        <AttachedVideo title={field.label} item={item} onRemove={answer.removeItem} />
+        <AttachedVideo
+          title={field.label}
+          item={item}
+          onRemove={answer.removeItem}
+        />
       )}
       {canAdd && (
         <Row gap="sm" align="stretch">

@@ -52,7 +52,9 @@ test('refuses a gallery video that is longer than 60 s', async () => {
 
 test('keeps a video whose poster cannot be made', async () => {
   const phone = await openForm(FIELDS);
-  phone.device.images.createVideoPoster.mockRejectedValueOnce(new Error('codec'));
+  phone.device.images.createVideoPoster.mockRejectedValueOnce(
+    new Error('codec'),
+  );
 
   await pressElement('Gallery');
 

@@ -56,11 +56,18 @@ const VideoPreview = ({ title, item }) => {
         onPress={() => setIsPlaying(true)}
         style={styles.poster}
       >
-        <MediaThumbnail item={item} kind="video" style={StyleSheet.absoluteFill} />
+        <MediaThumbnail
+          item={item}
+          kind="video"
+          style={StyleSheet.absoluteFill}
+        />
         <IconBadge icon="play" size={56} />
         {typeof item.durationSeconds === 'number' && (
           <View style={styles.duration}>
-            <Tag icon="video-outline" label={formatDuration(item.durationSeconds)} />
+            <Tag
+              icon="video-outline"
+              label={formatDuration(item.durationSeconds)}
+            />
           </View>
         )}
       </Touchable>

@@ -31,7 +31,10 @@ const useVideoRecorder = position => {
           contentType: 'video/mp4',
           captureSource: 'camera',
           capturedAt: new Date(startMs).toISOString(),
-          durationSeconds: Math.min(Math.max(elapsedSeconds, 1), MAX_VIDEO_SECONDS),
+          durationSeconds: Math.min(
+            Math.max(elapsedSeconds, 1),
+            MAX_VIDEO_SECONDS,
+          ),
         },
       });
     };

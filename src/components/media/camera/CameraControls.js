@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { makeStyles } from '../../../theme';
+import { RECORDING_COLOR } from '../../../theme/drawingColors';
 import Button from '../../Button';
 import IconButton from '../../IconButton';
 import { Column, Row } from '../../Layout';
@@ -48,7 +49,12 @@ export const ShutterControls = ({
   );
 };
 
-export const ReviewControls = ({ acceptLabel, isSaving, onRetake, onAccept }) => {
+export const ReviewControls = ({
+  acceptLabel,
+  isSaving,
+  onRetake,
+  onAccept,
+}) => {
   const { t } = useTranslation();
   const styles = useStyles();
 
@@ -91,12 +97,12 @@ const useStyles = makeStyles(({ colors, radii, spacing }) => ({
     borderRadius: radii.round,
     backgroundColor: colors.text,
   },
-  record: { backgroundColor: colors.error },
+  record: { backgroundColor: RECORDING_COLOR },
   stop: {
     width: 32,
     height: 32,
     borderRadius: radii.small,
-    backgroundColor: colors.error,
+    backgroundColor: RECORDING_COLOR,
   },
   reviewButton: { flexGrow: 1 },
 }));

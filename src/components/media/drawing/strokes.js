@@ -1,13 +1,19 @@
-import { curveBasis, line } from 'd3-shape';
-
 // A stroke is `{ tool, color, width, points }`. `tool` is pen or arrow, and a point is `[x, y]`.
 
 const ARROW_HEAD_LENGTH = 22;
 const ARROW_HEAD_RADIANS = Math.PI / 6;
 const MIN_ARROW_LENGTH = 8;
 
-const buildCurve = line().curve(curveBasis);
-const buildPolyline = line();
+const buildPolyline = points => `M${points.join('L')}`;
+
+/** Each point is the control point of a curve that ends halfway to the next, which rounds corners. */
+const buildCurve = points => {
+  const segments = points.map(([x, y], index) => {
+    const [nextX, nextY] = points[index + 1] ?? [x, y];
+    return `Q${x},${y} ${(x + nextX) / 2},${(y + nextY) / 2}`;
+  });
+  return `M${points[0]}${segments.join('')}`;
+};
 
 const measureArrow = points => {
   const [startX, startY] = points[0];

@@ -13,9 +13,8 @@ const useDrawing = () => {
   return {
     strokes,
     isEmpty: strokes.length === 0,
-    // The point is repeated so that a tap is a segment, which round line caps draw as a dot.
     startStroke: (brush, point) =>
-      setStrokes(current => [...current, { ...brush, points: [point, point] }]),
+      setStrokes(current => [...current, { ...brush, points: [point] }]),
     extendStroke: point =>
       setStrokes(current =>
         current.map((stroke, index) =>
