@@ -1,1 +1,3 @@
-export default {};
+export default {
+  copyText: text => navigator.clipboard.writeText(text),
+};

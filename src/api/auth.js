@@ -25,3 +25,14 @@ export const fetchSession = (api, { etag }) =>
   });
 
 export const deleteSession = api => api.delete('/auth/session');
+
+/** @returns {Promise<Schemas['PasskeyOptions']>} */
+export const startPasskeySignIn = async api =>
+  getBodyWith('publicKey', await api.post('/auth/passkey/start'));
+
+/**
+ * @param {Schemas['PasskeySignIn']} body
+ * @returns {Promise<Schemas['SessionCreated']>}
+ */
+export const verifyPasskeySignIn = async (api, body) =>
+  getBodyWith('token', await api.post('/auth/passkey/verify', body));

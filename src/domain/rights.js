@@ -6,6 +6,20 @@ export const ADMIN_RIGHTS = [
   'erasePersonalData',
 ];
 
+export const RIGHTS_BY_CATEGORY = {
+  fieldWork: ['fillForms', 'editOwnSynced', 'deleteOwnSynced'],
+  management: [
+    'viewAll',
+    'viewPersonalData',
+    'planTasks',
+    'viewDashboards',
+    'runReports',
+  ],
+  administration: ADMIN_RIGHTS,
+};
+
+export const RIGHTS = Object.values(RIGHTS_BY_CATEGORY).flat();
+
 // A menu item needs any one of its rights. An item without an entry needs none.
 const MENU_RIGHTS = {
   forms: ['fillForms'],
@@ -15,6 +29,9 @@ const MENU_RIGHTS = {
 };
 
 export const hasRight = (user, right) => user.rights.includes(right);
+
+export const combineGroupRights = groups =>
+  RIGHTS.filter(right => groups.some(group => group.rights.includes(right)));
 
 export const getPermittedMenuItems = (menu, user) =>
   menu

@@ -1,7 +1,29 @@
 import { v4 as generateUuid } from 'uuid';
-import { buildErrorResponse, buildResponse } from '../responses';
+import {
+  buildErrorResponse,
+  buildPageResponse,
+  buildResponse,
+} from '../responses';
 
-export const PUBLIC_ROUTES = ['POST /auth/start', 'POST /auth/verify'];
+export const PUBLIC_ROUTES = [
+  'POST /auth/start',
+  'POST /auth/verify',
+  'POST /auth/passkey/start',
+  'POST /auth/passkey/verify',
+];
+
+const createSession = (data, user) => {
+  if (data.organisation.licenceStatus === 'expired') {
+    return buildErrorResponse(403, 'licence_expired');
+  }
+
+  const token = generateUuid();
+  data.usersByToken.set(token, user);
+  return buildResponse({ token, user, organisation: data.organisation });
+};
+
+const buildOptionsResponse = () =>
+  buildResponse({ publicKey: { challenge: generateUuid() } });
 
 export default {
   'POST /auth/start': ({ data, body }) => {
@@ -17,13 +39,34 @@ export default {
     if (!user || data.codesByEmail.get(body.email) !== body.code) {
       return buildErrorResponse(401, 'invalid_code');
     }
-    if (data.organisation.licenceStatus === 'expired') {
-      return buildErrorResponse(403, 'licence_expired');
-    }
+    return createSession(data, user);
+  },
 
-    const token = generateUuid();
-    data.usersByToken.set(token, user);
-    return buildResponse({ token, user, organisation: data.organisation });
+  'POST /auth/passkey/start': buildOptionsResponse,
+
+  'POST /auth/passkey/verify': ({ data, body }) => {
+    const user = data.users.find(({ email }) => email === body.email);
+    const passkey = data.passkeys.find(({ id }) => id === body.credential.id);
+    return user && passkey?.userId === user.id
+      ? createSession(data, user)
+      : buildErrorResponse(401, 'invalid_passkey');
+  },
+
+  'GET /passkeys': ({ data, user }) =>
+    buildPageResponse(data.passkeys.filter(({ userId }) => userId === user.id)),
+
+  'POST /passkeys/start': buildOptionsResponse,
+
+  'POST /passkeys': ({ data, user, body }) => {
+    const passkey = {
+      id: body.credential.id,
+      userId: user.id,
+      label: body.label,
+      createdAt: new Date().toISOString(),
+      lastUsedAt: null,
+    };
+    data.passkeys.push(passkey);
+    return { status: 201, data: passkey };
   },
 
   'GET /auth/session': ({ data, user }) =>

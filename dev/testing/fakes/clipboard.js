@@ -1,1 +1,3 @@
-export const createFakeClipboard = () => ({});
+export const createFakeClipboard = () => ({
+  copyText: jest.fn(async () => {}),
+});

@@ -1,1 +1,5 @@
-export default {};
+import Clipboard from '@react-native-clipboard/clipboard';
+
+export default {
+  copyText: async text => Clipboard.setString(text),
+};

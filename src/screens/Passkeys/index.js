@@ -1,1 +1,6 @@
-export default {};
+import { ROUTES } from '../../navigation/routes';
+import PasskeysScreen from './PasskeysScreen';
+
+export default {
+  [ROUTES.passkeys]: PasskeysScreen,
+};

@@ -1,19 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import Avatar from '../../../components/Avatar';
 import Card from '../../../components/Card';
 import ListRow from '../../../components/ListRow';
+import Text from '../../../components/Text';
+import { ROUTES } from '../../../navigation/routes';
 import { selectUser } from '../../../store/sessionSlice';
 
 const ProfileSection = () => {
-  const { displayName, email } = useSelector(selectUser);
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { displayName, email, photoUrl } = useSelector(selectUser);
 
   return (
     <Card>
       <ListRow
-        leading={<Avatar name={displayName} size={56} />}
+        leading={<Avatar name={displayName} photoUrl={photoUrl} size={56} />}
         title={displayName}
         subtitle={email}
-      />
+        onPress={() => navigation.navigate(ROUTES.profile)}
+      >
+        <Text variant="captionStrong" color="accent">
+          {t('profile.edit')}
+        </Text>
+      </ListRow>
     </Card>
   );
 };

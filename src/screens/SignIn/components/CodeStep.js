@@ -10,6 +10,7 @@ import useHardwareBack from '../../../hooks/useHardwareBack';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import { signInWithCode } from '../../../sync/session';
 import CodeInput, { CODE_LENGTH } from './CodeInput';
+import PasskeyButton from './PasskeyButton';
 import ResendButton from './ResendButton';
 import StepHeading from './StepHeading';
 
@@ -65,6 +66,7 @@ const CodeStep = ({ email, onChangeEmail, onLicenceExpired }) => {
         isBusy={isVerifying}
         onPress={() => verifyCode(code)}
       />
+      <PasskeyButton email={email} onLicenceExpired={onLicenceExpired} />
       <Row wrap justify="space-between">
         <Button
           variant="link"

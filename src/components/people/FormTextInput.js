@@ -1,0 +1,29 @@
+import { useController } from 'react-hook-form';
+import LabelledInput from '../inputs/LabelledInput';
+import TextInput from '../inputs/TextInput';
+
+/** A labelled TextInput for the react-hook-form value called `name`. */
+const FormTextInput = ({ control, name, validate, label, hint, ...props }) => {
+  const { field, fieldState } = useController({
+    control,
+    name,
+    rules: { validate },
+  });
+
+  return (
+    <LabelledInput label={label} hint={hint} error={fieldState.error?.message}>
+      <TextInput
+        ref={field.ref}
+        label={label}
+        value={field.value}
+        onChangeText={field.onChange}
+        onBlur={field.onBlur}
+        hasError={fieldState.invalid}
+        autoCorrect={false}
+        {...props}
+      />
+    </LabelledInput>
+  );
+};
+
+export default FormTextInput;

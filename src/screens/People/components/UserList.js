@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import Button from '../../../components/Button';
+import List from '../../../components/screen/List';
+import EmptyState from '../../../components/states/EmptyState';
+import QueryContent from '../../../components/states/QueryContent';
+import { ROUTES } from '../../../navigation/routes';
+import { useListGroupsQuery } from '../../../store/endpoints/groups';
+import { useListUsersInfiniteQuery } from '../../../store/endpoints/users';
+import UserCard from './UserCard';
+
+const UserListEmpty = ({ searchText, tabKey }) => {
+  const { t } = useTranslation();
+
+  return searchText ? (
+    <EmptyState
+      icon="account-search-outline"
+      title={t('common.noMatches', { query: searchText })}
+      message={t('people.users.noMatchesHint')}
+    />
+  ) : (
+    <EmptyState
+      icon="account-multiple-outline"
+      title={t(`people.users.empty.${tabKey}.title`)}
+      message={t(`people.users.empty.${tabKey}.message`)}
+    />
+  );
+};
+
+const UserList = ({ searchText, tabKey }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const groups = useListGroupsQuery().data?.items ?? [];
+  const query = useListUsersInfiniteQuery({
+    q: searchText,
+    status: tabKey === 'all' ? undefined : tabKey,
+  });
+
+  const loadNextPage = () => {
+    if (query.hasNextPage && !query.isFetching) {
+      query.fetchNextPage();
+    }
+  };
+
+  return (
+    <QueryContent query={query}>
+      {({ pages }) => (
+        <List
+          hasFloatingButton
+          items={pages.flatMap(page => page.items)}
+          renderItem={user => (
+            <UserCard
+              user={user}
+              groups={groups.filter(group => user.groupIds.includes(group.id))}
+              onPress={() =>
+                navigation.navigate(ROUTES.userEditor, { userId: user.id })
+              }
+            />
+          )}
+          empty={<UserListEmpty searchText={searchText} tabKey={tabKey} />}
+          footer={
+            query.hasNextPage && (
+              <Button
+                variant="link"
+                label={t('people.users.showMore')}
+                isBusy={query.isFetchingNextPage}
+                onPress={loadNextPage}
+              />
+            )
+          }
+          onEndReached={loadNextPage}
+          onRefresh={() => query.refetch().unwrap()}
+        />
+      )}
+    </QueryContent>
+  );
+};
+
+export default UserList;
