@@ -10,6 +10,7 @@ from waypost.auth.tokens import issue_token
 from waypost.core.errors import ApiError
 from waypost.core.resources import Resources
 from waypost.organisations.licence import require_active_licence
+from waypost.organisations.logos import read_logo_bytes
 from waypost.organisations.schemas import OrganisationRead
 from waypost.organisations.service import get_organisation
 from waypost.users.models import User
@@ -26,7 +27,8 @@ async def send_sign_in_code(resources: Resources, *, email: str) -> None:
         organisation = await get_organisation(session, org_id=user.org_id)
         code = await issue_code(session, user_id=user.id, secret_key=resources.settings.secret_key)
 
-    message = build_code_email(recipient=email, code=code, organisation=organisation, logo=None)
+    logo = await read_logo_bytes(resources.file_store, organisation=organisation)
+    message = build_code_email(recipient=email, code=code, organisation=organisation, logo=logo)
     await resources.mailer.send_message(message)
 
 

@@ -12,6 +12,7 @@ from waypost.core.clock import get_now
 from waypost.core.jobs import PeriodicJob
 from waypost.core.resources import Resources
 from waypost.organisations.emails import build_branded_email
+from waypost.organisations.logos import read_logo_bytes
 from waypost.organisations.models import Organisation
 from waypost.users.models import User
 
@@ -79,7 +80,8 @@ async def send_due_invitations(resources: Resources, *, org_id: UUID | None = No
             return
 
         user, organisation = claimed
-        message = build_invitation_email(user=user, organisation=organisation, logo=None)
+        logo = await read_logo_bytes(resources.file_store, organisation=organisation)
+        message = build_invitation_email(user=user, organisation=organisation, logo=logo)
         try:
             await resources.mailer.send_message(message)
         except (SMTPException, OSError) as error:
