@@ -1,12 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
+import { isTaskStatusChange } from '../../domain/tasks/status';
 import { formatPair, formatShortTimestamp } from '../../i18n/format';
 import { ROUTES } from '../../navigation/routes';
 import ListRow from '../ListRow';
 import SubmissionStatusTag from './SubmissionStatusTag';
+import TaskChangeRow from './TaskChangeRow';
 
-/** Opens the submission's detail. Other props override ListRow's. */
+/** A submission or local record, which opens its detail. Other props override ListRow's. */
 const SubmissionRow = ({ submission, ...props }) => {
   const navigation = useNavigation();
+  if (isTaskStatusChange(submission)) {
+    return <TaskChangeRow record={submission} {...props} />;
+  }
+
   const { id, title, templateName, status, createdAt, updatedAt } = submission;
   const time = formatShortTimestamp(
     status === 'synced' ? createdAt : updatedAt,

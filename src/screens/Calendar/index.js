@@ -1,1 +1,6 @@
-export default {};
+import { ROUTES } from '../../navigation/routes';
+import CalendarScreen from './CalendarScreen';
+
+export default {
+  [ROUTES.calendar]: CalendarScreen,
+};

@@ -1,1 +1,7 @@
-export const TASK_RESOURCES = [];
+import { fetchOwnTasks } from '../../api/tasks';
+import { updateTaskReminders } from './taskCache';
+
+/** @type {import('../cachedResources').CachedResource[]} */
+export const TASK_RESOURCES = [
+  { name: 'tasks', fetchEntry: fetchOwnTasks, onChanged: updateTaskReminders },
+];

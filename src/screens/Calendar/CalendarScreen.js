@@ -1,0 +1,92 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import FloatingButton from '../../components/FloatingButton';
+import OfflineBanner from '../../components/screen/OfflineBanner';
+import Screen from '../../components/screen/Screen';
+import OptionSheet from '../../components/sheets/OptionSheet';
+import { TabBar } from '../../components/Tabs';
+import { getDay } from '../../domain/days';
+import useHasRight from '../../hooks/useHasRight';
+import { useMenuLabel } from '../../hooks/useMenu';
+import { formatMonth } from '../../i18n/formatDays';
+import { ROUTES } from '../../navigation/routes';
+import LoadFailureNotice from './components/LoadFailureNotice';
+import MonthView from './components/MonthView';
+import TimelineView from './components/TimelineView';
+import WeekStrip from './components/WeekStrip';
+import useAssigneeFilter from './hooks/useAssigneeFilter';
+import useCalendarTasks from './hooks/useCalendarTasks';
+
+const VIEWS = ['day', 'week', 'month'];
+
+const CalendarScreen = ({ navigation }) => {
+  const { t } = useTranslation();
+  const menuLabel = useMenuLabel('calendar');
+  const canPlan = useHasRight('planTasks');
+  const [view, setView] = useState('day');
+  const [selectedDay, setSelectedDay] = useState(() => getDay(Date.now()));
+  const filter = useAssigneeFilter();
+  const { assigneeIds } = filter;
+  // The day view loads its whole week, for the marks in the week strip.
+  const { tasksByDay, isLoading, query } = useCalendarTasks({
+    selectedDay,
+    unit: view === 'month' ? 'month' : 'week',
+    assigneeIds,
+  });
+
+  const openDay = day => {
+    setSelectedDay(day);
+    setView('day');
+  };
+  const viewProps = {
+    selectedDay,
+    tasksByDay,
+    isLoading,
+    showsAssignees: assigneeIds.length !== 1,
+    onSelectDay: setSelectedDay,
+    onOpenTask: task =>
+      navigation.navigate(ROUTES.taskDetail, { taskId: task.id }),
+  };
+
+  return (
+    <Screen
+      title={view === 'month' ? menuLabel : formatMonth(selectedDay)}
+      subtitle={filter.summary}
+      action={filter.headerAction}
+    >
+      {view === 'day' && (
+        <WeekStrip
+          selectedDay={selectedDay}
+          tasksByDay={tasksByDay}
+          onSelectDay={setSelectedDay}
+        />
+      )}
+      <TabBar
+        tabs={VIEWS.map(key => ({ key, label: t(`calendar.views.${key}`) }))}
+        activeKey={view}
+        onChange={setView}
+      />
+      <OfflineBanner message={t('calendar.offline')} />
+      <LoadFailureNotice query={query} />
+      {view === 'month' ? (
+        <MonthView {...viewProps} />
+      ) : (
+        <TimelineView unit={view} onOpenDay={openDay} {...viewProps} />
+      )}
+      {canPlan && (
+        <FloatingButton
+          label={t('tasks.new')}
+          onPress={() =>
+            navigation.navigate(ROUTES.taskEditor, {
+              day: selectedDay,
+              assigneeIds,
+            })
+          }
+        />
+      )}
+      <OptionSheet {...filter.sheetProps} />
+    </Screen>
+  );
+};
+
+export default CalendarScreen;

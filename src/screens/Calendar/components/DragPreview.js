@@ -1,0 +1,118 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Animated, {
+  useAnimatedReaction,
+  useAnimatedStyle,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import Text from '../../../components/Text';
+import { shiftPeriod } from '../../../domain/tasks/schedule';
+import { formatPeriod, formatTimeRange } from '../../../i18n/formatTasks';
+import { makeStyles } from '../../../theme';
+import { END_PADDING, GUTTER_WIDTH, MINUTE_HEIGHT } from '../geometry';
+import { getSnappedOffset } from '../hooks/useTimelineDrag';
+
+const SNAP_TIMING = { duration: 70 };
+
+/** The dragged block at its snapped position, with the time that releasing it would set. */
+const DragPreview = ({ block, days, drag }) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [offset, setOffset] = useState({ dayOffset: 0, minuteOffset: 0 });
+  const { day, tasks, frame, dragLimits } = block;
+  const dayIndex = days.indexOf(day);
+  const isWeek = days.length > 1;
+  const period = shiftPeriod(tasks[0], offset);
+
+  useAnimatedReaction(
+    () => getSnappedOffset(drag, dragLimits),
+    (current, previous) => {
+      if (
+        current.dayOffset !== previous?.dayOffset ||
+        current.minuteOffset !== previous?.minuteOffset
+      ) {
+        scheduleOnRN(setOffset, current);
+      }
+    },
+  );
+  const rowStyle = useAnimatedStyle(() => {
+    const { minuteOffset } = getSnappedOffset(drag, dragLimits);
+    return {
+      transform: [
+        { translateY: withTiming(minuteOffset * MINUTE_HEIGHT, SNAP_TIMING) },
+      ],
+    };
+  });
+  const blockStyle = useAnimatedStyle(() => {
+    const { dayOffset } = getSnappedOffset(drag, dragLimits);
+    return {
+      transform: [
+        {
+          translateX: withTiming(
+            (dayIndex + dayOffset) * drag.dayWidth,
+            SNAP_TIMING,
+          ),
+        },
+      ],
+    };
+  });
+
+  const label = (
+    <View style={[styles.label, isWeek && [styles.raised, styles.callout]]}>
+      <Text
+        variant="label"
+        color="onPrimary"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+      >
+        {tasks[0].title}
+      </Text>
+      <Text variant="caption" color="onPrimary" maxFontSizeMultiplier={1.3}>
+        {t('calendar.moveTo', {
+          period: isWeek ? formatPeriod(period) : formatTimeRange(period),
+        })}
+      </Text>
+    </View>
+  );
+
+  return (
+    <Animated.View style={[styles.row, { top: frame.top }, rowStyle]}>
+      <Animated.View
+        style={[
+          styles.raised,
+          { width: drag.dayWidth, minHeight: frame.height },
+          blockStyle,
+        ]}
+      >
+        {!isWeek && label}
+      </Animated.View>
+      {isWeek && label}
+    </Animated.View>
+  );
+};
+
+const useStyles = makeStyles(({ colors, floatingShadow, radii, spacing }) => ({
+  row: {
+    position: 'absolute',
+    left: GUTTER_WIDTH,
+    right: END_PADDING,
+    pointerEvents: 'none',
+  },
+  raised: {
+    borderRadius: radii.small,
+    backgroundColor: colors.primary,
+    boxShadow: floatingShadow,
+  },
+  label: { paddingHorizontal: spacing.md, paddingVertical: 6 },
+  callout: {
+    position: 'absolute',
+    bottom: '100%',
+    alignSelf: 'center',
+    maxWidth: '100%',
+    marginBottom: spacing.sm,
+  },
+}));
+
+export default DragPreview;

@@ -1,0 +1,92 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Column } from '../../../components/Layout';
+import PeriodNavigator from '../../../components/PeriodNavigator';
+import useSheet from '../../../components/sheets/useSheet';
+import SwipeArea from '../../../components/SwipeArea';
+import Tag from '../../../components/Tag';
+import { addToDay, listDays } from '../../../domain/days';
+import { formatPair, formatRelativeDay } from '../../../i18n/format';
+import { formatDayRange } from '../../../i18n/formatDays';
+import { makeStyles } from '../../../theme';
+import TaskListSheet from './TaskListSheet';
+import Timeline from './Timeline';
+import WeekHeader from './WeekHeader';
+
+/** The day or week view, as `unit` says. */
+const TimelineView = ({
+  unit,
+  selectedDay,
+  onSelectDay,
+  onOpenDay,
+  ...timelineProps
+}) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const taskSheet = useSheet();
+  const [viewport, setViewport] = useState(null);
+  const days = useMemo(() => listDays(selectedDay, unit), [selectedDay, unit]);
+  const { tasksByDay, isLoading, onOpenTask } = timelineProps;
+  const taskCount = days.flatMap(day => tasksByDay[day]).length;
+
+  return (
+    <Column fill style={styles.view}>
+      <View style={styles.header}>
+        <PeriodNavigator
+          label={
+            unit === 'day'
+              ? formatPair(
+                  formatRelativeDay(selectedDay),
+                  t('calendar.taskCount', { count: taskCount }),
+                )
+              : formatDayRange(days)
+          }
+          unit={unit}
+          selectedDay={selectedDay}
+          onSelectDay={onSelectDay}
+        />
+        {unit === 'week' && <WeekHeader days={days} onOpenDay={onOpenDay} />}
+      </View>
+      <SwipeArea
+        testID="timeline"
+        onStep={step => onSelectDay(addToDay(selectedDay, step, unit))}
+        onLayout={({ nativeEvent }) => setViewport(nativeEvent.layout)}
+        style={styles.viewport}
+      >
+        {viewport && (
+          <Timeline
+            days={days}
+            viewport={viewport}
+            onOpenTasks={taskSheet.open}
+            {...timelineProps}
+          />
+        )}
+        <View aria-live="polite" style={styles.status}>
+          {isLoading && <Tag icon="sync" label={t('common.loading')} />}
+          {!isLoading && taskCount === 0 && (
+            <Tag
+              icon="calendar-blank-outline"
+              label={t('calendar.nothingPlanned')}
+            />
+          )}
+        </View>
+      </SwipeArea>
+      <TaskListSheet sheet={taskSheet} onOpenTask={onOpenTask} />
+    </Column>
+  );
+};
+
+const useStyles = makeStyles(({ colors, spacing }) => ({
+  view: { backgroundColor: colors.surface },
+  header: { borderBottomWidth: 1, borderColor: colors.border },
+  viewport: { flex: 1 },
+  status: {
+    position: 'absolute',
+    top: 2 * spacing.xl,
+    alignSelf: 'center',
+    pointerEvents: 'none',
+  },
+}));
+
+export default TimelineView;

@@ -1,0 +1,35 @@
+import { useMemo } from 'react';
+import { useSelector } from 'react-redux';
+import QueryContent from '../../../components/states/QueryContent';
+import { useListTaskPagesInfiniteQuery } from '../../../store/endpoints/tasks';
+import { selectTasksWithLocalWork } from '../../../store/selectors/tasks';
+import { TAB_QUERIES } from '../taskListItems';
+import TaskList from './TaskList';
+
+const TeamTaskList = ({ tab }) => {
+  const query = useListTaskPagesInfiniteQuery(TAB_QUERIES[tab]);
+  const pages = query.currentData?.pages;
+  const serverTasks = useMemo(
+    () => pages?.flatMap(page => page.items) ?? [],
+    [pages],
+  );
+  const tasks = useSelector(state =>
+    selectTasksWithLocalWork(state, serverTasks),
+  );
+
+  return (
+    <QueryContent query={query}>
+      {() => (
+        <TaskList
+          tab={tab}
+          tasks={tasks}
+          showsAssignees
+          onRefresh={() => query.refetch().unwrap()}
+          onEndReached={() => query.hasNextPage && query.fetchNextPage()}
+        />
+      )}
+    </QueryContent>
+  );
+};
+
+export default TeamTaskList;

@@ -1,0 +1,17 @@
+import { invalidateTaskQueries } from '../../store/endpoints/tasks';
+import { selectOwnTasks } from '../../store/selectors/tasks';
+import { updateCache } from '../caches';
+import { scheduleTaskReminders } from '../notifications/reminders';
+
+export const updateTaskReminders = scope =>
+  scheduleTaskReminders(scope, selectOwnTasks(scope.getState()));
+
+/** Replaces the cached copy of the task with `id`, or removes it when `task` is null. */
+export const replaceCachedTask = async (scope, id, task) => {
+  await updateCache(scope, 'tasks', data => ({
+    items: (data?.items ?? [])
+      .map(item => (item.id === id ? task : item))
+      .filter(Boolean),
+  }));
+  scope.dispatch(invalidateTaskQueries());
+};
