@@ -266,6 +266,54 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_sign_in_codes")),
     )
     op.create_table(
+        "tasks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("notes", sa.Text(), nullable=False),
+        sa.Column("assignee_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("template_id", sa.Uuid(), nullable=True),
+        sa.Column("place_id", sa.Uuid(), nullable=True),
+        sa.Column("start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("series_id", sa.Uuid(), nullable=True),
+        sa.Column("series_index", sa.Integer(), nullable=False),
+        sa.Column("recurrence", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("completed_by", sa.Uuid(), nullable=True),
+        sa.Column("submission_id", sa.Uuid(), nullable=True),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_by", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["completed_by"], ["users.id"], name=op.f("fk_tasks_completed_by")),
+        sa.ForeignKeyConstraint(["created_by"], ["users.id"], name=op.f("fk_tasks_created_by")),
+        sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_tasks_org_id")),
+        sa.ForeignKeyConstraint(
+            ["place_id"], ["places.id"], name=op.f("fk_tasks_place_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["template_id"], ["templates.id"], name=op.f("fk_tasks_template_id")
+        ),
+        sa.ForeignKeyConstraint(["updated_by"], ["users.id"], name=op.f("fk_tasks_updated_by")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tasks")),
+    )
+    op.create_index(
+        op.f("ix_tasks_assignee_ids"),
+        "tasks",
+        ["assignee_ids"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_index(
+        op.f("ix_tasks_org_id_start_id"), "tasks", ["org_id", "start", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_tasks_org_id_status_start"), "tasks", ["org_id", "status", "start"], unique=False
+    )
+    op.create_index(op.f("ix_tasks_place_id"), "tasks", ["place_id"], unique=False)
+    op.create_index(op.f("ix_tasks_series_id"), "tasks", ["series_id"], unique=False)
+    op.create_table(
         "template_versions",
         sa.Column("template_id", sa.Uuid(), nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
@@ -353,6 +401,12 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_submissions_author_id_created_at_id"), table_name="submissions")
     op.drop_table("submissions")
     op.drop_table("template_versions")
+    op.drop_index(op.f("ix_tasks_series_id"), table_name="tasks")
+    op.drop_index(op.f("ix_tasks_place_id"), table_name="tasks")
+    op.drop_index(op.f("ix_tasks_org_id_status_start"), table_name="tasks")
+    op.drop_index(op.f("ix_tasks_org_id_start_id"), table_name="tasks")
+    op.drop_index(op.f("ix_tasks_assignee_ids"), table_name="tasks", postgresql_using="gin")
+    op.drop_table("tasks")
     op.drop_table("sign_in_codes")
     op.drop_index(op.f("ix_passkeys_user_id"), table_name="passkeys")
     op.drop_table("passkeys")

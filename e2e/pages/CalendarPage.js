@@ -1,0 +1,48 @@
+import { expect } from '@playwright/test';
+import BasePage from './BasePage';
+import TaskDetailPage from './TaskDetailPage';
+import TaskEditorPage from './TaskEditorPage';
+
+export default class CalendarPage extends BasePage {
+  getBlock(title) {
+    return this.page
+      .getByTestId('timeline')
+      .getByRole('button', { name: title })
+      .first();
+  }
+
+  getDragLabel() {
+    return this.page.getByText(/^Move to /);
+  }
+
+  openView(name) {
+    return this.page.getByRole('tab', { name }).click();
+  }
+
+  async openTask(title) {
+    await this.getBlock(title).click();
+    return new TaskDetailPage(this.page);
+  }
+
+  async startNewTask() {
+    await this.getButton('New task').click();
+    return new TaskEditorPage(this.page);
+  }
+
+  /** Long-presses a block and moves it by `x` and `y` pixels, without releasing it. */
+  async dragBlock(title, { x = 0, y = 0 }) {
+    await this.getBlock(title).hover();
+    const box = await this.getBlock(title).boundingBox();
+    await this.page.mouse.down();
+    await expect(this.getDragLabel()).toBeVisible();
+    await this.page.mouse.move(
+      box.x + box.width / 2 + x,
+      box.y + box.height / 2 + y,
+      { steps: 5 },
+    );
+  }
+
+  releaseBlock() {
+    return this.page.mouse.up();
+  }
+}
