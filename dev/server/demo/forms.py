@@ -4,7 +4,9 @@ from collections.abc import Callable
 from dataclasses import dataclass, field
 from datetime import datetime
 from random import Random
+from uuid import uuid4
 
+from dev.server.demo.evidence import EvidenceBuilder
 from dev.server.demo.tenant import DemoTenant, JsonObject, get_local_time
 from tests.builders import create_submission
 from waypost.core.clock import get_now
@@ -14,9 +16,13 @@ HISTORY_DAYS = 35
 
 @dataclass(frozen=True)
 class DemoForm:
+    """`place_field_id` is a choice field whose option labels are the names of demo places."""
+
     name: str
     fields: list[JsonObject]
     generate_values: Callable[[Random, datetime], JsonObject]
+    generate_evidence: Callable[[EvidenceBuilder, JsonObject], JsonObject]
+    place_field_id: str
     max_daily_count: int
     settings: JsonObject = field(default_factory=dict)
 
@@ -32,11 +38,37 @@ def pick_option(random: Random, options: list[JsonObject], weights: list[int] | 
     return random.choices(options, weights)[0]["id"]
 
 
+def generate_location_evidence(evidence: EvidenceBuilder, _: JsonObject) -> JsonObject:
+    return {"location": evidence.build_location()}
+
+
+def get_place_name(form: DemoForm, values: JsonObject) -> str:
+    options = next(item["options"] for item in form.fields if item["id"] == form.place_field_id)
+    return next(item["label"] for item in options if item["id"] == values[form.place_field_id])
+
+
+async def seed_submission(tenant: DemoTenant, form: DemoForm, created_at: datetime) -> None:
+    client = tenant.random.choice(tenant.get_clients("Field users"))
+    values = form.generate_values(tenant.random, created_at)
+    evidence = EvidenceBuilder(tenant, str(uuid4()), get_place_name(form, values), created_at)
+    values |= form.generate_evidence(evidence, values)
+
+    await evidence.upload_files(client)
+    await create_submission(
+        client,
+        tenant.templates[form.name],
+        values,
+        id=evidence.submission_id,
+        createdAt=created_at.isoformat(),
+        updatedAt=created_at.isoformat(),
+    )
+
+
 async def seed_form(tenant: DemoTenant, form: DemoForm) -> None:
     body = {"name": form.name, "fields": form.fields} | form.settings
     draft = (await tenant.admin.post("/templates", json=body)).raise_for_status().json()
     response = await tenant.admin.post(f"/templates/{draft['id']}/publish")
-    template = tenant.templates[form.name] = response.raise_for_status().json()
+    tenant.templates[form.name] = response.raise_for_status().json()
 
     random = tenant.random
     for day_offset in range(-HISTORY_DAYS, 1):
@@ -45,10 +77,4 @@ async def seed_form(tenant: DemoTenant, form: DemoForm) -> None:
                 day_offset=day_offset, hour=random.randint(8, 16), minute=random.randrange(60)
             )
             if created_at < get_now():
-                await create_submission(
-                    random.choice(tenant.get_clients("Field users")),
-                    template,
-                    form.generate_values(random, created_at),
-                    createdAt=created_at.isoformat(),
-                    updatedAt=created_at.isoformat(),
-                )
+                await seed_submission(tenant, form, created_at)

@@ -1,7 +1,9 @@
 from datetime import datetime, timedelta
 from random import Random
 
-from dev.server.demo.forms import DemoForm, build_options, pick_option
+from dev.server.demo.evidence import EvidenceBuilder
+from dev.server.demo.forms import DemoForm, build_options, generate_location_evidence, pick_option
+from dev.server.demo.pictures.lifts import generate_lift_photo
 from dev.server.demo.tenant import JsonObject
 from tests.builders import build_field
 
@@ -47,6 +49,14 @@ def generate_service_values(random: Random, created_at: datetime) -> JsonObject:
     }
 
 
+def generate_service_evidence(evidence: EvidenceBuilder, values: JsonObject) -> JsonObject:
+    return {
+        "location": evidence.build_location(),
+        "photos": evidence.build_photos(generate_lift_photo),
+        "signature": evidence.build_signature(values["customerName"]),
+    }
+
+
 def generate_call_out_values(random: Random, created_at: datetime) -> JsonObject:
     return {
         "building": pick_option(random, BUILDINGS),
@@ -61,6 +71,8 @@ LIFT_FORMS = [
     DemoForm(
         name="Lift service",
         generate_values=generate_service_values,
+        generate_evidence=generate_service_evidence,
+        place_field_id="building",
         max_daily_count=3,
         fields=[
             build_field("site", "section", label="The lift"),
@@ -73,6 +85,7 @@ LIFT_FORMS = [
                 required=True,
             ),
             build_field("startedAt", "time", label="Work started"),
+            build_field("location", "location"),
             build_field("checks", "section", label="Doors and brakes"),
             build_field("doorsClose", "yesNo", label="Do the doors close fully?", required=True),
             build_field(
@@ -88,6 +101,7 @@ LIFT_FORMS = [
             build_field(
                 "levelling", "singleChoice", label="Floor levelling", options=CHECK_RESULTS
             ),
+            build_field("photos", "photo", label="Doors and machine"),
             build_field("brakeGap", "decimal", label="Brake gap", min=0.2, max=0.8, unit="mm"),
             build_field("ropeWear", "slider", label="Rope wear", step=5, unit="%"),
             build_field(
@@ -114,11 +128,14 @@ LIFT_FORMS = [
             build_field("work", "longText", label="Work done", required=True),
             build_field("nextService", "date", label="Next service due"),
             build_field("customerName", "text", label="Customer’s name", isPersonal=True),
+            build_field("signature", "signature", label="Customer’s signature"),
         ],
     ),
     DemoForm(
         name="Call-out",
         generate_values=generate_call_out_values,
+        generate_evidence=generate_location_evidence,
+        place_field_id="building",
         max_daily_count=1,
         fields=[
             build_field("building", "singleChoice", required=True, options=BUILDINGS),
@@ -126,6 +143,7 @@ LIFT_FORMS = [
             build_field("hasTrappedPassenger", "yesNo", label="Was anyone trapped?", required=True),
             build_field("downtime", "number", label="Out of service for", min=0, unit="min"),
             build_field("work", "longText", label="Work done"),
+            build_field("location", "location"),
         ],
     ),
 ]

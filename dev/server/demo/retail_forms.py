@@ -1,7 +1,9 @@
 from datetime import datetime, timedelta
 from random import Random
 
-from dev.server.demo.forms import DemoForm, build_options, pick_option
+from dev.server.demo.evidence import EvidenceBuilder
+from dev.server.demo.forms import DemoForm, build_options, generate_location_evidence, pick_option
+from dev.server.demo.pictures.shelves import generate_shelf_photo
 from dev.server.demo.tenant import JsonObject
 from tests.builders import build_field
 
@@ -52,6 +54,14 @@ def generate_visit_values(random: Random, created_at: datetime) -> JsonObject:
     }
 
 
+def generate_visit_evidence(evidence: EvidenceBuilder, values: JsonObject) -> JsonObject:
+    return {
+        "location": evidence.build_location(),
+        "photos": evidence.build_photos(generate_shelf_photo),
+        "signature": evidence.build_signature(values["contactName"]),
+    }
+
+
 def generate_price_values(random: Random, created_at: datetime) -> JsonObject:
     return {
         "store": pick_option(random, STORES),
@@ -67,12 +77,15 @@ RETAIL_FORMS = [
     DemoForm(
         name="Store visit",
         generate_values=generate_visit_values,
+        generate_evidence=generate_visit_evidence,
+        place_field_id="store",
         max_daily_count=6,
         fields=[
             build_field("visit", "section", label="The visit"),
             build_field("store", "singleChoice", required=True, options=STORES),
             build_field("arrivedAt", "dateTime", label="Arrived", required=True),
             build_field("purpose", "singleChoice", label="Reason for the visit", options=PURPOSES),
+            build_field("location", "location"),
             build_field("shelf", "section", label="Shelf and stock"),
             build_field(
                 "promotion",
@@ -92,6 +105,7 @@ RETAIL_FORMS = [
             build_field(
                 "share", "number", label="Share of shelf", required=True, min=0, max=100, unit="%"
             ),
+            build_field("photos", "photo", label="Shelf photos"),
             build_field("stock", "singleChoice", label="Stock level", options=STOCK_LEVELS),
             build_field("tidiness", "rating"),
             build_field("problems", "multiChoice", label="Problems found", options=PROBLEMS),
@@ -111,11 +125,14 @@ RETAIL_FORMS = [
             build_field("contactName", "text", label="Name", isPersonal=True),
             build_field("contactEmail", "email", label="E-mail"),
             build_field("contactPhone", "phone", label="Phone"),
+            build_field("signature", "signature"),
         ],
     ),
     DemoForm(
         name="Price check",
         generate_values=generate_price_values,
+        generate_evidence=generate_location_evidence,
+        place_field_id="store",
         max_daily_count=2,
         fields=[
             build_field("store", "singleChoice", required=True, options=STORES),
@@ -127,6 +144,7 @@ RETAIL_FORMS = [
             ),
             build_field("isLabelled", "yesNo", label="Does the shelf label match the till?"),
             build_field("fullness", "slider", label="How full is the shelf?", step=5, unit="%"),
+            build_field("location", "location"),
         ],
     ),
 ]
