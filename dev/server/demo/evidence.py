@@ -1,5 +1,6 @@
 """Generates the location, photo and signature answers of a demo submission."""
 
+import asyncio
 from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import datetime
@@ -10,12 +11,12 @@ from tests.media_uploads import build_declaration, post_declarations, put_part
 from tests.tenants import UserClient
 
 METERS_PER_DEGREE_OF_LATITUDE = 111_250
-PHOTO_VARIANT_COUNT = 8
+PHOTO_VARIANT_COUNT = 6
 
 
 @dataclass
 class EvidenceBuilder:
-    """Builds answers, and collects their files for upload_files."""
+    """Builds answers, and collects their files for upload_evidence."""
 
     tenant: DemoTenant
     submission_id: str
@@ -63,10 +64,12 @@ class EvidenceBuilder:
         item = self.add_file(generate_signature(signer_name), "signature")
         return [item | {"captureSource": "drawing", "signerName": signer_name}]
 
-    async def upload_files(self, client: UserClient) -> None:
-        if not self.files:
-            return
-        declarations = [declaration for declaration, _ in self.files]
-        (await post_declarations(client, *declarations)).raise_for_status()
-        for declaration, content in self.files:
-            (await put_part(client, declaration, content)).raise_for_status()
+
+async def upload_evidence(client: UserClient, builders: list[EvidenceBuilder]) -> None:
+    files = [file for builder in builders for file in builder.files]
+    if not files:
+        return
+
+    (await post_declarations(client, *(declaration for declaration, _ in files))).raise_for_status()
+    for response in await asyncio.gather(*(put_part(client, *file) for file in files)):
+        response.raise_for_status()

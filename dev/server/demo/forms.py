@@ -1,17 +1,20 @@
 """Publishes demo templates and fills them in over the past weeks."""
 
+from collections import defaultdict
 from collections.abc import Callable
 from dataclasses import dataclass, field
 from datetime import datetime
 from random import Random
-from uuid import uuid4
 
-from dev.server.demo.evidence import EvidenceBuilder
+from dev.server.demo.evidence import EvidenceBuilder, upload_evidence
 from dev.server.demo.tenant import DemoTenant, JsonObject, get_local_time
-from tests.builders import create_submission
+from tests.builders import build_write
+from tests.tenants import UserClient
 from waypost.core.clock import get_now
 
 HISTORY_DAYS = 35
+# A submission has up to 4 files, and one request declares up to 50.
+BATCH_SIZE = 12
 
 
 @dataclass(frozen=True)
@@ -47,21 +50,38 @@ def get_place_name(form: DemoForm, values: JsonObject) -> str:
     return next(item["label"] for item in options if item["id"] == values[form.place_field_id])
 
 
-async def seed_submission(tenant: DemoTenant, form: DemoForm, created_at: datetime) -> None:
-    client = tenant.random.choice(tenant.get_clients("Field users"))
-    values = form.generate_values(tenant.random, created_at)
-    evidence = EvidenceBuilder(tenant, str(uuid4()), get_place_name(form, values), created_at)
-    values |= form.generate_evidence(evidence, values)
+def generate_creation_times(random: Random, form: DemoForm) -> list[datetime]:
+    creation_times = [
+        get_local_time(
+            day_offset=day_offset, hour=random.randint(8, 16), minute=random.randrange(60)
+        )
+        for day_offset in range(-HISTORY_DAYS, 1)
+        for _ in range(random.randint(form.max_daily_count // 3, form.max_daily_count))
+    ]
+    return [created_at for created_at in creation_times if created_at < get_now()]
 
-    await evidence.upload_files(client)
-    await create_submission(
-        client,
-        tenant.templates[form.name],
-        values,
-        id=evidence.submission_id,
-        createdAt=created_at.isoformat(),
-        updatedAt=created_at.isoformat(),
-    )
+
+async def seed_batch(
+    tenant: DemoTenant, form: DemoForm, client: UserClient, creation_times: list[datetime]
+) -> None:
+    writes = []
+    builders = []
+    for created_at in creation_times:
+        values = form.generate_values(tenant.random, created_at)
+        timestamp = created_at.isoformat()
+        write = build_write(
+            tenant.templates[form.name], values, createdAt=timestamp, updatedAt=timestamp
+        )
+        evidence = EvidenceBuilder(tenant, write["id"], get_place_name(form, values), created_at)
+        write["values"] |= form.generate_evidence(evidence, values)
+        writes.append(write)
+        builders.append(evidence)
+
+    await upload_evidence(client, builders)
+    response = await client.post("/submissions/batch", json={"items": writes})
+    for result in response.raise_for_status().json()["items"]:
+        if result["status"] != "synced":
+            raise RuntimeError(f"demo submission was rejected with error={result['error']}")
 
 
 async def seed_form(tenant: DemoTenant, form: DemoForm) -> None:
@@ -70,11 +90,11 @@ async def seed_form(tenant: DemoTenant, form: DemoForm) -> None:
     response = await tenant.admin.post(f"/templates/{draft['id']}/publish")
     tenant.templates[form.name] = response.raise_for_status().json()
 
-    random = tenant.random
-    for day_offset in range(-HISTORY_DAYS, 1):
-        for _ in range(random.randint(form.max_daily_count // 3, form.max_daily_count)):
-            created_at = get_local_time(
-                day_offset=day_offset, hour=random.randint(8, 16), minute=random.randrange(60)
-            )
-            if created_at < get_now():
-                await seed_submission(tenant, form, created_at)
+    clients = tenant.get_clients("Field users")
+    times_by_client = defaultdict(list)
+    for created_at in generate_creation_times(tenant.random, form):
+        times_by_client[tenant.random.choice(clients)].append(created_at)
+
+    for client, creation_times in times_by_client.items():
+        for start in range(0, len(creation_times), BATCH_SIZE):
+            await seed_batch(tenant, form, client, creation_times[start : start + BATCH_SIZE])

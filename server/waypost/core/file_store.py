@@ -17,7 +17,7 @@ from waypost.core.settings import Settings
 
 class FileStore(Protocol):
     def write_file(self, key: str, source: IO[bytes]) -> None:
-        """Store `source` durably. A reader sees the whole file or none of it."""
+        """Store the seekable `source` durably. A reader sees the whole file or none of it."""
 
     def open_file(self, key: str, *, offset: int = 0) -> IO[bytes]:
         """Open a sequential stream at `offset`. Raises FileNotFoundError for an unknown key."""
@@ -67,7 +67,8 @@ class S3FileStore:
         self.prefix = f"{prefix}/" if prefix else ""
 
     def write_file(self, key: str, source: IO[bytes]) -> None:
-        self.client.upload_fileobj(source, self.bucket, self.prefix + key)
+        # put_object streams `source`, whereas upload_fileobj buffers up to 80 MiB of it.
+        self.client.put_object(Bucket=self.bucket, Key=self.prefix + key, Body=source)
 
     def open_file(self, key: str, *, offset: int = 0) -> IO[bytes]:
         byte_range = {"Range": f"bytes={offset}-"} if offset else {}

@@ -92,6 +92,10 @@ async def restart_upload(session: AsyncSession, file_store: FileStore, media: Me
 async def complete_upload(
     session: AsyncSession, file_store: FileStore, media: Media, part: bytes
 ) -> bool:
+    if media.part_keys:
+        # Assembling a video takes seconds, so the connection returns to the pool first.
+        await session.commit()
+
     try:
         content_type = await asyncio.to_thread(assemble_content, file_store, media, part)
     except FileNotFoundError:
@@ -121,8 +125,6 @@ async def receive_part(
         message = f"{end_offset=} exceeds the declared bytes={media.bytes} of media_id={media.id}"
         raise ApiError(413, "media_too_large", message)
 
-    # Returns the connection to the pool for as long as the file store works.
-    await session.commit()
     store_part = complete_upload if end_offset == media.bytes else append_part
     if await store_part(session, file_store, media, part):
         return end_offset
