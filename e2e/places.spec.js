@@ -36,7 +36,7 @@ test('moves a place to a pasted map link', async ({ phone, tenant }) => {
     .fill('https://maps.apple.com/?ll=51.5,-2.6');
   await places.savePlace();
 
-  await expect(places.getText('Place saved')).toBeVisible();
+  await expect(places.getText('Site saved')).toBeVisible();
   expect(await listPlaces(tenant)).toContainEqual({
     ...place,
     lat: 51.5,
@@ -56,7 +56,7 @@ test('refuses a duplicate place and keeps what was typed', async ({
   await places.getInput('Position').fill('51.5, -2.6');
   await places.savePlace();
 
-  await expect(places.getText(/already a place with this name/)).toBeVisible();
+  await expect(places.getText(/already a site with this name/)).toBeVisible();
   await expect(places.getInput('Position')).toHaveValue('51.5, -2.6');
 });
 

@@ -4,12 +4,12 @@ import BasePage from './BasePage';
 export default class PlacesPage extends BasePage {
   static async open(home) {
     await home.openDrawerItem('Admin');
-    await home.getRow(/^Places/).click();
+    await home.getRow(/^Sites/).click();
     return new PlacesPage(home.page);
   }
 
   async startPlace(name) {
-    await this.getButton('Add place').click();
+    await this.getButton('Add site').click();
     await this.getInput('Name').fill(name);
   }
 
@@ -34,7 +34,7 @@ export default class PlacesPage extends BasePage {
   }
 
   openImport() {
-    return this.getButton('Import places').click();
+    return this.getButton('Import sites').click();
   }
 
   async chooseCsvFile(lines, encoding = 'utf8') {

@@ -86,7 +86,7 @@ def test_unclosed_quote_is_reported_at_its_row():
 UNREADABLE_FILES = {
     "windows_1252": (EQUIVALENT_TEXTS["plain"].encode("cp1252"), "import_not_utf8"),
     "utf_16": (EQUIVALENT_TEXTS["plain"].encode("utf-16"), "import_not_utf8"),
-    "no_bytes": (b"", "import_missing_columns"),
+    "no_bytes": (b"", "import_empty"),
     "only_header": (b"name,email\n", "import_empty"),
     "repeated_column": (b"name,email,Email\nAna,a,b", "import_repeated_columns"),
     "too_many_rows": (b"name,email\n" + b"Ana,a\n" * (MAX_ROWS + 1), "import_too_many_rows"),

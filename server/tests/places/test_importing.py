@@ -93,6 +93,14 @@ async def test_corrected_address_updates_the_place(tenant):
     assert await list_places(tenant) == [place | {"address": "41 Harbour Way"}]
 
 
+async def test_typographic_apostrophe_creates_no_duplicate(tenant):
+    await import_rows(tenant, "St Anne's Clinic,40 Wick Road,51.446,-2.551")
+
+    await import_rows(tenant, "St Anne’s Clinic,40 Wick Road,51.446,-2.551")
+
+    assert [place["name"] for place in await list_places(tenant)] == ["St Anne’s Clinic"]
+
+
 async def test_empty_address_keeps_the_stored_one(tenant):
     await import_rows(tenant, QUAYSIDE_ROW)
 

@@ -48,6 +48,8 @@ class Spreadsheet:
 def open_csv(content: bytes, columns: list[SpreadsheetColumn]) -> tuple[Header, Table]:
     """The delimiter is the one that splits the header row into the most known columns."""
     text = decode_text(content)
+    if not text.strip():
+        raise ImportFileError("import_empty", "file is empty")
 
     def count_known_columns(delimiter: str) -> int:
         table = read_csv_table(text, delimiter=delimiter, is_strict=False)

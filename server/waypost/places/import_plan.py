@@ -29,6 +29,12 @@ ERROR_CODES = {
 }
 # About 10 cm.
 COORDINATE_DECIMALS = 6
+# Phones and spreadsheet programs substitute these while the user types.
+TYPOGRAPHIC_PUNCTUATION = str.maketrans("‘’“”–—", "''\"\"--")
+
+
+def normalize_for_matching(text: str) -> str:
+    return " ".join(text.translate(TYPOGRAPHIC_PUNCTUATION).lower().split())
 
 
 class PlaceRow(NamedTuple):
@@ -39,11 +45,11 @@ class PlaceRow(NamedTuple):
     lng: float
 
     def get_address_key(self) -> tuple[str, str]:
-        return self.name.lower(), self.address.lower()
+        return normalize_for_matching(self.name), normalize_for_matching(self.address)
 
     def get_position_key(self) -> tuple[str, float, float]:
         lat, lng = round(self.lat, COORDINATE_DECIMALS), round(self.lng, COORDINATE_DECIMALS)
-        return self.name.lower(), lat, lng
+        return normalize_for_matching(self.name), lat, lng
 
 
 class ImportPlan(NamedTuple):

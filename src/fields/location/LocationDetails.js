@@ -14,14 +14,14 @@ const LocationDetails = ({ location, action }) => {
   ].filter(Boolean);
 
   return (
-    <Column>
-      <Row gap="sm">
+    <Column gap="xs">
+      <Row gap="sm" align="flex-start">
         <Column fill>
           <Text variant="value" selectable>
             {title}
           </Text>
           <Text variant="caption" color="textMuted" selectable>
-            {details.join(' · ')}
+            {details.join('\n')}
           </Text>
         </Column>
         {action}

@@ -59,7 +59,10 @@ const LocationSheet = ({
   onCapture,
 }) => {
   const { t } = useTranslation();
-  const { position, status, restartWatch } = useFixStatus(targetAccuracyMeters);
+  const { position, status, restartWatch } = useFixStatus({
+    targetAccuracyMeters,
+    isApproximate,
+  });
   const placeChoice = usePlaceChoice({ position, offersPlaces });
   const [isSearchRequested, setIsSearchRequested] = useState(false);
 

@@ -100,7 +100,7 @@ export const PlaceSearch = ({ position, placeChoice }) => {
   return (
     <Column gap="sm">
       <SearchInput
-        label={t('places.search')}
+        label={t('location.searchPlaces')}
         value={query}
         onChangeText={setQuery}
       />

@@ -7,7 +7,7 @@ export const FIX_TIMEOUT_MS = 15000;
  * Adds a `status` to the position watch: serviceDisabled, searching, improving or accurate.
  * After the timeout, searching becomes noFix and improving becomes inaccurate. The watch continues.
  */
-const useFixStatus = targetAccuracyMeters => {
+const useFixStatus = ({ targetAccuracyMeters, isApproximate }) => {
   const { position, isServiceDisabled, restartWatch } = usePositionWatch(true);
   const [hasTimedOut, setHasTimedOut] = useState(false);
 
@@ -29,7 +29,7 @@ const useFixStatus = targetAccuracyMeters => {
     if (position.accuracyMeters <= targetAccuracyMeters) {
       return 'accurate';
     }
-    return hasTimedOut ? 'inaccurate' : 'improving';
+    return hasTimedOut || isApproximate ? 'inaccurate' : 'improving';
   };
 
   return { position, status: getStatus(), restartWatch };
