@@ -5,7 +5,7 @@ import { test } from './fixtures';
 const HEADER_LINE = 'Name,Address,Latitude,Longitude,Region';
 const VALID_LINES = [
   HEADER_LINE,
-  'Cribbs Causeway Shopping Centre, Lower Level East Food Court,Merlin Road,51.52531,-2.59602,North',
+  '"Cribbs Causeway Shopping Centre, Lower Level East Food Court",Merlin Road,51.52531,-2.59602,North',
   'Quayside Market,14 Harbour Way,51.45036,-2.59764,Centre',
   'Station Road,90 Station Road,51.44968,-2.58062,Centre',
 ];
