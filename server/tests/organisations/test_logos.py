@@ -162,3 +162,12 @@ async def test_logo_for_documents_has_a_contrasting_background(
     png = await read_logo_bytes(resources.file_store, organisation=await read_organisation(tenant))
 
     assert Image.open(BytesIO(png)).getpixel((0, 0)) == expected_background
+
+
+async def test_sign_in_email_has_the_logo(tenant, anonymous, mailer):
+    await save_logo(tenant, draw_logo())
+
+    await anonymous.post("/auth/start", json={"email": tenant.field_user.email})
+
+    [message] = mailer.get_messages(tenant.field_user.email)
+    assert "image/png" in [part.get_content_type() for part in message.walk()]
