@@ -1,7 +1,8 @@
 """Names and orders the categories of a chart, and folds the smallest into "other"."""
 
 from collections.abc import Mapping, Sequence
-from typing import Any, Literal, NamedTuple
+from datetime import date
+from typing import Any, NamedTuple
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Uuid, any_, literal, select
@@ -9,7 +10,8 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypost.dashboards.aggregation import Subtotal
-from waypost.dashboards.schemas import ChartPoint, WidgetDefinition
+from waypost.dashboards.periods import INTERVAL_FORMATS, DayRange
+from waypost.dashboards.schemas import ChartPoint, PointKind, WidgetDefinition
 from waypost.forms.fields.choice import ChoiceField
 from waypost.forms.fields.registry import FieldDef
 from waypost.places.models import Place
@@ -20,10 +22,21 @@ MAX_CATEGORIES = 8
 
 
 class Category(NamedTuple):
-    kind: Literal["category", "noPlace", "other"]
+    kind: PointKind
     key: str
     label: str | None
     subtotal: Subtotal
+    first_day: date | None = None
+    last_day: date | None = None
+
+
+def list_interval_categories(
+    intervals: Sequence[DayRange], subtotals: Mapping[Any, Subtotal]
+) -> list[Category]:
+    return [
+        Category("interval", str(days.first_day), None, subtotals.get(number, Subtotal()), *days)
+        for number, days in enumerate(intervals, start=1)
+    ]
 
 
 def get_option_labels(field: FieldDef) -> dict[str, str]:
@@ -81,23 +94,27 @@ def build_id_list(subtotals: Mapping[Any, Subtotal]) -> ColumnElement[Any]:
     return any_(literal(list(subtotals), ARRAY(Uuid)))
 
 
-def build_category_points(
-    categories: list[Category], definition: WidgetDefinition
-) -> list[ChartPoint]:
-    metric = definition.metric
-    max_count = MAX_PIE_CATEGORIES if definition.chart == "pie" else MAX_CATEGORIES
+def arrange_categories(categories: list[Category], definition: WidgetDefinition) -> list[Category]:
+    is_pie = definition.chart == "pie"
+    max_count = MAX_PIE_CATEGORIES if is_pie else MAX_CATEGORIES
+    has_time_axis = definition.group_by in INTERVAL_FORMATS and not is_pie
+    has_own_order = definition.group_by not in {"author", "place"}
+    if has_time_axis or (has_own_order and len(categories) <= max_count):
+        return categories
 
-    # A few options keep the order of the form, which is often a scale.
-    if definition.group_by != "option" or len(categories) > max_count:
-        categories = sorted(
-            (category for category in categories if category.subtotal.count),
-            key=lambda category: (-abs(category.subtotal.get_value(metric) or 0), category.key),
-        )
-    if len(categories) > max_count:
-        remainder = sum((category.subtotal for category in categories[max_count - 1 :]), Subtotal())
-        categories = [*categories[: max_count - 1], Category("other", "$other", None, remainder)]
+    ranked = sorted(
+        (category for category in categories if category.subtotal.count),
+        key=lambda item: (-abs(item.subtotal.get_value(definition.metric) or 0), item.key),
+    )
+    if len(ranked) <= max_count:
+        return ranked
 
+    remainder = sum((category.subtotal for category in ranked[max_count - 1 :]), Subtotal())
+    return [*ranked[: max_count - 1], Category("other", "$other", None, remainder)]
+
+
+def build_points(categories: list[Category], definition: WidgetDefinition) -> list[ChartPoint]:
     return [
-        ChartPoint(kind=kind, key=key, label=label, value=subtotal.get_value(metric))
-        for kind, key, label, subtotal in categories
+        ChartPoint(**category._asdict(), value=category.subtotal.get_value(definition.metric))
+        for category in arrange_categories(categories, definition)
     ]

@@ -14,6 +14,7 @@ MAX_WIDGET_COUNT = 50
 SCORE_FIELD_ID = "$score"
 
 Metric = Literal["count", "sum", "avg"]
+PointKind = Literal["interval", "category", "noPlace", "other"]
 
 
 class WidgetDefinition(ApiModel):
@@ -59,7 +60,7 @@ class WidgetOrder(ApiModel):
 
 
 class ChartPoint(ApiModel):
-    kind: Literal["interval", "category", "noPlace", "other"]
+    kind: PointKind
     key: str
     label: str | None = Field(default=None, description="The name of a category.")
     first_day: date | None = Field(default=None, alias="from")

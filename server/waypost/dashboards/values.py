@@ -12,13 +12,14 @@ from waypost.core.clock import get_now
 from waypost.dashboards.aggregation import Aggregation, Subtotal
 from waypost.dashboards.categories import (
     Category,
-    build_category_points,
+    build_points,
     list_author_categories,
+    list_interval_categories,
     list_option_categories,
     list_place_categories,
 )
-from waypost.dashboards.periods import INTERVAL_FORMATS, DayRange, Period, resolve_period
-from waypost.dashboards.schemas import ChartPoint, WidgetDefinition, WidgetValues
+from waypost.dashboards.periods import DayRange, Period, resolve_period
+from waypost.dashboards.schemas import WidgetDefinition, WidgetValues
 from waypost.dashboards.sources import OPTION_TYPES, TemplateHistory, load_history
 from waypost.users.rights import Principal
 
@@ -33,29 +34,15 @@ def scale_target(definition: WidgetDefinition, day_range: DayRange) -> float | N
     return ceil(target) if definition.target_direction == "atLeast" else floor(target)
 
 
-def build_interval_points(
-    aggregation: Aggregation, subtotals: Mapping[Any, Subtotal]
-) -> list[ChartPoint]:
-    return [
-        ChartPoint(
-            kind="interval",
-            key=first_day.isoformat(),
-            first_day=first_day,
-            last_day=last_day,
-            value=subtotals.get(number, Subtotal()).get_value(aggregation.definition.metric),
-        )
-        for number, (first_day, last_day) in enumerate(aggregation.intervals, start=1)
-    ]
-
-
 async def list_categories(
     session: AsyncSession,
     *,
     org_id: UUID,
-    definition: WidgetDefinition,
+    aggregation: Aggregation,
     history: TemplateHistory,
     subtotals: Mapping[Any, Subtotal],
 ) -> list[Category]:
+    definition = aggregation.definition
     if definition.group_field_id:
         fields = history.find_fields(definition.group_field_id, OPTION_TYPES)
         return list_option_categories(list(fields.values()), subtotals)
@@ -63,7 +50,7 @@ async def list_categories(
         return await list_author_categories(session, subtotals=subtotals)
     if definition.group_by == "place":
         return await list_place_categories(session, org_id=org_id, subtotals=subtotals)
-    return []
+    return list_interval_categories(aggregation.intervals, subtotals)
 
 
 async def calculate_values(
@@ -80,19 +67,15 @@ async def calculate_values(
 
     aggregation = Aggregation(definition, day_range, principal.time_zone)
     subtotals = await aggregation.fetch_subtotals(session, sources)
-    if definition.group_by in INTERVAL_FORMATS:
-        points = build_interval_points(aggregation, subtotals)
-    else:
-        categories = await list_categories(
-            session, org_id=org_id, definition=definition, history=history, subtotals=subtotals
-        )
-        points = build_category_points(categories, definition)
+    categories = await list_categories(
+        session, org_id=org_id, aggregation=aggregation, history=history, subtotals=subtotals
+    )
 
     total = sum(subtotals.values(), Subtotal())
     return WidgetValues(
         **day_range._asdict(),
         value=None if definition.group_by == "option" else total.get_value(definition.metric),
-        points=points,
+        points=build_points(categories, definition),
         unit=history.get_unit(definition.field_id),
         target=scale_target(definition, day_range),
     )

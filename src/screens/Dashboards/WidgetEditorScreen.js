@@ -1,0 +1,62 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import OfflineBanner from '../../components/screen/OfflineBanner';
+import Screen from '../../components/screen/Screen';
+import CachedContent from '../../components/states/CachedContent';
+import EmptyState from '../../components/states/EmptyState';
+import Skeleton from '../../components/states/Skeleton';
+import { selectTemplates } from '../../store/selectors/templates';
+import { refreshNow } from '../../sync/synchronize';
+import WidgetForm from './components/editor/WidgetForm';
+
+const EditorContent = ({ widget }) => {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const templates = useSelector(selectTemplates).filter(
+    template => template.version > 0,
+  );
+
+  // A template may have been published since the last refresh.
+  useEffect(() => {
+    dispatch(refreshNow());
+  }, [dispatch]);
+
+  if (widget && !templates.some(({ id }) => id === widget.templateId)) {
+    return <Skeleton />;
+  }
+  if (templates.length === 0) {
+    return (
+      <ScrollView>
+        <EmptyState
+          icon="clipboard-text-outline"
+          title={t('dashboards.editor.noFormsTitle')}
+          message={t('dashboards.editor.noFormsMessage')}
+        />
+      </ScrollView>
+    );
+  }
+  return <WidgetForm widget={widget} templates={templates} />;
+};
+
+/** Edits `route.params.widget`, or adds a widget without it. */
+const WidgetEditorScreen = ({ route }) => {
+  const { t } = useTranslation();
+  const widget = route.params?.widget;
+
+  return (
+    <Screen
+      title={t(
+        widget ? 'dashboards.actions.edit' : 'dashboards.editor.newTitle',
+      )}
+    >
+      <OfflineBanner message={t('dashboards.editor.offline')} />
+      <CachedContent name="templates">
+        <EditorContent widget={widget} />
+      </CachedContent>
+    </Screen>
+  );
+};
+
+export default WidgetEditorScreen;
