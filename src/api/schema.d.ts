@@ -3808,7 +3808,7 @@ export interface components {
             to: string;
             /**
              * Isavailable
-             * @description False once a field has become personal or changed its type.
+             * @description False once a field has become personal.
              * @default true
              */
             isAvailable: boolean;

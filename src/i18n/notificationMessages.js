@@ -1,4 +1,6 @@
-import { formatLongDay, formatPair, formatTime } from './format';
+import moment from 'moment';
+import { formatWeekdayAndDay } from './chartFormat';
+import { formatPair, formatTime } from './format';
 import i18next from './index';
 
 /** The line under a notification's title. It names the date, because "Tomorrow" would go stale. */
@@ -6,9 +8,10 @@ export const getNotificationMessage = ({ kind, details }) => {
   const { start, occurrenceCount = 1, format } = details;
 
   if (start) {
+    const day = moment(start).format('YYYY-MM-DD');
     return i18next.t(`notifications.messages.${kind}`, {
       count: occurrenceCount,
-      start: formatPair(formatLongDay(start), formatTime(start)),
+      start: formatPair(formatWeekdayAndDay(day), formatTime(start)),
     });
   }
   return format

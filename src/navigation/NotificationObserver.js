@@ -1,8 +1,9 @@
 import { useEffect } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { useDevice } from '../device/DeviceContext';
 import useNotificationPermission from '../hooks/useNotificationPermission';
 import { selectReminderMinutes } from '../store/selectors/notifications';
+import { selectOwnTasks } from '../store/selectors/tasks';
 import { selectUser } from '../store/sessionSlice';
 import { captureErrorCode } from '../sync/expectedErrors';
 import { watchPushEvents } from '../sync/notifications/pushEvents';
@@ -21,14 +22,21 @@ const usePushEvents = () => {
   );
 };
 
+const selectPlannedTaskIds = state =>
+  selectOwnTasks(state)
+    .filter(task => task.status === 'planned')
+    .map(task => task.id);
+
+/** Covers the changes that involve no refresh, such as submitting a task's form offline. */
 const useReminders = () => {
   const dispatch = useDispatch();
   const reminderMinutes = useSelector(selectReminderMinutes);
+  const plannedTaskIds = useSelector(selectPlannedTaskIds, shallowEqual);
   const { status } = useNotificationPermission();
 
   useEffect(() => {
     dispatch(rescheduleReminders());
-  }, [dispatch, reminderMinutes, status]);
+  }, [dispatch, plannedTaskIds, reminderMinutes, status]);
 };
 
 const useNotificationPresses = navigation => {

@@ -1,7 +1,5 @@
 """Counts and sums a widget's answers in SQL."""
 
-from collections import defaultdict
-from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import timedelta
 from decimal import Decimal
@@ -158,15 +156,10 @@ class Aggregation:
         )
         return statement if key is None else statement.group_by("group_key")
 
-    async def fetch_subtotals(
-        self, session: AsyncSession, sources: Sequence[Source]
-    ) -> defaultdict[Any, Subtotal]:
+    async def fetch_subtotals(self, session: AsyncSession, source: Source) -> dict[Any, Subtotal]:
         """The keys are interval numbers from 1, author ids, place ids or option ids. None holds
         the rows that have no such key."""
         await session.execute(TUNE_PLANNER)
 
-        subtotals: defaultdict[Any, Subtotal] = defaultdict(Subtotal)
-        for source in sources:
-            for key, count, total in await session.execute(self.build_statement(source)):
-                subtotals[key] += Subtotal(count, Decimal(str(total or 0)))
-        return subtotals
+        rows = await session.execute(self.build_statement(source))
+        return {key: Subtotal(count, Decimal(str(total or 0))) for key, count, total in rows}

@@ -71,9 +71,7 @@ class ChartPoint(ApiModel):
 class WidgetValues(ApiModel):
     first_day: date = Field(alias="from")
     last_day: date = Field(alias="to")
-    is_available: bool = Field(
-        default=True, description="False once a field has become personal or changed its type."
-    )
+    is_available: bool = Field(default=True, description="False once a field has become personal.")
     value: float | None = Field(
         default=None,
         description="Over the whole period. Null for groupBy=option, whose categories can overlap.",

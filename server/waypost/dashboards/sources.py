@@ -1,6 +1,5 @@
 """Locates a widget's fields in every version of its template."""
 
-from collections import defaultdict
 from collections.abc import Mapping
 from dataclasses import dataclass
 from typing import NamedTuple, cast
@@ -23,7 +22,7 @@ OPTION_TYPES = (ChoiceField, YesNoField)
 
 
 class AnswerPath(NamedTuple):
-    """Where one template version stores a field's answers."""
+    """Where a field's answers are stored. Publishing keeps this equal across versions."""
 
     field_id: str
     repeat_id: str | None
@@ -31,7 +30,7 @@ class AnswerPath(NamedTuple):
 
 
 class Source(NamedTuple):
-    """Versions that store the widget's fields in the same way, so one statement reads them."""
+    """The versions that have all of a widget's fields, and the paths of those fields."""
 
     versions: list[int]
     measure_path: AnswerPath | None
@@ -60,29 +59,30 @@ class TemplateHistory:
         }
         return usable_fields if max(fields, default=0) in usable_fields else {}
 
-    def find_paths(
-        self, field_id: str | None, types: tuple[type, ...]
-    ) -> dict[int, AnswerPath | None]:
-        """Without a field to read, every version qualifies and has no path."""
-        if field_id is None or field_id == SCORE_FIELD_ID:
-            return dict.fromkeys(self.layouts_by_version)
-        return {
-            version: AnswerPath(
-                field_id,
-                repeat_id=self.layouts_by_version[version].get_repeat_id(field_id),
-                is_list=field.type == "multiChoice",
-            )
-            for version, field in self.find_fields(field_id, types).items()
-        }
+    def find_path(self, fields: Mapping[int, FieldDef]) -> AnswerPath:
+        version = max(fields)
+        field = fields[version]
+        repeat_id = self.layouts_by_version[version].get_repeat_id(field.id)
+        return AnswerPath(field.id, repeat_id, is_list=field.type == "multiChoice")
 
-    def list_sources(self, definition: WidgetDefinition) -> list[Source]:
-        measure_paths = self.find_paths(definition.field_id, MEASURE_TYPES)
-        option_paths = self.find_paths(definition.group_field_id, OPTION_TYPES)
+    def find_source(self, definition: WidgetDefinition) -> Source | None:
+        """Return None if a field of `definition` cannot be aggregated."""
+        versions = set(self.layouts_by_version)
+        paths: list[AnswerPath | None] = []
+        references = [
+            (definition.field_id, MEASURE_TYPES),
+            (definition.group_field_id, OPTION_TYPES),
+        ]
 
-        versions_by_paths = defaultdict(list)
-        for version in measure_paths.keys() & option_paths.keys():
-            versions_by_paths[measure_paths[version], option_paths[version]].append(version)
-        return [Source(versions, *paths) for paths, versions in versions_by_paths.items()]
+        for field_id, types in references:
+            if field_id is None or field_id == SCORE_FIELD_ID:
+                paths.append(None)
+            elif fields := self.find_fields(field_id, types):
+                versions &= fields.keys()
+                paths.append(self.find_path(fields))
+            else:
+                return None
+        return Source(sorted(versions), *paths)
 
     def get_unit(self, field_id: str | None) -> str:
         if field_id is None:

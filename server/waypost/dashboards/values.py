@@ -61,12 +61,12 @@ async def calculate_values(
     day_range = resolve_period(definition.period or period, today)
 
     history = await load_history(session, org_id=org_id, template_id=definition.template_id)
-    sources = history.list_sources(definition)
-    if not sources:
+    source = history.find_source(definition)
+    if source is None:
         return WidgetValues(**day_range._asdict(), is_available=False)
 
     aggregation = Aggregation(definition, day_range, principal.time_zone)
-    subtotals = await aggregation.fetch_subtotals(session, sources)
+    subtotals = await aggregation.fetch_subtotals(session, source)
     categories = await list_categories(
         session, org_id=org_id, aggregation=aggregation, history=history, subtotals=subtotals
     )

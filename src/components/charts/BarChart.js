@@ -2,7 +2,7 @@ import { Fragment } from 'react';
 import { Line, Rect } from 'react-native-svg';
 import { formatCompactNumber, formatFigure } from '../../i18n/chartFormat';
 import { useTheme } from '../../theme';
-import { buildValueAxis, hasValue } from './chartPoints';
+import { hasValue } from './chartPoints';
 import ChartSurface from './ChartSurface';
 import ChartText, {
   BASELINE_OFFSET,
@@ -11,6 +11,7 @@ import ChartText, {
   truncateToWidth,
 } from './ChartText';
 import { TargetLine } from './TargetLine';
+import { buildValueAxis } from './valueAxis';
 
 const ROW_HEIGHT = 40;
 const TEXT_BASELINE = 16;
@@ -71,6 +72,13 @@ const BarChart = ({ points, target, description, selectedPoint, onSelect }) => {
   const [seriesColor, selectionColor] = chartColors;
   const axisTop = points.length * ROW_HEIGHT;
 
+  const getColor = point => {
+    if (point === selectedPoint) {
+      return selectionColor;
+    }
+    return point.isRemainder ? colors.inputBorder : seriesColor;
+  };
+
   const renderBars = width => {
     const { scale, ticks } = buildValueAxis({
       points,
@@ -87,7 +95,7 @@ const BarChart = ({ points, target, description, selectedPoint, onSelect }) => {
             width={width}
             scale={scale}
             target={target}
-            color={point === selectedPoint ? selectionColor : seriesColor}
+            color={getColor(point)}
           />
         ))}
         {ticks.map(tick => (

@@ -2,7 +2,7 @@ import { Fragment } from 'react';
 import { Line } from 'react-native-svg';
 import { formatCompactNumber, formatFigure } from '../../i18n/chartFormat';
 import { useTheme } from '../../theme';
-import { buildValueAxis, hasValue } from './chartPoints';
+import { hasValue } from './chartPoints';
 import ChartSurface from './ChartSurface';
 import ChartText, {
   BASELINE_OFFSET,
@@ -11,6 +11,7 @@ import ChartText, {
   truncateToWidth,
 } from './ChartText';
 import { TargetLine } from './TargetLine';
+import { buildValueAxis } from './valueAxis';
 
 const HEIGHT = 184;
 const PLOT_TOP = 24;

@@ -70,6 +70,7 @@ export const buildChartPoints = ({ groupBy }, { points, unit }) =>
   points.map(point => ({
     ...point,
     ...buildLabels(point, { groupBy, pointCount: points.length }),
+    isRemainder: point.kind === 'other',
     valueText: formatValue(point.value, unit),
   }));
 

@@ -2,8 +2,8 @@ import moment from 'moment';
 import { v5 as deriveUuid } from 'uuid';
 import i18next from '../../i18n';
 import { formatTime } from '../../i18n/format';
-import { selectCachedItems } from '../../store/cachesSlice';
 import { selectReminderMinutes } from '../../store/selectors/notifications';
+import { selectOwnTasks } from '../../store/selectors/tasks';
 import { createUserThunk } from '../userScope';
 import { buildChannel, changeLocalNotifications } from './localNotifications';
 
@@ -68,5 +68,5 @@ export const scheduleTaskReminders = (scope, tasks) =>
   });
 
 export const rescheduleReminders = createUserThunk(scope =>
-  scheduleTaskReminders(scope, selectCachedItems(scope.getState(), 'tasks')),
+  scheduleTaskReminders(scope, selectOwnTasks(scope.getState())),
 );

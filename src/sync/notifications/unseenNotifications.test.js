@@ -72,14 +72,14 @@ test.each([
   [
     'taskAssigned',
     { start: '2027-03-01T09:00:00' },
-    /^New task for Monday.*09:00/,
+    /^New task for Mon.*09:00/,
   ],
   [
     'taskAssigned',
     { start: '2027-03-01T09:00:00', occurrenceCount: 4 },
     /^4 new tasks, starting/,
   ],
-  ['taskRescheduled', { start: '2027-03-01T09:00:00' }, /^Moved to Monday/],
+  ['taskRescheduled', { start: '2027-03-01T09:00:00' }, /^Moved to Mon/],
   ['taskCancelled', {}, /^Task cancelled$/],
   ['reportReady', { format: 'pdf' }, /^Your PDF report is ready$/],
 ])('words %s with details %j', async (kind, details, expectedBody) => {

@@ -9,7 +9,7 @@ import Touchable from '../../../components/Touchable';
 import { isTargetMet } from '../../../domain/widgets';
 import { formatFigure } from '../../../i18n/chartFormat';
 import { makeStyles } from '../../../theme';
-import { formatTarget, getUnitSuffix } from '../widgetDisplay';
+import { formatTarget } from '../widgetDisplay';
 
 const TargetStatus = ({ widget, values }) => {
   const { t } = useTranslation();
@@ -37,7 +37,9 @@ const TargetStatus = ({ widget, values }) => {
 
 const Figure = ({ widget, values }) => {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { isAvailable, value, unit, target } = values;
+  const isPercentage = unit === '%';
 
   if (value === null) {
     return (
@@ -48,16 +50,17 @@ const Figure = ({ widget, values }) => {
   }
   return (
     <Column gap="xs">
-      <Text variant="figure" maxFontSizeMultiplier={1.4}>
-        {formatFigure(value)}
-        {unit === '%' ? (
-          unit
-        ) : (
+      <Row wrap align="baseline" style={styles.figure}>
+        <Text variant="figure" maxFontSizeMultiplier={1.4}>
+          {formatFigure(value)}
+          {isPercentage && unit}
+        </Text>
+        {Boolean(unit) && !isPercentage && (
           <Text variant="label" color="textMuted">
-            {getUnitSuffix(unit)}
+            {unit}
           </Text>
         )}
-      </Text>
+      </Row>
       {target !== null && (
         <>
           <TargetStatus widget={widget} values={values} />
@@ -79,20 +82,21 @@ const NumberWidget = ({ widget, values, onOpenActions, style }) => {
     <Card style={style}>
       <Container onPress={onOpenActions} style={styles.content}>
         <Text variant="caption" color="textMuted" numberOfLines={3}>
-          {widget.title}
+          {widget.period
+            ? t('dashboards.titleWithPeriod', {
+                title: widget.title,
+                period: t(`dashboards.periods.${widget.period}`),
+              })
+            : widget.title}
         </Text>
         <Figure widget={widget} values={values} />
-        {widget.period && (
-          <Text variant="captionStrong" color="accent">
-            {t(`dashboards.periods.${widget.period}`)}
-          </Text>
-        )}
       </Container>
     </Card>
   );
 };
 
 const useStyles = makeStyles(({ spacing }) => ({
+  figure: { columnGap: spacing.xs },
   content: { flexGrow: 1, gap: 2, padding: spacing.lg },
 }));
 

@@ -42,7 +42,9 @@ const WidgetChart = ({ widget, values }) => {
         points={points}
         target={values.target}
         isTimeSeries={isTimeSeries}
-        showsShares={widget.metric !== 'avg' && rankedPoints.at(-1).value >= 0}
+        showsShares={
+          widget.metric !== 'avg' && points.every(point => point.value >= 0)
+        }
         selectedPoint={selectedPoint}
         onSelect={point => setSelectedKey(point.key)}
         description={t('dashboards.chartSummary', {
