@@ -25,3 +25,9 @@ export const createQueryFn =
       throw error;
     }
   };
+
+/** The `infiniteQueryOptions` of a list that returns `{ items, nextCursor }`. */
+export const CURSOR_PAGING = {
+  initialPageParam: null,
+  getNextPageParam: page => page.nextCursor,
+};

@@ -32,10 +32,19 @@ class Answer(NamedTuple):
     path: str
     container: Values
     section: Section
+    row_id: str | None
 
 
 def build_row_prefix(section_id: str, row_index: int) -> str:
     return f"{section_id}.{row_index}.values."
+
+
+def iterate_row_answers(section: Section, row: Values, path_prefix: str) -> Iterator[Answer]:
+    container = row["values"]
+    for field in section.fields:
+        if field.id in container:
+            path = path_prefix + field.id
+            yield Answer(field, container[field.id], path, container, section, row["rowId"])
 
 
 class FormLayout:
@@ -79,15 +88,9 @@ class FormLayout:
     def iterate_answers(self, values: Values) -> Iterator[Answer]:
         """Visit every stored answer in form order, including those in repeating sections."""
         for section in self.sections:
-            containers = [("", values)]
-            if repeat_id := section.repeat_id:
-                containers = [
-                    (build_row_prefix(repeat_id, index), row["values"])
-                    for index, row in enumerate(values.get(repeat_id, []))
-                ]
-            for prefix, container in containers:
-                for field in section.fields:
-                    if field.id in container:
-                        yield Answer(
-                            field, container[field.id], prefix + field.id, container, section
-                        )
+            rows = [{"rowId": None, "values": values}]
+            if section.repeat_id:
+                rows = values.get(section.repeat_id, [])
+            for index, row in enumerate(rows):
+                prefix = build_row_prefix(section.repeat_id, index) if section.repeat_id else ""
+                yield from iterate_row_answers(section, row, prefix)

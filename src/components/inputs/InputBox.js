@@ -35,7 +35,7 @@ const useStyles = makeStyles(({ colors, radii, sizes }) => {
       borderColor: colors.inputBorder,
       backgroundColor: colors.surface,
     },
-    focused: buildHighlight(colors.accent),
+    focused: buildHighlight(colors.focus),
     invalid: buildHighlight(colors.error),
   };
 });
