@@ -1,4 +1,6 @@
 import openApi from '../server/openapi.json';
+import CalendarPage from './pages/CalendarPage';
+import SubmissionDetailPage from './pages/SubmissionDetailPage';
 import { requestApi } from './support/api';
 import { expect, test } from './support/fixtures';
 import {
@@ -7,12 +9,14 @@ import {
   MEDIA_FIELDS,
   PDF_FILE,
 } from './support/media';
+import { createTask } from './support/tasks';
 
 // Tall enough for the virtualised lists to render every question.
 const PHONE_OPTIONS = {
   viewport: { width: 390, height: 2000 },
   timezoneId: 'UTC',
 };
+const TASK_TITLE = 'Full audit';
 const OPTIONS = [
   { id: 'dairy', label: 'Dairy' },
   { id: 'bakery', label: 'Bakery' },
@@ -97,6 +101,11 @@ const EXPECTED_TEXTS = {
   approval: 'Signed by Sam Doe',
 };
 
+const openTask = async (phone, user) => {
+  await (await phone.signIn(user)).openMenuItem('Calendar');
+  return new CalendarPage(phone.page).openTask(TASK_TITLE);
+};
+
 const fillEveryField = async form => {
   await form.fillAnswers({
     Store: EXPECTED_VALUES.store,
@@ -167,15 +176,15 @@ test('the form of this file has all 22 field types', () => {
   );
 });
 
-test('a form with every field type is filled offline, syncs and reads back whole', async ({
+test('a form with every field type is filled offline and reads back whole for a manager', async ({
   openPhone,
   tenant,
 }) => {
   test.slow();
-  await tenant.publishTemplate({ fields: FIELDS });
+  const template = await tenant.publishTemplate({ fields: FIELDS });
+  await createTask(tenant, { title: TASK_TITLE, templateId: template.id });
   const phone = await openPhone(PHONE_OPTIONS);
-  const home = await phone.signIn(tenant.fieldUser);
-  const form = await home.startForm('Store visit');
+  const form = await (await openTask(phone, tenant.fieldUser)).startForm();
   await phone.goOffline();
   await fillEveryField(form);
   await form.submitForm();
@@ -188,10 +197,8 @@ test('a form with every field type is filled offline, syncs and reads back whole
   const [{ id }] = await tenant.listSubmissions();
   await expectCompleteForUser(tenant.manager, id);
 
-  const secondPhone = await openPhone(PHONE_OPTIONS);
-  const secondHome = await secondPhone.signIn(tenant.fieldUser);
-  const submissions = await secondHome.openMySubmissions('Synced');
-  await expectCompleteOnScreen(
-    await submissions.openSubmission('Quayside Market'),
-  );
+  const managerPhone = await openPhone(PHONE_OPTIONS);
+  const task = await openTask(managerPhone, tenant.manager);
+  await task.getButton('Open record').click();
+  await expectCompleteOnScreen(new SubmissionDetailPage(managerPhone.page));
 });

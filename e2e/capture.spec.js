@@ -77,6 +77,41 @@ test('the viewer deletes the photo that was swiped to', async ({
   await expect(viewer.getText('End cap')).toBeVisible();
 });
 
+test('a double tap zooms the viewed photo', async ({ phone, tenant }) => {
+  const form = await openForm({ phone, tenant }, 'photo');
+  await form.takePhotos('shelf', 1);
+  const photo = getViewedPhoto(await form.openCapture('shelf', 'Open photo 1'));
+  const { x, y, width, height } = await photo.boundingBox();
+
+  await phone.page.mouse.dblclick(x + width / 2, y + height / 2);
+
+  await expect
+    .poll(async () => (await photo.boundingBox()).width)
+    .toBeGreaterThan(2 * width);
+});
+
+test('a photo from another phone loads in the viewer after reconnecting', async ({
+  phone,
+  openPhone,
+  tenant,
+}) => {
+  const form = await openForm({ phone, tenant }, 'photo');
+  await form.takePhotos('shelf', 1);
+  await form.submitForm();
+  await expect.poll(tenant.listSubmissions).toHaveLength(1);
+  const otherPhone = await openPhone();
+  const home = await otherPhone.signIn(tenant.fieldUser);
+  const submissions = await home.openMySubmissions('Synced');
+  const detail = await submissions.openSubmission('Store visit');
+  await otherPhone.goOffline();
+  await detail.getButton('Open photo 1').click();
+  await expect(detail.sheet).toContainText('This needs a connection');
+
+  await otherPhone.goOnline();
+
+  expect((await inspectImage(getViewedPhoto(detail))).height).toBe(2048);
+});
+
 test('an arrow is stored in the photo at its full size of 2,048 px', async ({
   phone,
   tenant,

@@ -12,7 +12,7 @@ import PhotoPager from './PhotoPager';
 
 const styles = StyleSheet.create({
   // A fixed height, so that photos keep their size during a swipe.
-  details: { flexGrow: 0, flexShrink: 0, height: 124 },
+  details: { flexGrow: 0, flexShrink: 0, height: 140 },
 });
 
 /** With `answer`, from usePhotoAnswer, the photos can be changed. */

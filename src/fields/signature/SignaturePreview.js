@@ -14,7 +14,7 @@ export const formatSigner = ({ signerName }) =>
 const SignaturePreview = ({ item, children }) => (
   <Column gap="sm">
     <MediaThumbnail item={item} kind="signature" style={useStyles().picture} />
-    <Row>
+    <Row gap="xs">
       <Column fill>
         <Text variant="captionStrong">{formatSigner(item)}</Text>
         {Boolean(item.capturedAt) && (
