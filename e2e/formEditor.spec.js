@@ -1,3 +1,4 @@
+import editorTexts from '../src/i18n/en/formEditor.json';
 import TemplateListPage from './pages/TemplateListPage';
 import { requestApi } from './support/api';
 import { expect, test } from './support/fixtures';
@@ -155,4 +156,53 @@ test('Preview validates answers and sends nothing', async ({
 
   await expect(form.getText('These answers would be accepted')).toBeVisible();
   expect(await tenant.listSubmissions()).toEqual([]);
+});
+
+test('a form with all 22 field types publishes and previews', async ({
+  phone,
+  tenant,
+}) => {
+  test.slow();
+  const templates = await openTemplateList({ phone, tenant });
+  const editor = await templates.createForm('Every type');
+  const { section, ...questionTypes } = editorTexts.types;
+  const settingsByType = {
+    calculated: { formula: ['2'] },
+    multiChoice: { options: ['Red', 'Green'] },
+    singleChoice: { options: ['Red', 'Green'] },
+  };
+  for (const [type, typeName] of Object.entries({
+    section,
+    ...questionTypes,
+  })) {
+    await editor.addField(typeName, `${typeName} field`, settingsByType[type]);
+  }
+
+  await editor.publishVersion(1);
+
+  await expect(editor.getText('21 fields')).toBeVisible();
+  const form = await editor.openPreview();
+  await expect(form.getText('0 of 20 answered')).toBeVisible();
+});
+
+test('groups and retention are saved without a new version', async ({
+  phone,
+  tenant,
+}) => {
+  const { template, editor } = await openPublishedForm({ phone, tenant });
+  await editor.openTab('Settings');
+  await editor.getRow('Who can fill it in').click();
+  await editor.sheet.getByRole('checkbox', { name: 'Managers' }).click();
+  await editor.chooseInSheet('Done');
+  await editor.getRow('Erase personal details').click();
+  await editor.sheet.getByRole('radio', { name: 'After 90 days' }).click();
+  await editor.chooseInSheet('Erase sooner');
+
+  await editor.saveDraft();
+
+  expect(await fetchTemplate(tenant, template)).toMatchObject({
+    allowedGroupIds: [expect.any(String)],
+    retentionDays: 90,
+    hasUnpublishedChanges: false,
+  });
 });

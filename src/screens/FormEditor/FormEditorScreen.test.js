@@ -3,31 +3,15 @@ import { throwNetworkError } from '../../../dev/fakeApi';
 import { buildErrorResponse } from '../../../dev/fakeApi/responses';
 import { buildField } from '../../../dev/testing/builders';
 import {
+  createBuilderPhone,
+  openEditor,
+  openTemplateList,
+} from '../../../dev/testing/formEditor';
+import {
   enterText,
   pressElement,
-  renderApp,
   settleApp,
 } from '../../../dev/testing/renderApp';
-import TestPhone from '../../../dev/testing/TestPhone';
-
-const openTemplateList = async phone => {
-  await renderApp(phone);
-  await pressElement('Forms');
-  await pressElement('Edit forms');
-};
-
-const createBuilderPhone = template =>
-  TestPhone.createSignedIn({
-    user: { rights: ['fillForms', 'buildForms'] },
-    template,
-  });
-
-const openEditor = async template => {
-  const phone = await createBuilderPhone(template);
-  await openTemplateList(phone);
-  await pressElement('Store visit');
-  return phone;
-};
 
 const editField = async (label, inputLabel, text) => {
   await pressElement(label);
