@@ -46,12 +46,12 @@ const createQueueWorker = scope => {
   };
 
   const executeJob = async job => {
-    let storageErrorCode;
-    try {
-      storageErrorCode = await captureErrorCode(runJob(scope, job));
-    } finally {
-      scope.dispatch(jobFinished(job.records.map(record => record.id)));
-    }
+    // Jobs that end together all release their records before the first of them plans new jobs.
+    const storageErrorCode = await captureErrorCode(
+      runJob(scope, job).finally(() =>
+        scope.dispatch(jobFinished(job.records.map(record => record.id))),
+      ),
+    );
 
     // A storage failure leaves the records due, so an immediate restart would loop.
     if (storageErrorCode) {

@@ -75,5 +75,7 @@ export const runJob = async (scope, job) => {
       event: getOutcomeEvent(scope, error),
     }))
     .filter(({ event }) => event);
-  await applyQueueEvents(scope, outcomes);
+  if (outcomes.length > 0) {
+    await applyQueueEvents(scope, outcomes);
+  }
 };

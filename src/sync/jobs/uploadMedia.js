@@ -10,8 +10,9 @@ import { uploadFile } from '../media/uploadFile';
 import { runWriteRequest } from './runJob';
 
 const MAX_BATCH_FILE_COUNT = 50;
-// The records of a batch are written together, so this bounds how long one waits for the others.
 const MAX_BATCH_BYTES = 4 * MEBIBYTE;
+// An uploaded record waits this long for the rest of its batch, so that they share one write.
+const BATCH_WAIT_TIMEOUT_MS = 1000;
 
 const splitIntoBatches = (state, records) => {
   const batches = [];
@@ -78,10 +79,8 @@ const storeProgress = (scope, results) =>
     ),
   );
 
-const findRecordError = (scope, record, results) => {
-  const failures = results.filter(
-    result => result.record === record && result.error,
-  );
+const findUploadError = (scope, record, results) => {
+  const failures = results.filter(({ error }) => error);
   const codesByMediaId = Object.fromEntries(
     failures
       .filter(({ error }) => isFileError(error))
@@ -93,52 +92,76 @@ const findRecordError = (scope, record, results) => {
   );
 };
 
-const listFailures = (records, findError) =>
-  records
-    .map(record => ({ record, error: findError(record) }))
-    .filter(({ error }) => error);
-
-const uploadBatch = async (scope, { records, uploads }) => {
-  let declaration;
+/** Resolves to `items`, unless sending has paused or the server refused the media in `codesByMediaId`. */
+const declareUploads = async (scope, uploads) => {
   try {
-    declaration = await runWriteRequest(scope, () =>
+    const response = await runWriteRequest(scope, () =>
       declareMedia(scope.api, uploads.map(buildDeclaration)),
     );
+    return { items: response?.items, codesByMediaId: {} };
   } catch (error) {
-    // A refusal that names media fails only their records. The others get a new job at once.
-    const failures = listFailures(records, record =>
-      buildMediaRejection(scope.getState(), record, error.fieldErrors ?? {}),
-    );
-    if (failures.length === 0) {
-      throw error;
+    if (uploads.some(({ media }) => error.fieldErrors?.[media.id])) {
+      return { codesByMediaId: error.fieldErrors };
     }
-    return failures;
+    throw error;
   }
-  if (!declaration) {
-    return [];
+};
+
+/** Resolves to the record's error, if any. After a refusal of other media, it just gets a new job. */
+const uploadRecord = async (scope, record, uploads, declaration) => {
+  const { items, codesByMediaId } = await declaration;
+  if (!items) {
+    return buildMediaRejection(scope.getState(), record, codesByMediaId);
   }
 
   const results = await Promise.all(
-    uploads.map(upload => settleUpload(scope, upload, declaration.items)),
+    uploads
+      .filter(upload => upload.record === record)
+      .map(upload => settleUpload(scope, upload, items)),
   );
   await storeProgress(scope, results);
-  return listFailures(records, record =>
-    findRecordError(scope, record, results),
-  );
+  return findUploadError(scope, record, results);
 };
 
 /** Files go in queue order, except that a record above MAX_BATCH_BYTES yields to smaller ones. */
+const startBatch = (scope, batch, batchIndex) => {
+  const rank =
+    Math.max(batch.bytes, MAX_BATCH_BYTES) + batchIndex * MAX_BATCH_FILE_COUNT;
+  const uploads = batch.uploads.map((upload, index) => ({
+    ...upload,
+    priority: -(rank + index),
+  }));
+  const declaration = declareUploads(scope, uploads);
+  const recordUploads = batch.records.map(record =>
+    uploadRecord(scope, record, uploads, declaration),
+  );
+  return { recordUploads, completion: Promise.allSettled(recordUploads) };
+};
+
+const waitWithTimeout = (promise, timeoutMs) =>
+  new Promise(resolve => {
+    const timer = setTimeout(resolve, timeoutMs);
+    promise.then(() => {
+      clearTimeout(timer);
+      resolve();
+    });
+  });
+
+/** Each record has its own job. The first job of a batch starts the uploads of all. */
 export const planUploadJobs = (records, state) =>
-  splitIntoBatches(state, records).map((batch, batchIndex) => {
-    const rank =
-      Math.max(batch.bytes, MAX_BATCH_BYTES) +
-      batchIndex * MAX_BATCH_FILE_COUNT;
-    const uploads = batch.uploads.map((upload, index) => ({
-      ...upload,
-      priority: -(rank + index),
+  splitIntoBatches(state, records).flatMap((batch, batchIndex) => {
+    let startedBatch = null;
+
+    return batch.records.map((record, index) => ({
+      records: [record],
+      uploadMedia: async scope => {
+        startedBatch ??= startBatch(scope, batch, batchIndex);
+        const error = await startedBatch.recordUploads[index];
+        if (error) {
+          return [{ record, error }];
+        }
+        await waitWithTimeout(startedBatch.completion, BATCH_WAIT_TIMEOUT_MS);
+        return [];
+      },
     }));
-    return {
-      records: batch.records,
-      uploadMedia: scope => uploadBatch(scope, { ...batch, uploads }),
-    };
   });

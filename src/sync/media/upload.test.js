@@ -117,6 +117,24 @@ test('sends a later record while three large videos are uploading', async () => 
   expect([...phone.api.data.submissionsById.keys()]).toEqual([id]);
 });
 
+test('sends a record while another of its batch is stalled', async () => {
+  const phone = await createMediaPhone();
+  await phone.setOnline(false);
+  const stalled = await captureMedia(phone);
+  await phone.submitDraft(stalled);
+  const id = await phone.submitDraft(await captureMedia(phone));
+  phone.api.interceptRequests(
+    `PUT /media/${stalled.values.photo[0].mediaId}`,
+    () => new Promise(() => {}),
+  );
+
+  await phone.setOnline(true);
+  phone.dispatch(syncNow());
+  await advanceTime(1000);
+
+  expect([...phone.api.data.submissionsById.keys()]).toEqual([id]);
+});
+
 test('declares and writes a backlog in batches', async () => {
   const phone = await createMediaPhone();
   await phone.setOnline(false);
