@@ -165,6 +165,15 @@ async def test_key_cannot_grant_or_remove_rights_that_it_lacks(tenant):
     assert {response.json()["code"] for response in responses} == {"missing_right"}
 
 
+async def test_key_cannot_gain_a_group_by_adding_its_creator(tenant):
+    key = await tenant.add_api_key(["manageGroups", "fillForms"])
+    changes = {"addedMemberIds": [str(tenant.admin.user_id)]}
+
+    response = await key.patch(f"/groups/{await tenant.add_group([])}", json=changes)
+
+    assert response.json()["code"] == "missing_right"
+
+
 async def test_service_account_cannot_be_activated(tenant):
     key = await tenant.add_api_key(list(Right))
 

@@ -134,6 +134,12 @@ async def test_only_its_user_removes_a_passkey(
     assert response.status_code == expected_status
 
 
+async def test_sign_out_of_all_devices_removes_the_passkeys(anonymous, authenticator, tenant):
+    await tenant.admin.delete(f"/users/{tenant.field_user.user_id}/sessions")
+
+    assert (await sign_in(anonymous, tenant.field_user.email, authenticator)).status_code == 401
+
+
 async def test_email_change_removes_the_passkeys(anonymous, authenticator, tenant):
     email = generate_email()
 

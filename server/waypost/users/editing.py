@@ -54,15 +54,19 @@ async def invite_user(session: AsyncSession, *, principal: Principal, body: User
     return user
 
 
+async def revoke_device_access(session: AsyncSession, *, user_id: UUID) -> None:
+    """Passkeys are deleted too, because a device could otherwise sign in again with one."""
+    await session.execute(delete(Passkey).where(Passkey.user_id == user_id))
+    await revoke_user_tokens(session, user_id=user_id)
+
+
 async def change_email(session: AsyncSession, *, user: User, email: str) -> None:
     """The holder of the previous address loses access, and the new address is invited."""
     user.email = email
     user.last_signed_in_at = None
     user.invitation_due_at = get_now()
     await flush_user(session)
-
-    await revoke_user_tokens(session, user_id=user.id)
-    await session.execute(delete(Passkey).where(Passkey.user_id == user.id))
+    await revoke_device_access(session, user_id=user.id)
 
 
 async def update_user(

@@ -9,7 +9,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from waypost.core.clock import get_now
 from waypost.core.errors import ApiError, NotFoundError
 from waypost.templates.models import Template
-from waypost.users.guards import guard_access_change, require_authority_over
+from waypost.users.guards import (
+    guard_access_change,
+    require_authority_over,
+    require_authority_over_users,
+)
 from waypost.users.models import Group, GroupMembership, User
 from waypost.users.reading import build_member_filter
 from waypost.users.rights import Principal
@@ -89,6 +93,7 @@ async def create_group(session: AsyncSession, *, principal: Principal, body: Gro
     require_authority_over(principal, body.rights)
 
     async with guard_access_change(session, org_id=principal.org_id):
+        await require_authority_over_users(session, principal=principal, user_ids=body.member_ids)
         group = Group(
             org_id=principal.org_id, name=body.name, rights=body.rights, is_default=body.is_default
         )
@@ -105,6 +110,8 @@ async def update_group(
     async with guard_access_change(session, org_id=principal.org_id):
         group = await get_group(session, org_id=principal.org_id, group_id=group_id)
         require_authority_over(principal, [*group.rights, *(body.rights or [])])
+        changed_ids = body.added_member_ids | body.removed_member_ids
+        await require_authority_over_users(session, principal=principal, user_ids=changed_ids)
 
         if body.name is not None:
             await require_unique_name(session, group=group, name=body.name)

@@ -4,12 +4,12 @@ from collections.abc import AsyncIterator, Iterable
 from contextlib import asynccontextmanager
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypost.core.errors import ApiError
 from waypost.organisations.models import Organisation
-from waypost.users.models import Group, User
+from waypost.users.models import Group, GroupMembership, User
 from waypost.users.rights import Principal, Right
 
 
@@ -37,3 +37,16 @@ def require_authority_over(principal: Principal, rights: Iterable[str]) -> None:
     """An API key manages only users and groups whose rights it has, so it cannot escalate."""
     if principal.is_api_key:
         principal.require_rights(rights)
+
+
+async def require_authority_over_users(
+    session: AsyncSession, *, principal: Principal, user_ids: set[UUID]
+) -> None:
+    rights = await session.scalars(
+        select(func.unnest(Group.rights))
+        .select_from(Group)
+        .join(GroupMembership)
+        .where(Group.org_id == principal.org_id, GroupMembership.user_id.in_(user_ids))
+        .distinct()
+    )
+    require_authority_over(principal, rights)

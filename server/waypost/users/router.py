@@ -5,7 +5,6 @@ from uuid import UUID
 from fastapi import APIRouter, BackgroundTasks, Depends, Query, Request
 
 from waypost.auth.dependencies import CurrentPrincipal
-from waypost.auth.tokens import revoke_user_tokens
 from waypost.core.body_limit import BINARY_BODY
 from waypost.core.clock import get_now
 from waypost.core.errors import ApiError
@@ -121,6 +120,6 @@ async def resend_invitation(
 async def delete_user_sessions(
     user_id: UUID, session: DatabaseSession, principal: GroupManager
 ) -> None:
-    """Signs the user out of every device."""
+    """Signs the user out of every device, and deletes their passkeys."""
     user = await editing.get_managed_user(session, principal=principal, user_id=user_id)
-    await revoke_user_tokens(session, user_id=user.id)
+    await editing.revoke_device_access(session, user_id=user.id)
