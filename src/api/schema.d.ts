@@ -1287,7 +1287,7 @@ export interface paths {
         post?: never;
         /**
          * Delete User Sessions
-         * @description Signs the user out of every device.
+         * @description Signs the user out of every device, and deletes their passkeys.
          */
         delete: operations["delete_user_sessions"];
         options?: never;

@@ -17,12 +17,11 @@ const listTags = ({ t, rights, maxCount }) => {
     ];
   }
 
-  const tags = rights
-    .slice(0, maxCount)
-    .map(right => ({
-      label: t(`people.rights.${right}.label`),
-      tone: 'accent',
-    }));
+  // The later rights are the stronger ones, so a shortened list keeps those.
+  const tags = rights.slice(-maxCount).map(right => ({
+    label: t(`people.rights.${right}.label`),
+    tone: 'accent',
+  }));
   const hiddenCount = rights.length - tags.length;
   return hiddenCount > 0
     ? [...tags, { label: t('people.moreCount', { count: hiddenCount }) }]

@@ -2,6 +2,9 @@ import { Platform } from 'react-native';
 import { Passkey } from 'react-native-passkey';
 import AppError from '../../domain/AppError';
 
+// The library accepts iOS 15, where passkeys are only a developer preview.
+const MIN_IOS_VERSION = 16;
+
 const ERROR_CODES = {
   CredentialAlreadyExists: 'passkey_exists',
   NoCreateOption: 'passkey_unavailable',
@@ -27,7 +30,10 @@ const resolveCredential = async request => {
 };
 
 export default {
-  isSupported: () => Passkey.isSupported(),
+  isSupported: () =>
+    Passkey.isSupported() &&
+    (Platform.OS !== 'ios' ||
+      parseInt(Platform.Version, 10) >= MIN_IOS_VERSION),
 
   getDeviceName: () => {
     if (Platform.OS === 'android') {

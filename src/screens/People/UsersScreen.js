@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import FloatingButton from '../../components/FloatingButton';
 import SearchInput from '../../components/inputs/SearchInput';
 import { Column } from '../../components/Layout';
 import OfflineBanner from '../../components/screen/OfflineBanner';
@@ -49,11 +48,6 @@ const UsersScreen = ({ navigation }) => {
         />
       </Column>
       <UserList searchText={searchText} tabKey={tabKey} />
-      <FloatingButton
-        icon="account-plus-outline"
-        label={t('people.users.invite')}
-        onPress={() => navigation.navigate(ROUTES.userEditor)}
-      />
     </Screen>
   );
 };

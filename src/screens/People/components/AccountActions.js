@@ -33,6 +33,7 @@ const AccountActions = ({ user, confirmSheet }) => {
   const [resendInvitation] = useResendInvitationMutation();
   const [deleteUserSessions] = useDeleteUserSessionsMutation();
   const name = user.displayName;
+  const status = getUserStatus(user);
 
   const sendInvitation = async () => {
     await resendInvitation(user.id).unwrap();
@@ -74,7 +75,7 @@ const AccountActions = ({ user, confirmSheet }) => {
     <>
       <SectionHeading title={t('people.account.title')} />
       <DividedCard>
-        {getUserStatus(user) === 'invited' && (
+        {status === 'invited' && (
           <ActionRow
             icon="email-fast-outline"
             title={t('people.account.resend')}
@@ -82,7 +83,7 @@ const AccountActions = ({ user, confirmSheet }) => {
             onPress={sendInvitation}
           />
         )}
-        {user.deviceCount > 0 && (
+        {status === 'active' && (
           <ActionRow
             icon="cellphone-remove"
             title={t('people.account.signOut')}

@@ -3,6 +3,7 @@ import Card from '../../../components/Card';
 import { Row } from '../../../components/Layout';
 import ListRow from '../../../components/ListRow';
 import Tag from '../../../components/Tag';
+import Text from '../../../components/Text';
 import { getUserStatus } from '../../../domain/people';
 import { makeStyles } from '../../../theme';
 import UserStatusTag from './UserStatusTag';
@@ -16,9 +17,11 @@ const UserCard = ({ user, groups, onPress }) => {
       <ListRow
         leading={<Avatar name={user.displayName} photoUrl={user.photoUrl} />}
         title={user.displayName}
-        subtitle={user.email}
         onPress={onPress}
       >
+        <Text variant="caption" color="textMuted" numberOfLines={1}>
+          {user.email}
+        </Text>
         <Row wrap gap="xs" style={styles.tags}>
           {status !== 'active' && <UserStatusTag status={status} />}
           {groups.map(group => (

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import Button from '../../../components/Button';
+import FloatingButton from '../../../components/FloatingButton';
 import List from '../../../components/screen/List';
 import EmptyState from '../../../components/states/EmptyState';
 import QueryContent from '../../../components/states/QueryContent';
@@ -45,32 +46,41 @@ const UserList = ({ searchText, tabKey }) => {
   return (
     <QueryContent query={query}>
       {({ pages }) => (
-        <List
-          hasFloatingButton
-          items={pages.flatMap(page => page.items)}
-          renderItem={user => (
-            <UserCard
-              user={user}
-              groups={groups.filter(group => user.groupIds.includes(group.id))}
-              onPress={() =>
-                navigation.navigate(ROUTES.userEditor, { userId: user.id })
-              }
-            />
-          )}
-          empty={<UserListEmpty searchText={searchText} tabKey={tabKey} />}
-          footer={
-            query.hasNextPage && (
-              <Button
-                variant="link"
-                label={t('people.users.showMore')}
-                isBusy={query.isFetchingNextPage}
-                onPress={loadNextPage}
+        <>
+          <List
+            hasFloatingButton
+            items={pages.flatMap(page => page.items)}
+            renderItem={user => (
+              <UserCard
+                user={user}
+                groups={groups.filter(group =>
+                  user.groupIds.includes(group.id),
+                )}
+                onPress={() =>
+                  navigation.navigate(ROUTES.userEditor, { userId: user.id })
+                }
               />
-            )
-          }
-          onEndReached={loadNextPage}
-          onRefresh={() => query.refetch().unwrap()}
-        />
+            )}
+            empty={<UserListEmpty searchText={searchText} tabKey={tabKey} />}
+            footer={
+              query.hasNextPage && (
+                <Button
+                  variant="link"
+                  label={t('people.users.showMore')}
+                  isBusy={query.isFetchingNextPage}
+                  onPress={loadNextPage}
+                />
+              )
+            }
+            onEndReached={loadNextPage}
+            onRefresh={() => query.refetch().unwrap()}
+          />
+          <FloatingButton
+            icon="account-plus-outline"
+            label={t('people.users.invite')}
+            onPress={() => navigation.navigate(ROUTES.userEditor)}
+          />
+        </>
       )}
     </QueryContent>
   );

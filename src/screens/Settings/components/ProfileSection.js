@@ -18,9 +18,11 @@ const ProfileSection = () => {
       <ListRow
         leading={<Avatar name={displayName} photoUrl={photoUrl} size={56} />}
         title={displayName}
-        subtitle={email}
         onPress={() => navigation.navigate(ROUTES.profile)}
       >
+        <Text variant="caption" color="textMuted" numberOfLines={1}>
+          {email}
+        </Text>
         <Text variant="captionStrong" color="accent">
           {t('profile.edit')}
         </Text>
