@@ -28,7 +28,7 @@ const FailedCard = ({ record }) => {
     <DividedCard>
       <SubmissionRow submission={record} />
       <Row gap="md" style={styles.reason}>
-        <Column fill>
+        <Column fill style={styles.message}>
           <Text variant="caption" color="textMuted">
             {label
               ? t('mySubmissions.fieldFailure', { label, message })
@@ -47,6 +47,7 @@ const FailedCard = ({ record }) => {
 
 const useStyles = makeStyles(({ spacing }) => ({
   reason: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  message: { paddingVertical: spacing.sm },
 }));
 
 export default FailedCard;
