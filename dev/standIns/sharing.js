@@ -7,6 +7,4 @@ const downloadUri = (uri, fileName) =>
 /** Sharing is a browser download. */
 export default {
   shareFile: async ({ uri, fileName }) => downloadUri(uri, fileName),
-  shareText: async text =>
-    downloadUri(URL.createObjectURL(new Blob([text])), 'shared.txt'),
 };

@@ -1,4 +1,3 @@
 export const createFakeSharing = () => ({
   shareFile: jest.fn(async () => {}),
-  shareText: jest.fn(async () => {}),
 });

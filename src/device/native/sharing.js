@@ -2,7 +2,7 @@ import Share from 'react-native-share';
 import { sanitizeFileName, SHARING_DIRECTORY } from '../../domain/filePaths';
 import files from './files';
 
-/** Both methods open the system's share sheet. Dismissing it is not an error. */
+/** Opens the system's share sheet. Dismissing it is not an error. */
 export default {
   /** `uri` comes from files.getUri, and `fileName` is the name that the recipient sees. */
   shareFile: async ({ uri, fileName, contentType }) => {
@@ -16,9 +16,5 @@ export default {
       type: contentType,
       failOnCancel: false,
     });
-  },
-
-  shareText: async text => {
-    await Share.open({ message: text, failOnCancel: false });
   },
 };
