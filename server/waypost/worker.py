@@ -11,9 +11,11 @@ from waypost.media.jobs import MEDIA_JOBS
 from waypost.notifications.jobs import NOTIFICATION_JOBS
 from waypost.privacy.jobs import PRIVACY_JOBS
 from waypost.reports.jobs import REPORT_JOBS
+from waypost.users.invitations import INVITATION_JOBS
 
 JOBS = [
     PeriodicJob(delete_expired_credentials, interval=timedelta(minutes=10)),
+    *INVITATION_JOBS,
     *MEDIA_JOBS,
     *NOTIFICATION_JOBS,
     *PRIVACY_JOBS,

@@ -482,6 +482,26 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/changes": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * List Submission Changes
+         * @description The current state of each submission that was created, edited, erased or deleted.
+         */
+        get: operations["list_submission_changes"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/media": {
         parameters: {
             query?: never;
@@ -809,6 +829,97 @@ export interface paths {
         put?: never;
         /** Restore Place */
         post: operations["restore_place"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/privacy/search": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Find Person Submissions */
+        post: operations["find_person_submissions"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/privacy/erasures": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Erase Person
+         * @description Permanently erases the person's values. Their submissions can no longer be edited.
+         */
+        post: operations["erase_person"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/privacy/exports": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Create Person Export */
+        post: operations["create_person_export"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/privacy/exports/{export_id}/file": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Get Person Export File
+         * @description Built on request and never stored. Only its creator can download it, for one hour.
+         */
+        get: operations["get_person_export_file"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/privacy/log": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Privacy Log */
+        get: operations["list_privacy_log"];
+        put?: never;
+        post?: never;
         delete?: never;
         options?: never;
         head?: never;
@@ -1519,6 +1630,18 @@ export interface components {
              * @example {quantity} * {unitPrice}
              */
             formula: string;
+        };
+        /** ChangePage */
+        ChangePage: {
+            /** Items */
+            items: components["schemas"]["SubmissionRead"][];
+            /**
+             * Nextcursor
+             * @description Always present. Store it, and send it with the next poll.
+             */
+            nextCursor: string;
+            /** Hasmore */
+            hasMore: boolean;
         };
         /** ChartPoint */
         ChartPoint: {
@@ -2345,10 +2468,24 @@ export interface components {
             /** Nextcursor */
             nextCursor?: string | null;
         };
+        /** Page[PersonMatchRead] */
+        Page_PersonMatchRead_: {
+            /** Items */
+            items: components["schemas"]["PersonMatchRead"][];
+            /** Nextcursor */
+            nextCursor?: string | null;
+        };
         /** Page[PlaceRead] */
         Page_PlaceRead_: {
             /** Items */
             items: components["schemas"]["PlaceRead"][];
+            /** Nextcursor */
+            nextCursor?: string | null;
+        };
+        /** Page[PrivacyLogEntryRead] */
+        Page_PrivacyLogEntryRead_: {
+            /** Items */
+            items: components["schemas"]["PrivacyLogEntryRead"][];
             /** Nextcursor */
             nextCursor?: string | null;
         };
@@ -2461,6 +2598,36 @@ export interface components {
             credential: {
                 [key: string]: unknown;
             };
+        };
+        /** PersonMatchRead */
+        PersonMatchRead: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Templatename */
+            templateName: string;
+            /**
+             * Fieldlabels
+             * @description The personal fields that have an answer.
+             */
+            fieldLabels: string[];
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /** Deletedat */
+            deletedAt: string | null;
+        };
+        /** PersonQuery */
+        PersonQuery: {
+            /**
+             * Contact
+             * @description An exact e-mail address or phone number.
+             */
+            contact: string;
         };
         /** PhoneField */
         PhoneField: {
@@ -2582,6 +2749,30 @@ export interface components {
             lat: number;
             /** Lng */
             lng: number;
+        };
+        /** PrivacyLogEntryRead */
+        PrivacyLogEntryRead: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Action
+             * @enum {string}
+             */
+            action: "export" | "erasure" | "retention";
+            /** Actorname */
+            actorName?: string | null;
+            /** Subject */
+            subject: string;
+            /** Submissioncount */
+            submissionCount: number;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
         };
         /**
          * ProfileUpdate
@@ -3036,6 +3227,11 @@ export interface components {
             receivedAt: string;
             /** Deletedat */
             deletedAt: string | null;
+            /**
+             * Erasedat
+             * @description When personal values were last erased.
+             */
+            erasedAt: string | null;
         };
         /** SubmissionWrite */
         SubmissionWrite: {
@@ -5095,6 +5291,38 @@ export interface operations {
             };
         };
     };
+    list_submission_changes: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ChangePage"];
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
     declare_media: {
         parameters: {
             query?: never;
@@ -5709,6 +5937,167 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["PlaceRead"];
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    find_person_submissions: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PersonQuery"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_PersonMatchRead_"];
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    erase_person: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PersonQuery"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PrivacyLogEntryRead"];
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    create_person_export: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PersonQuery"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PrivacyLogEntryRead"];
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    get_person_export_file: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                export_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/zip": string;
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    list_privacy_log: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_PrivacyLogEntryRead_"];
                 };
             };
             /** @description The request was refused */

@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useImperativeHandle , useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
@@ -55,6 +55,7 @@ const DragHandle = ({ label, index, itemCount, onMove }) => {
  * items in their new order. `getItemLabel` names an item's handle. Other props go to ScrollView.
  */
 const SortableList = ({
+  ref,
   items,
   renderItem,
   onReorder,
@@ -67,6 +68,7 @@ const SortableList = ({
   const styles = useStyles();
   const { spacing } = useTheme();
   const scrollViewRef = useAnimatedRef();
+  useImperativeHandle(ref, () => scrollViewRef.current);
 
   const renderGridItem = useCallback(
     ({ item, index }) =>

@@ -4,7 +4,8 @@ import { createContext, useContext } from 'react';
  * What inputs know about the form that contains them:
  * - `answerForm` from useAnswerForm
  * - `submissionId`
- * - `saveNow()`, which stores the draft. Await it before opening the camera or a system picker.
+ * - `saveNow()`, which resolves to whether the draft is stored. Await it before
+ *   opening the camera or a system picker.
  */
 export const FormContext = createContext(null);
 

@@ -4,6 +4,7 @@ import { fetchOwnSubmissions } from '../api/submissions';
 import { fetchTemplates } from '../api/templates';
 import { isRejectedForAccess } from '../domain/queue';
 import { cacheBranding } from './branding';
+import { applyErasures } from './erasures';
 import { NOTIFICATION_RESOURCES } from './notifications/resources';
 import { PLACE_RESOURCES } from './places/resources';
 import { requeueRecords } from './records';
@@ -46,8 +47,10 @@ export const CACHED_RESOURCES = [
   {
     name: 'submissions',
     fetchEntry: fetchOwnSubmissions,
-    cacheDependencies: (scope, { items }) =>
-      cacheTemplateVersions(scope, items),
+    cacheDependencies: async (scope, { items }) => {
+      await applyErasures(scope, items);
+      await cacheTemplateVersions(scope, items);
+    },
   },
   { name: 'directory', fetchEntry: fetchDirectory },
   ...NOTIFICATION_RESOURCES,

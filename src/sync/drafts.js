@@ -25,7 +25,10 @@ const buildDraft = (state, input) => {
   }
 
   const version = selectTemplateVersion(state, input);
-  const evaluation = evaluateForm(buildLayout(version.fields), input.values);
+  const evaluation = evaluateForm(
+    buildLayout(version.fields, version.consentNotice),
+    input.values,
+  );
   const now = new Date().toISOString();
   const draft = {
     operation: 'saveSubmission',
@@ -36,6 +39,7 @@ const buildDraft = (state, input) => {
     ...countAnswers(evaluation.questions),
     title: findTitle(evaluation.questions.filter(isAnswered)) ?? version.name,
     templateName: version.name,
+    consentedAt: evaluation.consentedAt,
     updatedAt: now,
   };
   return { draft, evaluation };

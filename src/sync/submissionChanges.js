@@ -1,5 +1,6 @@
 import { v4 as generateUuid } from 'uuid';
 import AppError from '../domain/AppError';
+import { CONSENT_PATH } from '../domain/forms/consent';
 import { transitionRecord } from '../domain/queue';
 import { selectRecord } from '../store/queueSlice';
 import { saveDraft } from './drafts';
@@ -26,6 +27,12 @@ const getChangeableRecord = (scope, id) => {
   return record;
 };
 
+/** A draft keeps its consent among its raw values. */
+const restoreConsent = record => ({
+  ...record,
+  values: { ...record.values, [CONSENT_PATH]: record.consentedAt },
+});
+
 const copySubmission = submission => ({
   id: submission.id,
   baseRevisionId: submission.revisionId,
@@ -50,7 +57,9 @@ export const discardRecord = createUserThunk((scope, id) =>
 export const reopenRecord = createUserThunk((scope, id) =>
   scope.runExclusive(() =>
     storeRecords(scope, [
-      transitionRecord(getChangeableRecord(scope, id), { type: 'reopened' }),
+      transitionRecord(restoreConsent(getChangeableRecord(scope, id)), {
+        type: 'reopened',
+      }),
     ]),
   ),
 );
@@ -60,7 +69,7 @@ export const startSubmissionEdit = submission => async (dispatch, getState) => {
   if (selectRecord(getState(), submission.id)?.status === 'draft') {
     return false;
   }
-  await dispatch(saveDraft(copySubmission(submission)));
+  await dispatch(saveDraft(restoreConsent(copySubmission(submission))));
   return true;
 };
 

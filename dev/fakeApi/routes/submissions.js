@@ -68,6 +68,7 @@ const buildSubmission = ({ data, user }, write) => {
     status: 'synced',
     receivedAt: new Date().toISOString(),
     deletedAt: null,
+    erasedAt: null,
   };
 };
 

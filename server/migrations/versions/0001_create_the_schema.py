@@ -30,6 +30,15 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("key_hash", name=op.f("pk_rate_limit_windows")),
     )
     op.create_table(
+        "change_feeds",
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("last_sequence_number", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisations.id"], name=op.f("fk_change_feeds_org_id")
+        ),
+        sa.PrimaryKeyConstraint("org_id", name=op.f("pk_change_feeds")),
+    )
+    op.create_table(
         "groups",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
@@ -55,6 +64,29 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_places_org_id_name_id"), "places", ["org_id", "name", "id"], unique=False
+    )
+    op.create_table(
+        "privacy_log_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("action", sa.Text(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("submission_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "row_ids_by_submission_id", postgresql.JSONB(astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisations.id"], name=op.f("fk_privacy_log_entries_org_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_privacy_log_entries")),
+    )
+    op.create_index(
+        op.f("ix_privacy_log_entries_org_id_created_at_id"),
+        "privacy_log_entries",
+        ["org_id", "created_at", "id"],
+        unique=False,
     )
     op.create_table(
         "templates",
@@ -343,11 +375,14 @@ def upgrade() -> None:
         sa.Column("lng", sa.Double(), nullable=True),
         sa.Column("place_id", sa.Uuid(), nullable=True),
         sa.Column("place_name", sa.Text(), nullable=True),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("has_personal_values", sa.Boolean(), nullable=False),
         sa.Column("consented_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("erased_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_submissions_author_id")),
         sa.ForeignKeyConstraint(
             ["org_id"], ["organisations.id"], name=op.f("fk_submissions_org_id")
@@ -372,9 +407,32 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        "ix_submissions_retention",
+        "submissions",
+        ["template_id", "created_at"],
+        unique=False,
+        postgresql_where=sa.text("has_personal_values"),
+    )
+    op.create_index(
         op.f("ix_submissions_template_id_created_at_id"),
         "submissions",
         ["template_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "submission_changes",
+        sa.Column("submission_id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["submission_id"], ["submissions.id"], name=op.f("fk_submission_changes_submission_id")
+        ),
+        sa.PrimaryKeyConstraint("submission_id", name=op.f("pk_submission_changes")),
+    )
+    op.create_index(
+        op.f("ix_submission_changes_org_id_sequence_number"),
+        "submission_changes",
+        ["org_id", "sequence_number"],
         unique=False,
     )
     op.create_table(
@@ -396,7 +454,16 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("submission_revisions")
+    op.drop_index(
+        op.f("ix_submission_changes_org_id_sequence_number"), table_name="submission_changes"
+    )
+    op.drop_table("submission_changes")
     op.drop_index(op.f("ix_submissions_template_id_created_at_id"), table_name="submissions")
+    op.drop_index(
+        "ix_submissions_retention",
+        table_name="submissions",
+        postgresql_where=sa.text("has_personal_values"),
+    )
     op.drop_index(op.f("ix_submissions_org_id_created_at_id"), table_name="submissions")
     op.drop_index(op.f("ix_submissions_author_id_created_at_id"), table_name="submissions")
     op.drop_table("submissions")
@@ -434,8 +501,13 @@ def downgrade() -> None:
     op.drop_table("users")
     op.drop_index(op.f("ix_templates_org_id"), table_name="templates")
     op.drop_table("templates")
+    op.drop_index(
+        op.f("ix_privacy_log_entries_org_id_created_at_id"), table_name="privacy_log_entries"
+    )
+    op.drop_table("privacy_log_entries")
     op.drop_index(op.f("ix_places_org_id_name_id"), table_name="places")
     op.drop_table("places")
     op.drop_table("groups")
+    op.drop_table("change_feeds")
     op.drop_table("rate_limit_windows")
     op.drop_table("organisations")

@@ -1,3 +1,6 @@
-from waypost.core.jobs import PeriodicJob
+from datetime import timedelta
 
-PRIVACY_JOBS: list[PeriodicJob] = []
+from waypost.core.jobs import PeriodicJob
+from waypost.privacy.retention import erase_expired_personal_values
+
+PRIVACY_JOBS = [PeriodicJob(erase_expired_personal_values, interval=timedelta(hours=1))]

@@ -25,7 +25,9 @@ def build_insert_statement(column_names: tuple[str, ...]) -> TextClause:
             FROM jsonb_populate_recordset(NULL::submissions, CAST(CAST(:rows AS text) AS jsonb))
             ORDER BY id
             ON CONFLICT (id) DO NOTHING
-            RETURNING id, revision_id, answers, updated_at, received_at
+            RETURNING id, org_id, revision_id, answers, updated_at, received_at
+        ), changes AS (
+            INSERT INTO submission_changes (submission_id, org_id) SELECT id, org_id FROM created
         )
         INSERT INTO submission_revisions (submission_id, id, answers, updated_at, received_at)
         SELECT id, revision_id, answers, updated_at, received_at FROM created

@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, ForeignKeyConstraint, Index
+from sqlalchemy import BigInteger, ForeignKey, ForeignKeyConstraint, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from waypost.core.database import Base
@@ -23,6 +23,12 @@ class Submission(Base):
         Index(None, "org_id", "created_at", "id"),
         Index(None, "author_id", "created_at", "id"),
         Index(None, "template_id", "created_at", "id"),
+        Index(
+            "ix_submissions_retention",
+            "template_id",
+            "created_at",
+            postgresql_where=text("has_personal_values"),
+        ),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
@@ -42,11 +48,15 @@ class Submission(Base):
     lng: Mapped[float | None]
     place_id: Mapped[UUID | None]
     place_name: Mapped[str | None]
+    search_text: Mapped[str]
+    # True while any revision holds a personal answer.
+    has_personal_values: Mapped[bool]
     consented_at: Mapped[datetime | None]
     created_at: Mapped[datetime]
     updated_at: Mapped[datetime]
     received_at: Mapped[datetime]
     deleted_at: Mapped[datetime | None]
+    erased_at: Mapped[datetime | None]
 
 
 class SubmissionRevision(Base):
@@ -59,3 +69,15 @@ class SubmissionRevision(Base):
     received_at: Mapped[datetime]
     # True for a revision that lost against a concurrent edit.
     is_conflict: Mapped[bool] = mapped_column(server_default="false")
+
+
+class SubmissionChange(Base):
+    """A submission's position in its organisation's change feed."""
+
+    __tablename__ = "submission_changes"
+    __table_args__ = (Index(None, "org_id", "sequence_number"),)
+
+    submission_id: Mapped[UUID] = mapped_column(ForeignKey(Submission.id), primary_key=True)
+    org_id: Mapped[UUID]
+    # None from each write until the feed is next read.
+    sequence_number: Mapped[int | None] = mapped_column(BigInteger)

@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypost.core.clock import get_now
 from waypost.core.errors import ApiError, NotFoundError
+from waypost.submissions.changes import record_change
 from waypost.submissions.models import Submission, SubmissionRevision
 from waypost.submissions.validation import ValidWrite
 from waypost.users.rights import Principal, Right
@@ -59,6 +60,8 @@ async def add_revision(
             is_conflict=not becomes_current,
         )
     )
+    columns = dict(valid.revision_columns)
+    submission.has_personal_values |= columns.pop("has_personal_values")
     if not becomes_current:
         return
 
@@ -67,8 +70,9 @@ async def add_revision(
             SubmissionRevision, (submission.id, submission.revision_id)
         )
         replaced.is_conflict = True
-    for column_name, value in valid.revision_columns.items():
+    for column_name, value in columns.items():
         setattr(submission, column_name, value)
+    await record_change(session, submission_id=submission.id)
 
 
 async def delete_submission(
@@ -85,4 +89,5 @@ async def delete_submission(
     if submission.deleted_at is None:
         principal.require_right(Right.DELETE_OWN_SYNCED)
         submission.deleted_at = get_now()
+        await record_change(session, submission_id=submission.id)
     return submission.deleted_at

@@ -87,6 +87,7 @@ class SubmissionRead(ApiModel):
     updated_at: datetime
     received_at: datetime
     deleted_at: datetime | None
+    erased_at: datetime | None = Field(description="When personal values were last erased.")
 
 
 class RevisionRead(ApiModel):

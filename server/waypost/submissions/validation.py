@@ -17,6 +17,7 @@ from waypost.forms.evaluation import FormEvaluation
 from waypost.forms.layout import Answer
 from waypost.forms.media_items import iterate_media_items
 from waypost.forms.scoring import calculate_score
+from waypost.forms.search_text import build_search_text
 from waypost.forms.titles import find_location, find_title
 from waypost.submissions.schemas import SubmissionWrite
 from waypost.templates.access import is_in_allowed_groups
@@ -98,6 +99,8 @@ def derive_columns(answers: list[Answer], version: ParsedVersion) -> dict[str, A
         "lng": location.get("lng"),
         "place_id": UUID(location["placeId"]) if "placeId" in location else None,
         "place_name": location.get("placeName"),
+        "search_text": build_search_text(answers),
+        "has_personal_values": any(answer.field.is_personal for answer in answers),
     }
 
 
@@ -108,6 +111,11 @@ def validate_write(write: SubmissionWrite, context: WriteContext) -> ValidWrite:
     if evaluation.errors:
         message = f"submission_id={write.id} has {len(evaluation.errors)} invalid answer(s)"
         raise ApiError(422, "invalid_answers", message, evaluation.errors)
+
+    derived_columns = derive_columns(evaluation.answers, version)
+    if version.consent_notice and derived_columns["has_personal_values"] and not write.consented_at:
+        message = f"submission_id={write.id} has personal answers but no consentedAt"
+        raise ApiError(422, "consent_required", message)
 
     correct_time = partial(
         correct_timestamp,
@@ -130,7 +138,7 @@ def validate_write(write: SubmissionWrite, context: WriteContext) -> ValidWrite:
         revision_columns={
             "revision_id": write.revision_id,
             "answers": evaluation.values,
-            **derive_columns(evaluation.answers, version),
+            **derived_columns,
             "consented_at": write.consented_at and correct_time(write.consented_at),
             "updated_at": correct_time(write.updated_at),
             "received_at": context.received_at,

@@ -91,12 +91,12 @@ async def apply_to_stored_submission(
     submission = await lock_submission(
         session, org_id=principal.org_id, submission_id=submission_id
     )
-    if (
-        submission is not None
-        and submission.author_id == principal.user_id
-        and await session.get(SubmissionRevision, key) is not None
-    ):
-        return submission.revision_id
+    if submission is not None and submission.author_id == principal.user_id:
+        if await session.get(SubmissionRevision, key) is not None:
+            return submission.revision_id
+        # Checked before media_missing, which would make the phone upload erased media again.
+        if submission.erased_at is not None:
+            raise ApiError(409, "submission_erased", f"submission_id={submission_id} is erased")
 
     if isinstance(validation, ApiError):
         raise validation

@@ -1,5 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import appearance from './appearance';
 import backgroundFetch from './backgroundFetch';
 import camera from './camera';
 import clipboard from './clipboard';
@@ -23,6 +24,7 @@ import videoPlayer from './videoPlayer';
 import viewCapture from './viewCapture';
 
 export default {
+  appearance,
   backgroundFetch,
   connectivity,
   createStorage: createAsyncStorage,

@@ -2,6 +2,7 @@ import Big from 'big.js';
 import { sanitizeText } from '../text';
 import AnswerError from './AnswerError';
 import { isConditionMet } from './conditions';
+import { CONSENT_PATH, findConsentErrors } from './consent';
 import { FIELD_RULES } from './fieldRules';
 import { evaluateFormula } from './formulas';
 import { buildRowPrefix, listQuestions } from './layout';
@@ -137,9 +138,15 @@ export const evaluateForm = (layout, rawValues) => {
   const questions = listQuestions(layout, values).filter(
     ({ path }) => !hiddenPaths.has(path),
   );
+  const consentedAt = rawValues[CONSENT_PATH] ?? null;
   return {
     values,
-    errors: { ...errors, ...findMediaLimitErrors(questions) },
+    consentedAt,
+    errors: {
+      ...errors,
+      ...findMediaLimitErrors(questions),
+      ...findConsentErrors(layout, questions, consentedAt),
+    },
     hiddenPaths,
     questions,
   };

@@ -61,7 +61,7 @@ const sortByDependencies = (fieldsById, sectionsByFieldId) => {
 };
 
 /** Derives the structure of a template's flat field list. */
-export const buildLayout = fields => {
+export const buildLayout = (fields, consentNotice = '') => {
   const sections = groupIntoSections(fields);
   const fieldsById = new Map(fields.map(field => [field.id, field]));
   const sectionsByFieldId = new Map(
@@ -71,6 +71,7 @@ export const buildLayout = fields => {
   );
 
   return {
+    consentNotice,
     sections,
     fieldsById,
     sectionsByFieldId,

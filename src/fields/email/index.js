@@ -1,3 +1,5 @@
+import { buildEmailUrl } from '../../domain/contactUrls';
+import ContactLink from '../common/ContactLink';
 import TypedInput from '../common/TypedInput';
 
 const icon = 'email-outline';
@@ -10,4 +12,8 @@ const INPUT_PROPS = {
 
 const Input = props => <TypedInput {...props} inputProps={INPUT_PROPS} />;
 
-export default { icon, Input, isTyped: true, formatValue: String };
+const Display = ({ value }) => (
+  <ContactLink icon={icon} text={value} url={buildEmailUrl(value)} />
+);
+
+export default { icon, Input, Display, isTyped: true, formatValue: String };

@@ -3,6 +3,7 @@ import List from '../../components/screen/List';
 import Text from '../../components/Text';
 import { useDevice } from '../../device/DeviceContext';
 import { useTheme } from '../../theme';
+import ConsentCard from './ConsentCard';
 import QuestionCard from './QuestionCard';
 
 const getItemType = item => item.field?.type ?? item.kind;
@@ -31,19 +32,25 @@ const QuestionList = ({ paging, rejectionCodes, renderRowItem }) => {
     }
   }, [isLoaded, position]);
 
-  // The key stops FlashList from recycling one question's input state into another.
-  const renderItem = item =>
-    item.kind === 'question' ? (
+  const renderItem = item => {
+    const isChecked = checkedPaths.has(item.path);
+    if (item.kind === 'consent') {
+      return <ConsentCard isChecked={isChecked} />;
+    }
+    if (item.kind !== 'question') {
+      return renderRowItem(item);
+    }
+    // The key stops FlashList from recycling one question's input state into another.
+    return (
       <QuestionCard
         key={item.id}
         field={item.field}
         path={item.path}
-        isChecked={checkedPaths.has(item.path)}
+        isChecked={isChecked}
         rejectionCode={rejectionCodes?.[item.path]}
       />
-    ) : (
-      renderRowItem(item)
     );
+  };
 
   return (
     <List

@@ -1,4 +1,5 @@
 import { v4 as generateUuid } from 'uuid';
+import { CONSENT_PATH } from '../../domain/forms/consent';
 
 // Every input starts as null. For an undefined value react-hook-form falls back to the default
 // at the same path, which after a row's removal would be the removed row's answer.
@@ -25,6 +26,8 @@ const buildSectionValues = ({ repeatId, fields }, values) => {
 
 export const buildInputValues = (layout, values) =>
   Object.assign(
-    {},
+    layout.consentNotice
+      ? { [CONSENT_PATH]: values[CONSENT_PATH] ?? null }
+      : {},
     ...layout.sections.map(section => buildSectionValues(section, values)),
   );

@@ -1,5 +1,7 @@
+import { CONSENT_PATH } from '../../domain/forms/consent';
+
 /**
- * A page is one visible section. Its list items have a `kind`: question, rowHeader or addRow.
+ * A page is one visible section. Its list items have a `kind`: question, consent, rowHeader or addRow.
  * A question's key contains its row's id and index, so inputs remount when their path changes.
  */
 const buildQuestionItem = ({ field, path, rowId }) => ({
@@ -24,6 +26,15 @@ const buildRepeatItems = (section, questions, rows) => [
   },
 ];
 
+/** The consent notice precedes the first personal question of a page. */
+const insertConsentItem = items => {
+  const index = items.findIndex(item => item.field?.isPersonal);
+  const consentItem = { kind: 'consent', id: CONSENT_PATH, path: CONSENT_PATH };
+  return index < 0
+    ? items
+    : [...items.slice(0, index), consentItem, ...items.slice(index)];
+};
+
 export const buildPages = (layout, evaluation) =>
   layout.sections
     .map((section, sectionIndex) => {
@@ -37,7 +48,11 @@ export const buildPages = (layout, evaluation) =>
             evaluation.values[section.repeatId] ?? [],
           )
         : questions.map(buildQuestionItem);
-      return { section, sectionIndex, items };
+      return {
+        section,
+        sectionIndex,
+        items: layout.consentNotice ? insertConsentItem(items) : items,
+      };
     })
     .filter(
       ({ section, items }) =>

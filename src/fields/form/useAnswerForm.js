@@ -51,8 +51,8 @@ const createAnswerForm = (form, layout) => {
 };
 
 /** A react-hook-form form over a template's fields, with its live evaluation. The result is stable. */
-export const useAnswerForm = (fields, initialValues) => {
-  const [layout] = useState(() => buildLayout(fields));
+export const useAnswerForm = ({ fields, consentNotice }, initialValues) => {
+  const [layout] = useState(() => buildLayout(fields, consentNotice));
   const [formOptions] = useState(() => ({
     mode: 'all',
     defaultValues: buildInputValues(layout, initialValues),

@@ -1,3 +1,5 @@
+import { buildPhoneUrl } from '../../domain/contactUrls';
+import ContactLink from '../common/ContactLink';
 import TypedInput from '../common/TypedInput';
 
 const icon = 'phone-outline';
@@ -5,4 +7,8 @@ const INPUT_PROPS = { icon, keyboardType: 'phone-pad', enterKeyHint: 'done' };
 
 const Input = props => <TypedInput {...props} inputProps={INPUT_PROPS} />;
 
-export default { icon, Input, isTyped: true, formatValue: String };
+const Display = ({ value }) => (
+  <ContactLink icon={icon} text={value} url={buildPhoneUrl(value)} />
+);
+
+export default { icon, Input, Display, isTyped: true, formatValue: String };

@@ -84,7 +84,7 @@ const DrawerContent = ({ navigation }) => {
       </ScrollView>
       <Divider />
       <ListRow
-        leading={<Avatar name={user.displayName} />}
+        leading={<Avatar userId={user.id} name={user.displayName} />}
         title={user.displayName}
         subtitle={user.email}
       />

@@ -12,6 +12,7 @@ import {
   getFieldLabel,
 } from '../descriptions';
 import { EDITOR_ROUTES, useEditor } from '../EditorContext';
+import useScrollToAddedField from '../hooks/useScrollToAddedField';
 import FieldRow from './FieldRow';
 
 // SortableList mounts every row. A longer form is virtualised and reordered with "Move".
@@ -22,6 +23,7 @@ const FieldsTab = () => {
   const navigation = useNavigation();
   const { content, fieldsById, problems, updateFields } = useEditor();
   const { fields } = content;
+  const listRef = useScrollToAddedField(fields);
   const openField = useCallback(
     fieldId => navigation.navigate(EDITOR_ROUTES.field, { fieldId }),
     [navigation],
@@ -58,10 +60,11 @@ const FieldsTab = () => {
     );
   }
   if (fields.length > MAX_DRAGGABLE_FIELDS) {
-    return <List items={fields} renderItem={renderField} />;
+    return <List ref={listRef} items={fields} renderItem={renderField} />;
   }
   return (
     <SortableList
+      ref={listRef}
       items={fields}
       renderItem={renderField}
       getItemLabel={getFieldLabel}

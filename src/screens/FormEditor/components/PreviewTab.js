@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
+import { useDispatch } from 'react-redux';
 import { v4 as generateUuid } from 'uuid';
 import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
 import useSheet from '../../../components/sheets/useSheet';
@@ -14,18 +15,27 @@ import SectionOverviewSheet from '../../../fields/form/SectionOverviewSheet';
 import { useAnswerForm } from '../../../fields/form/useAnswerForm';
 import useFormPages from '../../../fields/form/useFormPages';
 import { formatNumber } from '../../../i18n/format';
+import { discardUnsavedMedia } from '../../../sync/media/localMedia';
 import { useEditor } from '../EditorContext';
 import StatusStrip from './StatusStrip';
 
 const skipSaving = async () => true;
 
 /** Form fill's own pages, on answers that are never stored. */
-const PreviewForm = ({ fields, submissionId, onRestart }) => {
+const PreviewForm = ({ content, submissionId, onRestart }) => {
   const { t } = useTranslation();
-  const answerForm = useAnswerForm(fields, {});
+  const answerForm = useAnswerForm(content, {});
   const paging = useFormPages(answerForm);
   const overviewSheet = useSheet();
   const resultSheet = useSheet();
+  const dispatch = useDispatch();
+
+  useEffect(
+    () => () => {
+      dispatch(discardUnsavedMedia(submissionId));
+    },
+    [dispatch, submissionId],
+  );
 
   const showResult = () => {
     const score = calculateScore(
@@ -104,8 +114,10 @@ const PreviewTab = ({ onShowProblems }) => {
   // useAnswerForm reads its fields once, so the key remounts the form when they change.
   return (
     <PreviewForm
-      key={submissionId + JSON.stringify(content.fields)}
-      fields={content.fields}
+      key={
+        submissionId + JSON.stringify([content.fields, content.consentNotice])
+      }
+      content={content}
       submissionId={submissionId}
       onRestart={() => setSubmissionId(generateUuid())}
     />

@@ -27,7 +27,7 @@ const DraftForm = ({ draft, version, isUnchangedCopy }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useSelector(selectIsOnline);
-  const answerForm = useAnswerForm(version.fields, draft.values);
+  const answerForm = useAnswerForm(version, draft.values);
   const paging = useFormPages(
     answerForm,
     Object.keys(draft.fieldErrors ?? {})[0],

@@ -21,6 +21,13 @@ const QuestionValue = ({ question, submission }) => {
       />
     );
   }
+  if (submission.erasedAt && question.field.isPersonal) {
+    return (
+      <Row>
+        <Tag icon="eraser" label={t('privacy.erasedValue')} />
+      </Row>
+    );
+  }
   if (question.isWithheld) {
     return (
       <Row>

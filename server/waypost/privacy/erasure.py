@@ -1,0 +1,76 @@
+"""Erases personal values from submissions, their revisions, their media and stored reports."""
+
+from uuid import UUID
+
+from sqlalchemy import any_, bindparam, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm.attributes import flag_modified
+
+from waypost.core.clock import get_now
+from waypost.core.file_store import FileStore
+from waypost.forms.media_items import iterate_media_items
+from waypost.media.deletion import delete_media
+from waypost.notifications.service import publish_refresh
+from waypost.privacy.models import PrivacyLogEntry
+from waypost.privacy.personal_answers import (
+    RowIds,
+    list_personal_answers,
+    load_revisions,
+    load_version,
+)
+from waypost.reports.removal import remove_reports_with_submissions
+from waypost.submissions.changes import record_change
+from waypost.submissions.models import Submission, SubmissionRevision
+
+LOCK_SUBMISSIONS = (
+    select(Submission)
+    .where(Submission.id == any_(bindparam("ids")))
+    .order_by(Submission.id)
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
+
+
+async def erase_submission(
+    session: AsyncSession, submission: Submission, row_ids: RowIds
+) -> set[UUID]:
+    """Return the ids of the media that the erased answers held."""
+    layout = (await load_version(session, submission)).layout
+    copies: list[Submission | SubmissionRevision] = [
+        submission,
+        *await load_revisions(session, submission.id),
+    ]
+
+    media_ids: set[UUID] = set()
+    for copy in copies:
+        answers = list_personal_answers(layout, copy.answers, row_ids)
+        media_ids.update(UUID(item["mediaId"]) for _, item in iterate_media_items(answers))
+        for answer in answers:
+            del answer.container[answer.field.id]
+        flag_modified(copy, "answers")
+
+    submission.media_ids = [
+        media_id for media_id in submission.media_ids if media_id not in media_ids
+    ]
+    submission.has_personal_values = any(
+        list_personal_answers(layout, copy.answers, None) for copy in copies
+    )
+    submission.erased_at = get_now()
+    await record_change(session, submission_id=submission.id)
+    return media_ids
+
+
+async def apply_erasure(
+    session: AsyncSession, *, file_store: FileStore, entry: PrivacyLogEntry
+) -> None:
+    """Erase what `entry` lists."""
+    row_ids_by_id = {UUID(key): row_ids for key, row_ids in entry.row_ids_by_submission_id.items()}
+    submissions = (await session.scalars(LOCK_SUBMISSIONS, {"ids": list(row_ids_by_id)})).all()
+
+    media_ids: set[UUID] = set()
+    for submission in submissions:
+        media_ids |= await erase_submission(session, submission, row_ids_by_id[submission.id])
+
+    await delete_media(session, file_store=file_store, media_ids=media_ids)
+    await remove_reports_with_submissions(session, file_store=file_store, submissions=submissions)
+    await publish_refresh(session, user_ids={submission.author_id for submission in submissions})

@@ -1,0 +1,36 @@
+from collections.abc import Collection, Sequence
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from waypost.forms.layout import Answer, FormLayout, Values
+from waypost.submissions.models import Submission, SubmissionRevision
+from waypost.templates.version_cache import ParsedVersion, load_versions
+
+# The rows of repeating sections that concern one person. None stands for the whole submission.
+RowIds = Collection[str] | None
+
+
+def list_personal_answers(layout: FormLayout, values: Values, row_ids: RowIds) -> list[Answer]:
+    return [
+        answer
+        for answer in layout.iterate_answers(values)
+        if answer.field.is_personal and (row_ids is None or answer.row_id in row_ids)
+    ]
+
+
+async def load_version(session: AsyncSession, submission: Submission) -> ParsedVersion:
+    key = (submission.template_id, submission.template_version)
+    return (await load_versions(session, keys=[key]))[key]
+
+
+async def load_revisions(
+    session: AsyncSession, submission_id: UUID
+) -> Sequence[SubmissionRevision]:
+    revisions = await session.scalars(
+        select(SubmissionRevision)
+        .where(SubmissionRevision.submission_id == submission_id)
+        .order_by(SubmissionRevision.received_at)
+    )
+    return revisions.all()
