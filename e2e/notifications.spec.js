@@ -76,3 +76,19 @@ test('a reminder shows offline before a task starts', async ({
 
   await expect(inbox.getBanner('Promotion audit Starts at')).toBeVisible();
 });
+
+test('the preview panel sends a push event on demand', async ({
+  phone,
+  tenant,
+}) => {
+  await signInFieldUser({ phone, tenant });
+  await phone.page.setViewportSize({ width: 1280, height: 900 });
+  await phone.page.reload();
+  const inbox = new InboxPage(phone.page.frameLocator('iframe'));
+  await inbox.getBell().waitFor();
+
+  await phone.page.getByRole('button', { name: 'Send: Report ready' }).click();
+
+  await expect(inbox.getBanner('Your PDF report is ready')).toBeVisible();
+  await expect(inbox.getButton('Notifications, 1 unread')).toBeVisible();
+});

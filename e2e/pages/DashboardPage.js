@@ -1,6 +1,6 @@
 import BasePage from './BasePage';
 
-// The list needs a few frames to pick an item up and to make room for it.
+// The list needs a few frames to measure its items, to pick one up and to make room for it.
 const DRAG_DELAY_MS = 400;
 
 export default class DashboardPage extends BasePage {
@@ -41,6 +41,8 @@ export default class DashboardPage extends BasePage {
 
   async dragWidgetOnto(title, targetTitle) {
     const getHandle = name => this.getButton(`Reorder ${name}`);
+    await getHandle(title).waitFor();
+    await this.page.waitForTimeout(DRAG_DELAY_MS);
     await getHandle(title).hover();
     const target = await getHandle(targetTitle).boundingBox();
 

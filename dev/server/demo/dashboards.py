@@ -7,7 +7,7 @@ def build_widget(title: str, chart: str, metric: str = "count", **attributes: ob
 
 WIDGETS_BY_TEMPLATE_NAME = {
     "Store visit": [
-        build_widget("Store visits", "number", target=35, targetDays=7),
+        build_widget("Store visits", "number", target=50, targetDays=7),
         build_widget("Average shelf share", "number", "avg", fieldId="share", target=35),
         build_widget("Visits by day", "bar", groupBy="day"),
         build_widget("Stock level", "pie", groupBy="option", groupFieldId="stock"),
@@ -22,7 +22,7 @@ WIDGETS_BY_TEMPLATE_NAME = {
         ),
     ],
     "Lift service": [
-        build_widget("Services", "number", target=20, targetDays=7),
+        build_widget("Services", "number", target=28, targetDays=7),
         build_widget(
             "Spent on parts",
             "number",
@@ -37,7 +37,7 @@ WIDGETS_BY_TEMPLATE_NAME = {
             "Parts fitted", "pie", "sum", fieldId="quantity", groupBy="option", groupFieldId="part"
         ),
         build_widget("Brake gap", "line", "avg", fieldId="brakeGap", groupBy="day"),
-        build_widget("Services by engineer", "bar", groupBy="author", target=7, targetDays=7),
+        build_widget("Services by engineer", "bar", groupBy="author", target=10, targetDays=7),
     ],
 }
 
