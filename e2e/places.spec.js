@@ -89,6 +89,26 @@ test('imports a file, and finds nothing new in it the second time', async ({
   await expect(places.getText(/There’s nothing to import/)).toBeVisible();
 });
 
+test('imports 50,000 rows and finds the last one', async ({
+  phone,
+  tenant,
+}) => {
+  test.slow();
+  const lines = Array.from(
+    { length: 50000 },
+    (_, index) => `Store ${index},51.${index},-2.${index}`,
+  );
+  const places = await openPlaces({ phone, tenant });
+
+  await places.openImport();
+  await places.chooseCsvFile(['Name,Lat,Lng', ...lines]);
+  await places.getButton('Import 50,000 rows').click();
+  await places.getButton('Done').click({ timeout: 60000 });
+  await places.getInput('Search sites').fill('49999');
+
+  await expect(places.getRow('Store 49999')).toBeVisible();
+});
+
 test('names an invalid row and offers no import', async ({ phone, tenant }) => {
   const places = await openPlaces({ phone, tenant });
 

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
@@ -14,6 +15,8 @@ import {
   selectArchivedPlaces,
   selectPlaces,
 } from '../../../store/selectors/places';
+
+const PAGE_SIZE = 100;
 
 const describeEmptyList = ({ t, query, hasArchivedPlaces, onImport }) => {
   if (query) {
@@ -57,11 +60,13 @@ const PlaceCard = ({ place, onPress }) => (
 
 const PlaceList = ({ onOpen, onImport }) => {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const activePlaces = useSelector(selectPlaces);
   const archivedPlaces = useSelector(selectArchivedPlaces);
   const [startSync] = useSyncNow();
   const [tabKey, setTabKey] = useState('active');
   const [query, setQuery] = useState('');
+  const [rowLimit, setRowLimit] = useState(PAGE_SIZE);
 
   const hasArchivedPlaces = archivedPlaces.length > 0;
   if (tabKey === 'archived' && !hasArchivedPlaces) {
@@ -73,6 +78,13 @@ const PlaceList = ({ onOpen, onImport }) => {
     () => searchPlaces(places, deferredQuery),
     [places, deferredQuery],
   );
+
+  // Rows measure 0 while their screen is hidden, so FlashList would mount every row that it is given.
+  const showNextPage = () => {
+    if (navigation.isFocused() && rowLimit < matches.length) {
+      setRowLimit(rowLimit + PAGE_SIZE);
+    }
+  };
 
   return (
     <>
@@ -92,7 +104,8 @@ const PlaceList = ({ onOpen, onImport }) => {
       )}
       <List
         key={tabKey}
-        items={matches}
+        items={matches.slice(0, rowLimit)}
+        onEndReached={showNextPage}
         renderItem={place => (
           <PlaceCard place={place} onPress={() => onOpen(place)} />
         )}
