@@ -287,6 +287,76 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_passkeys_user_id"), "passkeys", ["user_id"], unique=False)
     op.create_table(
+        "report_jobs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("requested_by", sa.Uuid(), nullable=False),
+        sa.Column("template_id", sa.Uuid(), nullable=False),
+        sa.Column("template_name", sa.Text(), nullable=False),
+        sa.Column("first_day", sa.Date(), nullable=False),
+        sa.Column("last_day", sa.Date(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("layout_name", sa.Text(), nullable=True),
+        sa.Column("layout_columns", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("format", sa.Text(), nullable=False),
+        sa.Column("is_scheduled", sa.Boolean(), nullable=False),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("error_code", sa.Text(), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("lease_id", sa.Uuid(), nullable=True),
+        sa.Column("claimable_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("required_rights", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("submission_count", sa.Integer(), nullable=True),
+        sa.Column("bytes", sa.BigInteger(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("finished_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisations.id"], name=op.f("fk_report_jobs_org_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["requested_by"], ["users.id"], name=op.f("fk_report_jobs_requested_by")
+        ),
+        sa.ForeignKeyConstraint(
+            ["template_id"], ["templates.id"], name=op.f("fk_report_jobs_template_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_report_jobs")),
+    )
+    op.create_index(
+        op.f("ix_report_jobs_claimable_at"),
+        "report_jobs",
+        ["claimable_at"],
+        unique=False,
+        postgresql_where=sa.text("claimable_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_report_jobs_finished_at"), "report_jobs", ["finished_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_report_jobs_requested_by_created_at_id"),
+        "report_jobs",
+        ["requested_by", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_report_jobs_template_id"), "report_jobs", ["template_id"], unique=False
+    )
+    op.create_table(
+        "report_layouts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("template_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("columns", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisations.id"], name=op.f("fk_report_layouts_org_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["template_id"], ["templates.id"], name=op.f("fk_report_layouts_template_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_report_layouts")),
+    )
+    op.create_index(op.f("ix_report_layouts_org_id"), "report_layouts", ["org_id"], unique=False)
+    op.create_table(
         "sign_in_codes",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("code_hash", sa.Text(), nullable=False),
@@ -357,6 +427,42 @@ def upgrade() -> None:
             ["template_id"], ["templates.id"], name=op.f("fk_template_versions_template_id")
         ),
         sa.PrimaryKeyConstraint("template_id", "version", name=op.f("pk_template_versions")),
+    )
+    op.create_table(
+        "report_schedules",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("template_id", sa.Uuid(), nullable=False),
+        sa.Column("layout_id", sa.Uuid(), nullable=True),
+        sa.Column("format", sa.Text(), nullable=False),
+        sa.Column("frequency", sa.Text(), nullable=False),
+        sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.Column("next_first_day", sa.Date(), nullable=False),
+        sa.Column("next_run_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["created_by"],
+            ["users.id"],
+            name=op.f("fk_report_schedules_created_by"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["layout_id"], ["report_layouts.id"], name=op.f("fk_report_schedules_layout_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisations.id"], name=op.f("fk_report_schedules_org_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["template_id"], ["templates.id"], name=op.f("fk_report_schedules_template_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_report_schedules")),
+    )
+    op.create_index(
+        op.f("ix_report_schedules_created_by"), "report_schedules", ["created_by"], unique=False
+    )
+    op.create_index(
+        op.f("ix_report_schedules_next_run_at"), "report_schedules", ["next_run_at"], unique=False
     )
     op.create_table(
         "submissions",
@@ -467,6 +573,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_submissions_org_id_created_at_id"), table_name="submissions")
     op.drop_index(op.f("ix_submissions_author_id_created_at_id"), table_name="submissions")
     op.drop_table("submissions")
+    op.drop_index(op.f("ix_report_schedules_next_run_at"), table_name="report_schedules")
+    op.drop_index(op.f("ix_report_schedules_created_by"), table_name="report_schedules")
+    op.drop_table("report_schedules")
     op.drop_table("template_versions")
     op.drop_index(op.f("ix_tasks_series_id"), table_name="tasks")
     op.drop_index(op.f("ix_tasks_place_id"), table_name="tasks")
@@ -475,6 +584,17 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_tasks_assignee_ids"), table_name="tasks", postgresql_using="gin")
     op.drop_table("tasks")
     op.drop_table("sign_in_codes")
+    op.drop_index(op.f("ix_report_layouts_org_id"), table_name="report_layouts")
+    op.drop_table("report_layouts")
+    op.drop_index(op.f("ix_report_jobs_template_id"), table_name="report_jobs")
+    op.drop_index(op.f("ix_report_jobs_requested_by_created_at_id"), table_name="report_jobs")
+    op.drop_index(op.f("ix_report_jobs_finished_at"), table_name="report_jobs")
+    op.drop_index(
+        op.f("ix_report_jobs_claimable_at"),
+        table_name="report_jobs",
+        postgresql_where=sa.text("claimable_at IS NOT NULL"),
+    )
+    op.drop_table("report_jobs")
     op.drop_index(op.f("ix_passkeys_user_id"), table_name="passkeys")
     op.drop_table("passkeys")
     op.drop_table("passkey_challenges")

@@ -1,12 +1,94 @@
-from collections.abc import Sequence
+"""Removes stored reports after an erasure, on request, and when they expire."""
 
+import asyncio
+from collections.abc import Sequence
+from datetime import timedelta
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from waypost.core.clock import get_now
 from waypost.core.file_store import FileStore
+from waypost.core.resources import Resources
+from waypost.notifications.service import publish_refresh
+from waypost.reports.models import ReportJob, ReportStatus
 from waypost.submissions.models import Submission
+from waypost.users.rights import Right
+
+REPORT_LIFETIME = timedelta(days=90)
+DELETION_BATCH_SIZE = 200
+
+
+def build_erasure_lock_key(template_id: UUID) -> ColumnElement[int]:
+    return func.hashtextextended(f"report-erasure:{template_id}", 0)
+
+
+async def wait_for_erasures(session: AsyncSession, *, template_id: UUID) -> None:
+    """Call after a claim has committed and before its submissions are read.
+
+    An uncommitted erasure that did not see the claim cannot restart the job, and its values
+    are still readable. It holds this lock in shared mode until it commits.
+    """
+    await session.execute(select(func.pg_advisory_xact_lock(build_erasure_lock_key(template_id))))
+
+
+def may_hold_personal_values(job: ReportJob, submission: Submission) -> bool:
+    day = submission.created_at.astimezone(ZoneInfo(job.time_zone)).date()
+    if job.template_id != submission.template_id or not job.first_day <= day <= job.last_day:
+        return False
+    return (
+        job.status != ReportStatus.READY
+        or job.requested_by == submission.author_id
+        or Right.VIEW_PERSONAL_DATA in job.required_rights
+    )
 
 
 async def remove_reports_with_submissions(
     session: AsyncSession, *, file_store: FileStore, submissions: Sequence[Submission]
 ) -> None:
-    """Runs in the transaction that erases the personal values of `submissions`."""
+    """Runs in the transaction that erases the personal values of `submissions`.
+
+    A ready report loses its file and can be retried. A running one loses its lease and restarts.
+    """
+    template_ids = sorted({submission.template_id for submission in submissions})
+    for template_id in template_ids:
+        lock_key = build_erasure_lock_key(template_id)
+        await session.execute(select(func.pg_advisory_xact_lock_shared(lock_key)))
+
+    jobs = await session.scalars(
+        select(ReportJob)
+        .where(ReportJob.template_id.in_(template_ids))
+        .order_by(ReportJob.id)
+        .with_for_update()
+    )
+    for job in jobs.all():
+        if not any(may_hold_personal_values(job, submission) for submission in submissions):
+            continue
+        # A job in any status has a file if its worker died between storing it and committing.
+        await asyncio.to_thread(file_store.delete_file, job.file_key)
+        if job.status == ReportStatus.READY:
+            job.mark_finished("report_erased")
+            await publish_refresh(session, user_ids=[job.requested_by])
+        elif job.status == ReportStatus.RUNNING:
+            job.attempt_count = 0
+            job.mark_pending(get_now())
+
+
+async def delete_job(session: AsyncSession, *, file_store: FileStore, job: ReportJob) -> None:
+    """`job` must be locked. The file goes first, so a failure leaves no file without a row."""
+    await asyncio.to_thread(file_store.delete_file, job.file_key)
+    await session.delete(job)
+
+
+async def delete_expired_reports(resources: Resources) -> None:
+    statement = (
+        select(ReportJob)
+        .where(ReportJob.finished_at < get_now() - REPORT_LIFETIME)
+        .limit(DELETION_BATCH_SIZE)
+        .with_for_update(skip_locked=True)
+    )
+    async with resources.session_factory.begin() as session:
+        for job in (await session.scalars(statement)).all():
+            await delete_job(session, file_store=resources.file_store, job=job)

@@ -1,0 +1,60 @@
+"""How each field type becomes one or more typed cells."""
+
+from collections.abc import Callable
+from datetime import date, datetime, time
+from operator import itemgetter
+from typing import Any, Literal, NamedTuple
+
+from waypost.forms.fields.numeric import NumericField
+from waypost.forms.fields.registry import FieldDef
+
+CellType = Literal["text", "number", "date", "time", "dateTime"]
+
+
+class CellConverter(NamedTuple):
+    cell_type: CellType
+    convert_value: Callable[[Any], Any]
+
+
+MAIN_PART = ""
+UNIT_PART = "unit"
+
+CONVERTERS_BY_FIELD_TYPE = {
+    "date": {MAIN_PART: CellConverter("date", date.fromisoformat)},
+    "time": {MAIN_PART: CellConverter("time", time.fromisoformat)},
+    # A spreadsheet cell has no offset, so it holds the wall-clock time as entered.
+    "dateTime": {
+        MAIN_PART: CellConverter("dateTime", datetime.fromisoformat),
+        "zone": CellConverter("text", lambda value: datetime.fromisoformat(value).tzname()),
+    },
+    "section": {MAIN_PART: CellConverter("number", len)},
+}
+LOCATION_CONVERTERS = {
+    "latitude": CellConverter("number", itemgetter("lat")),
+    "longitude": CellConverter("number", itemgetter("lng")),
+}
+
+
+def build_converters(field: FieldDef) -> dict[str, CellConverter]:
+    """Return a converter for each part of the field's value. Each part is a column."""
+
+    def format_location(value: Any) -> str:
+        return value.get("placeName") or field.format_value(value)
+
+    def format_photos(items: Any) -> str:
+        captions = "; ".join(item["caption"] for item in items if item.get("caption"))
+        return field.format_value(items) + (f": {captions}" if captions else "")
+
+    if field.type in CONVERTERS_BY_FIELD_TYPE:
+        return CONVERTERS_BY_FIELD_TYPE[field.type]
+    if isinstance(field, NumericField):
+        unit = field.unit
+        return {
+            MAIN_PART: CellConverter("number", lambda value: value),
+            UNIT_PART: CellConverter("text", lambda _: unit),
+        }
+    if field.type == "location":
+        return {MAIN_PART: CellConverter("text", format_location), **LOCATION_CONVERTERS}
+    if field.type == "photo":
+        return {MAIN_PART: CellConverter("text", format_photos)}
+    return {MAIN_PART: CellConverter("text", field.format_value)}
