@@ -146,6 +146,24 @@ test('holding a task at the top edge scrolls to the start of the day', async ({
   await expect(calendar.getDragLabel()).toBeInViewport();
 });
 
+test('a swipe shows the next day, whose overlapping tasks open in a sheet', async ({
+  openPhone,
+  tenant,
+}) => {
+  const period = buildUtcPeriod('09:00', '10:00', moment.utc().add(1, 'day'));
+  await Promise.all(
+    Array.from({ length: 5 }, () => createTask(tenant, period)),
+  );
+  const calendar = await openManagerCalendar({ openPhone, tenant });
+
+  await calendar.swipeToNextPeriod();
+  await calendar.getButton('3 more tasks').click();
+
+  await expect(calendar.sheet.getByRole('button', { name: TITLE })).toHaveCount(
+    3,
+  );
+});
+
 test('a duplicate warns that the assignee is busy and can repeat daily', async ({
   openPhone,
   tenant,

@@ -42,6 +42,15 @@ export default class CalendarPage extends BasePage {
     );
   }
 
+  async swipeToNextPeriod() {
+    const timeline = this.page.getByTestId('timeline');
+    await timeline.dragTo(timeline, {
+      sourcePosition: { x: 300, y: 200 },
+      targetPosition: { x: 80, y: 200 },
+      steps: 10,
+    });
+  }
+
   releaseBlock() {
     return this.page.mouse.up();
   }

@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { showToast } from '../components/Toast';
 import AppError from '../domain/AppError';
 import { hasRight } from '../domain/rights';
-import { isOpenTask, isTaskStatusChange } from '../domain/tasks/status';
+import { isOpenTask } from '../domain/tasks/status';
 import { ROUTES } from '../navigation/routes';
 import { selectFillableVersions } from '../store/selectors/templates';
 import { selectUser } from '../store/sessionSlice';
@@ -19,7 +19,7 @@ const getActionName = (task, user) => {
       ? 'openRecord'
       : null;
   }
-  if (task.rejectedRecord && !isTaskStatusChange(task.rejectedRecord)) {
+  if (task.rejectedRecord) {
     return 'correct';
   }
   if (task.draftId) {

@@ -6,7 +6,7 @@ import { hasRight } from '../rights';
  * @typedef {object} LocalTaskAttributes
  * @property {boolean} [isCompletionPending] It is done here, and the server does not know yet.
  * @property {string} [draftId] Its form's draft.
- * @property {import('../queue').LocalRecord} [rejectedRecord] A write that the server refused.
+ * @property {import('../queue').LocalRecord} [rejectedRecord] Its submission, if the server refused it.
  */
 
 export const OPEN_STATUSES = ['planned', 'inProgress'];
@@ -32,6 +32,8 @@ export const getDisplayStatus = (task, now) => {
     : task.status;
 };
 
+const isRejected = record => record.failureKind === 'rejected';
+
 // `item` is a local record or a synced submission. The first rule that an item matches applies.
 const LOCAL_RULES = [
   {
@@ -44,7 +46,7 @@ const LOCAL_RULES = [
     getAttributes: item => ({ status: 'done', submissionId: item.id }),
   },
   {
-    isMatch: item => item.failureKind === 'rejected',
+    isMatch: item => isRejected(item) && !isTaskStatusChange(item),
     getAttributes: item => ({ rejectedRecord: item }),
   },
   {
@@ -57,7 +59,7 @@ const LOCAL_RULES = [
     }),
   },
   {
-    isMatch: item => item.taskAction === 'complete',
+    isMatch: item => item.taskAction === 'complete' && !isRejected(item),
     getAttributes: () => ({ status: 'done', isCompletionPending: true }),
   },
   {

@@ -28,7 +28,7 @@ const CalendarScreen = ({ navigation }) => {
   const filter = useAssigneeFilter();
   const { assigneeIds } = filter;
   // The day view loads its whole week, for the marks in the week strip.
-  const { tasksByDay, isLoading, query } = useCalendarTasks({
+  const { query, ...calendarTasks } = useCalendarTasks({
     selectedDay,
     unit: view === 'month' ? 'month' : 'week',
     assigneeIds,
@@ -39,9 +39,8 @@ const CalendarScreen = ({ navigation }) => {
     setView('day');
   };
   const viewProps = {
+    ...calendarTasks,
     selectedDay,
-    tasksByDay,
-    isLoading,
     showsAssignees: assigneeIds.length !== 1,
     onSelectDay: setSelectedDay,
     onOpenTask: task =>
@@ -57,7 +56,7 @@ const CalendarScreen = ({ navigation }) => {
       {view === 'day' && (
         <WeekStrip
           selectedDay={selectedDay}
-          tasksByDay={tasksByDay}
+          tasksByDay={calendarTasks.tasksByDay}
           onSelectDay={setSelectedDay}
         />
       )}

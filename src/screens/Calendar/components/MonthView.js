@@ -15,6 +15,7 @@ const MonthView = ({
   selectedDay,
   tasksByDay,
   isLoading,
+  isComplete,
   showsAssignees,
   onSelectDay,
   onOpenTask,
@@ -47,7 +48,7 @@ const MonthView = ({
             onSelectDay={onSelectDay}
           />
           <SectionHeading title={formatLongDay(selectedDay)} />
-          {!isLoading && agendaTasks.length === 0 && (
+          {isComplete && agendaTasks.length === 0 && (
             <Card>
               <ListRow
                 icon="calendar-blank-outline"

@@ -3,11 +3,13 @@ import Icon from '../../../components/Icon';
 import { Row } from '../../../components/Layout';
 import { TASK_APPEARANCES } from '../../../components/tasks/taskAppearances';
 import Text from '../../../components/Text';
+import { getInitials } from '../../../domain/text';
 import { formatTimeRange } from '../../../i18n/formatTasks';
 import { makeStyles, useTheme } from '../../../theme';
 
 const MIN_DETAIL_WIDTH = 72;
 const MIN_TITLE_WIDTH = 30;
+const MIN_INITIALS_WIDTH = 21;
 const MAX_FONT_SCALE = 1.3;
 
 const useLineCount = (height, variant) => {
@@ -26,19 +28,23 @@ const BlockText = props => (
 );
 
 /** A week's block is narrower than most words, so each word is truncated on its own line. */
-const NarrowContent = ({ task, frame, icon }) => {
+const NarrowContent = ({ task, frame, icon, assignees }) => {
   const lineCount = useLineCount(frame.height, 'tag');
-  const words =
-    frame.width < MIN_TITLE_WIDTH
-      ? []
-      : task.title.split(/\s+/).slice(0, lineCount - 1);
+  const words = frame.width < MIN_TITLE_WIDTH ? [] : task.title.split(/\s+/);
+  const initials =
+    frame.width >= MIN_INITIALS_WIDTH &&
+    assignees &&
+    task.assigneeIds.length === 1
+      ? [getInitials(assignees)]
+      : [];
+  const lines = [...words, ...initials].slice(0, lineCount - 1);
 
   return (
     <>
       {icon}
-      {words.map((word, index) => (
+      {lines.map((line, index) => (
         <BlockText key={index} variant="tag">
-          {word}
+          {line}
         </BlockText>
       ))}
     </>
@@ -108,7 +114,7 @@ const useStyles = makeStyles(({ radii, spacing }) => ({
   wideEdge: { width: 4 },
   narrowEdge: { width: 2 },
   wideContent: { flex: 1, paddingHorizontal: spacing.sm, paddingTop: 6 },
-  narrowContent: { flex: 1, paddingStart: 2, paddingTop: spacing.xs },
+  narrowContent: { flex: 1, paddingStart: 1, paddingTop: spacing.xs },
   title: { flexShrink: 1 },
   cancelled: { textDecorationLine: 'line-through' },
 }));

@@ -79,9 +79,11 @@ const Timeline = ({
       animated: false,
     }),
   );
+  // A native scroll view clamps the offset to its content, so it must be measured first.
+  const [isMeasured, setIsMeasured] = useState(false);
   useEffect(() => {
     scrollToTasks();
-  }, [days, isLoading]);
+  }, [days, isLoading, isMeasured]);
 
   const renderBlock = block =>
     block.tasks.length > 1 ? (
@@ -103,7 +105,11 @@ const Timeline = ({
     );
 
   return (
-    <Animated.ScrollView ref={scrollRef} onScroll={handleScroll}>
+    <Animated.ScrollView
+      ref={scrollRef}
+      onScroll={handleScroll}
+      onContentSizeChange={() => setIsMeasured(true)}
+    >
       <View style={{ height: contentHeight }}>
         <HourGrid days={days} dayWidth={dayWidth} />
         {blocks.map(renderBlock)}

@@ -7,8 +7,9 @@ import useSheet from '../../../components/sheets/useSheet';
 import SwipeArea from '../../../components/SwipeArea';
 import Tag from '../../../components/Tag';
 import { addToDay, listDays } from '../../../domain/days';
-import { formatPair, formatRelativeDay } from '../../../i18n/format';
+import { formatRelativeDay } from '../../../i18n/format';
 import { formatDayRange } from '../../../i18n/formatDays';
+import { formatParts } from '../../../i18n/formatTasks';
 import { makeStyles } from '../../../theme';
 import TaskListSheet from './TaskListSheet';
 import Timeline from './Timeline';
@@ -20,6 +21,7 @@ const TimelineView = ({
   selectedDay,
   onSelectDay,
   onOpenDay,
+  isComplete,
   ...timelineProps
 }) => {
   const { t } = useTranslation();
@@ -36,10 +38,11 @@ const TimelineView = ({
         <PeriodNavigator
           label={
             unit === 'day'
-              ? formatPair(
+              ? formatParts([
                   formatRelativeDay(selectedDay),
-                  t('calendar.taskCount', { count: taskCount }),
-                )
+                  taskCount > 0 &&
+                    t('calendar.taskCount', { count: taskCount }),
+                ])
               : formatDayRange(days)
           }
           unit={unit}
@@ -64,7 +67,7 @@ const TimelineView = ({
         )}
         <View aria-live="polite" style={styles.status}>
           {isLoading && <Tag icon="sync" label={t('common.loading')} />}
-          {!isLoading && taskCount === 0 && (
+          {isComplete && taskCount === 0 && (
             <Tag
               icon="calendar-blank-outline"
               label={t('calendar.nothingPlanned')}

@@ -36,7 +36,13 @@ const useCalendarTasks = ({ selectedDay, unit, assigneeIds }) => {
     return groupTasksByDay(tasks.filter(matchesFilter), days);
   }, [tasks, days, assigneeIds]);
 
-  return { tasksByDay, query, isLoading: query.isFetching && !serverTasks };
+  return {
+    tasksByDay,
+    query,
+    isLoading: query.isFetching && !serverTasks,
+    // Offline, a banner says that only the cached tasks are shown.
+    isComplete: Boolean(serverTasks) || !isOnline,
+  };
 };
 
 export default useCalendarTasks;
