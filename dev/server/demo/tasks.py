@@ -1,7 +1,10 @@
 """Plans the days around today. A task whose time has passed is done, apart from one."""
 
 from datetime import datetime, timedelta
+from uuid import uuid4
 
+from dev.server.demo.evidence import EvidenceBuilder, upload_evidence
+from dev.server.demo.forms import get_place_name
 from dev.server.demo.task_plans import PLANS_BY_KEY, DemoPlan, DemoTask
 from dev.server.demo.tenant import TIME_ZONE, DemoTenant, JsonObject, get_local_time
 from tests.builders import create_submission
@@ -43,26 +46,30 @@ async def create_task(
 async def create_done_task(
     tenant: DemoTenant, task: DemoTask, start: datetime, assignee: UserClient
 ) -> None:
-    task_id = (await create_task(tenant, task, start, [assignee]))["id"]
-    if task.form is None:
+    form = task.form
+    if form is None:
+        task_id = (await create_task(tenant, task, start, [assignee]))["id"]
         (await assignee.post(f"/tasks/{task_id}/complete")).raise_for_status()
         return
 
-    write = await create_submission(
+    values = form.generate_values(tenant.random, start)
+    place_name = get_place_name(form, values)
+    place_id = next(place["id"] for place in tenant.places if place["name"] == place_name)
+    task_id = (await create_task(tenant, task, start, [assignee], placeId=place_id))["id"]
+
+    submission_id = str(uuid4())
+    evidence = EvidenceBuilder(tenant, submission_id, place_name, start)
+    values |= form.generate_evidence(evidence, values)
+    await upload_evidence(assignee, [evidence])
+    await create_submission(
         assignee,
-        tenant.templates[task.form.name],
-        task.form.generate_values(tenant.random, start),
+        tenant.templates[form.name],
+        values,
+        id=submission_id,
         taskId=task_id,
         createdAt=start.isoformat(),
         updatedAt=start.isoformat(),
     )
-
-    # The generated answers name a place, which the task must have too.
-    title = (await assignee.get(f"/submissions/{write['id']}")).json()["title"]
-    place_id = next((place["id"] for place in tenant.places if place["name"] == title), None)
-    now = get_now().isoformat()
-    body = {"placeId": place_id, "updatedAt": now, "sentAt": now}
-    (await get_manager(tenant).patch(f"/tasks/{task_id}", json=body)).raise_for_status()
 
 
 def list_starts(day_offset: int, user_index: int) -> list[datetime]:

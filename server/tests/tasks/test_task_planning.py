@@ -23,6 +23,16 @@ async def test_assignee_reads_the_task_with_its_place(tenant, planner):
     assert (task["status"], task["placeName"], task["lat"]) == ("planned", "Quayside Market", 51.45)
 
 
+async def test_listed_task_equals_its_validated_read(tenant, planner, template):
+    task = await planner.create_task(
+        placeId=await create_place(tenant),
+        templateId=template["id"],
+        recurrence={"frequency": "daily", "until": "2027-03-26"},
+    )
+
+    assert await planner.list_tasks() == [task]
+
+
 async def test_field_user_does_not_see_a_colleagues_task(tenant, planner):
     task = await planner.create_task()
     colleague = await tenant.add_user()

@@ -1,13 +1,16 @@
 """Reads tasks with their places."""
 
+from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import ColumnElement, Executable, or_, select, tuple_
+from pydantic.alias_generators import to_camel
+from pydantic_core import to_json
+from sqlalchemy import ColumnElement, Executable, Text, Uuid, or_, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypost.core.errors import NotFoundError
-from waypost.core.paging import Page, decode_cursor, encode_cursor
+from waypost.core.paging import decode_cursor, encode_cursor
 from waypost.places.models import Place
 from waypost.tasks.access import build_visibility_filter
 from waypost.tasks.models import OPEN_STATUSES, Task
@@ -21,20 +24,34 @@ tasks = Task.__table__
 places = Place.__table__
 
 SORT_KEY = TypeAdapter(tuple[Timestamp, UUID])
-TASK_READS = TypeAdapter(list[TaskRead])
-SELECT_TASKS = select(
-    *(column for column in tasks.c if column.name in TaskRead.model_fields),
-    places.c.name.label("place_name"),
-    places.c.address.label("place_address"),
-    places.c.lat,
-    places.c.lng,
-).select_from(tasks.outerjoin(places))
+COLUMNS = {
+    **dict(tasks.c.items()),
+    "place_name": places.c.name,
+    "place_address": places.c.address,
+    "lat": places.c.lat,
+    "lng": places.c.lng,
+}
+
+# A TaskRead as a dict with the API's attribute names. Validating and serialising 5,000 models
+# with UUID objects takes longer than the query.
+TaskJson = dict[str, Any]
 
 
-async def load_tasks(session: AsyncSession, statement: Executable) -> list[TaskRead]:
+def build_json_column(name: str) -> ColumnElement[Any]:
+    column = COLUMNS[name]
+    expression = column.cast(Text) if isinstance(column.type, Uuid) else column
+    return expression.label(to_camel(name))
+
+
+SELECT_TASKS = select(*map(build_json_column, TaskRead.model_fields)).select_from(
+    tasks.outerjoin(places)
+)
+
+
+async def load_tasks(session: AsyncSession, statement: Executable) -> list[TaskJson]:
     result = await session.execute(statement)
-    names = list(result.keys())
-    return TASK_READS.validate_python([dict(zip(names, row, strict=True)) for row in result.all()])
+    names = list(map(str, result.keys()))
+    return [dict(zip(names, row, strict=True)) for row in result.all()]
 
 
 def build_conditions(query: TaskListQuery) -> list[ColumnElement[bool]]:
@@ -54,9 +71,10 @@ def build_conditions(query: TaskListQuery) -> list[ColumnElement[bool]]:
     return conditions
 
 
-async def list_tasks(
+async def render_task_page(
     session: AsyncSession, *, principal: Principal, query: TaskListQuery
-) -> Page[TaskRead]:
+) -> bytes:
+    """Return a Page[TaskRead] as JSON."""
     is_ascending = query.order == "asc"
     sort_columns = (tasks.c.start, tasks.c.id)
     statement = (
@@ -69,10 +87,11 @@ async def list_tasks(
         statement = statement.where(row_key > cursor_key if is_ascending else row_key < cursor_key)
 
     items = await load_tasks(session, statement)
-    if len(items) <= query.limit:
-        return Page(items=items)
-    items.pop()
-    return Page(items=items, next_cursor=encode_cursor((items[-1].start, items[-1].id)))
+    next_cursor = None
+    if len(items) > query.limit:
+        items.pop()
+        next_cursor = encode_cursor((items[-1]["start"], items[-1]["id"]))
+    return to_json({"items": items, "nextCursor": next_cursor})
 
 
 async def get_task(session: AsyncSession, *, principal: Principal, task_id: UUID) -> TaskRead:
@@ -80,7 +99,7 @@ async def get_task(session: AsyncSession, *, principal: Principal, task_id: UUID
     items = await load_tasks(session, statement)
     if not items:
         raise NotFoundError("task", task_id)
-    return items[0]
+    return TaskRead.model_validate(items[0])
 
 
 async def list_overlapping_tasks(
@@ -98,4 +117,4 @@ async def list_overlapping_tasks(
         .order_by(tasks.c.start, tasks.c.id)
         .limit(MAX_OVERLAP_COUNT)
     )
-    return await load_tasks(session, statement)
+    return [TaskRead.model_validate(item) for item in await load_tasks(session, statement)]

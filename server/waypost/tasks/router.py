@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Query
+from fastapi import APIRouter, Depends, Query, Response
 
 from waypost.auth.dependencies import CurrentPrincipal, require_right
 from waypost.core.paging import Page
@@ -22,12 +22,13 @@ Planner = Annotated[Principal, Depends(require_right(Right.PLAN_TASKS))]
 router = APIRouter(prefix="/tasks", tags=["tasks"])
 
 
-@router.get("")
+@router.get("", response_model=Page[TaskRead])
 async def list_tasks(
     query: Annotated[TaskListQuery, Query()], session: DatabaseSession, principal: CurrentPrincipal
-) -> Page[TaskRead]:
+) -> Response:
     """Lists the caller's tasks, or the organisation's with planTasks or viewAll."""
-    return await reading.list_tasks(session, principal=principal, query=query)
+    content = await reading.render_task_page(session, principal=principal, query=query)
+    return Response(content, media_type="application/json")
 
 
 @router.post("", status_code=201)

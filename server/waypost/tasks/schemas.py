@@ -121,6 +121,7 @@ class RecurrenceRead(ApiModel):
     frequency: Frequency
     weekdays: list[int]
     until: date
+    time_zone: str | None
 
 
 class TaskRead(ApiModel):
