@@ -3131,6 +3131,8 @@ export interface components {
              * Format: date
              */
             until: string;
+            /** Timezone */
+            timeZone: string | null;
         };
         /** ReportColumnRead */
         ReportColumnRead: {

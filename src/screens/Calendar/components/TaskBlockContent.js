@@ -114,7 +114,13 @@ const useStyles = makeStyles(({ radii, spacing }) => ({
   wideEdge: { width: 4 },
   narrowEdge: { width: 2 },
   wideContent: { flex: 1, paddingHorizontal: spacing.sm, paddingTop: 6 },
-  narrowContent: { flex: 1, paddingStart: 1, paddingTop: spacing.xs },
+  narrowContent: {
+    flex: 1,
+    paddingStart: 1,
+    // Two wide initials need slightly more than half of a week's column.
+    marginEnd: -3,
+    paddingTop: spacing.xs,
+  },
   title: { flexShrink: 1 },
   cancelled: { textDecorationLine: 'line-through' },
 }));
