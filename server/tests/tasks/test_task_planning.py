@@ -27,6 +27,7 @@ async def test_listed_task_equals_its_validated_read(tenant, planner, template):
     task = await planner.create_task(
         placeId=await create_place(tenant),
         templateId=template["id"],
+        notes='"Łódź"\n\\ 🏪',
         recurrence={"frequency": "daily", "until": "2027-03-26"},
     )
 

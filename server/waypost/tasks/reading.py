@@ -6,7 +6,7 @@ from uuid import UUID
 from pydantic import TypeAdapter
 from pydantic.alias_generators import to_camel
 from pydantic_core import to_json
-from sqlalchemy import ColumnElement, Executable, Text, Uuid, or_, select, tuple_
+from sqlalchemy import ColumnElement, DateTime, Executable, Text, func, or_, select, true, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypost.core.errors import NotFoundError
@@ -32,26 +32,31 @@ COLUMNS = {
     "lng": places.c.lng,
 }
 
-# A TaskRead as a dict with the API's attribute names. Validating and serialising 5,000 models
-# with UUID objects takes longer than the query.
-TaskJson = dict[str, Any]
+
+def build_json_value(column: ColumnElement[Any]) -> ColumnElement[Any]:
+    """Format a timestamp as Pydantic does, whatever the connection's time zone."""
+    if not isinstance(column.type, DateTime):
+        return column
+    iso_text = func.to_char(func.timezone("UTC", column), 'YYYY-MM-DD"T"HH24:MI:SS.US"Z"')
+    return func.replace(iso_text, ".000000", "")
 
 
-def build_json_column(name: str) -> ColumnElement[Any]:
-    column = COLUMNS[name]
-    expression = column.cast(Text) if isinstance(column.type, Uuid) else column
-    return expression.label(to_camel(name))
-
-
-SELECT_TASKS = select(*map(build_json_column, TaskRead.model_fields)).select_from(
-    tasks.outerjoin(places)
+# PostgreSQL renders each TaskRead. For a month of 5,000 tasks, creating the Python objects and
+# collecting them takes several times as long as the query.
+TASK_READ = (
+    select(
+        *(build_json_value(COLUMNS[name]).label(to_camel(name)) for name in TaskRead.model_fields)
+    )
+    .correlate(tasks, places)
+    .lateral()
+)
+SELECT_TASKS = select(func.row_to_json(TASK_READ.table_valued()).cast(Text)).select_from(
+    tasks.outerjoin(places).join(TASK_READ, true())
 )
 
 
-async def load_tasks(session: AsyncSession, statement: Executable) -> list[TaskJson]:
-    result = await session.execute(statement)
-    names = list(map(str, result.keys()))
-    return [dict(zip(names, row, strict=True)) for row in result.all()]
+async def load_tasks(session: AsyncSession, statement: Executable) -> list[TaskRead]:
+    return [TaskRead.model_validate_json(item) for item in await session.scalars(statement)]
 
 
 def build_conditions(query: TaskListQuery) -> list[ColumnElement[bool]]:
@@ -73,7 +78,7 @@ def build_conditions(query: TaskListQuery) -> list[ColumnElement[bool]]:
 
 async def render_task_page(
     session: AsyncSession, *, principal: Principal, query: TaskListQuery
-) -> bytes:
+) -> str:
     """Return a Page[TaskRead] as JSON."""
     is_ascending = query.order == "asc"
     sort_columns = (tasks.c.start, tasks.c.id)
@@ -86,12 +91,13 @@ async def render_task_page(
         row_key, cursor_key = tuple_(*sort_columns), decode_cursor(query.cursor, SORT_KEY)
         statement = statement.where(row_key > cursor_key if is_ascending else row_key < cursor_key)
 
-    items = await load_tasks(session, statement)
+    items = list(await session.scalars(statement))
     next_cursor = None
     if len(items) > query.limit:
         items.pop()
-        next_cursor = encode_cursor((items[-1]["start"], items[-1]["id"]))
-    return to_json({"items": items, "nextCursor": next_cursor})
+        last_task = TaskRead.model_validate_json(items[-1])
+        next_cursor = encode_cursor((last_task.start, last_task.id))
+    return f'{{"items":[{",".join(items)}],"nextCursor":{to_json(next_cursor).decode()}}}'
 
 
 async def get_task(session: AsyncSession, *, principal: Principal, task_id: UUID) -> TaskRead:
@@ -99,7 +105,7 @@ async def get_task(session: AsyncSession, *, principal: Principal, task_id: UUID
     items = await load_tasks(session, statement)
     if not items:
         raise NotFoundError("task", task_id)
-    return TaskRead.model_validate(items[0])
+    return items[0]
 
 
 async def list_overlapping_tasks(
@@ -117,4 +123,4 @@ async def list_overlapping_tasks(
         .order_by(tasks.c.start, tasks.c.id)
         .limit(MAX_OVERLAP_COUNT)
     )
-    return [TaskRead.model_validate(item) for item in await load_tasks(session, statement)]
+    return await load_tasks(session, statement)
