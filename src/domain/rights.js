@@ -55,6 +55,7 @@ const canChangeSubmission = (user, submission, right) =>
 
 export const canEditSubmission = (user, submission) =>
   hasRight(user, 'fillForms') &&
+  !submission.erasedAt &&
   canChangeSubmission(user, submission, 'editOwnSynced');
 
 export const canDeleteSubmission = (user, submission) =>

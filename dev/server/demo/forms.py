@@ -74,6 +74,8 @@ async def seed_batch(
         )
         evidence = EvidenceBuilder(tenant, write["id"], get_place_name(form, values), created_at)
         write["values"] |= form.generate_evidence(evidence, values)
+        if "consentNotice" in form.settings:
+            write["consentedAt"] = timestamp
         writes.append(write)
         builders.append(evidence)
 

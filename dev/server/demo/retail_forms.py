@@ -76,6 +76,11 @@ def generate_price_values(random: Random, created_at: datetime) -> JsonObject:
 RETAIL_FORMS = [
     DemoForm(
         name="Store visit",
+        settings={
+            "consentNotice": "We use these details only to follow up this visit, "
+            "and erase them after 12 months.",
+            "retentionDays": 365,
+        },
         generate_values=generate_visit_values,
         generate_evidence=generate_visit_evidence,
         place_field_id="store",

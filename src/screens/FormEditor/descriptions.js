@@ -13,42 +13,50 @@ import { formatNumber, formatPair } from '../../i18n/format';
 
 const DAYS_PER_YEAR = 365;
 
-const t = i18next.getFixedT(null, null, 'formEditor');
+const { t } = i18next;
 
 export const getFieldLabel = field =>
   field.label.trim() ||
-  t(field.type === 'section' ? 'field.untitledSection' : 'field.untitled');
+  t(
+    field.type === 'section'
+      ? 'formEditor.field.untitledSection'
+      : 'formEditor.field.untitled',
+  );
 
-export const getTypeName = type => t(`types.${type}`);
+export const getTypeName = type => t(`formEditor.types.${type}`);
 
 export const getProblemMessage = code =>
-  t(`problems.${code}`, { defaultValue: t('problems.unknown') });
+  t(`formEditor.problems.${code}`, {
+    defaultValue: t('formEditor.problems.unknown'),
+  });
 
 export const formatCopyName = (name, maxLength) =>
-  t('copyName', { name }).slice(0, maxLength);
+  t('formEditor.copyName', { name }).slice(0, maxLength);
 
 export const formatRetention = days => {
   if (days === null) {
-    return t('settings.retentionNever');
+    return t('formEditor.settings.retentionNever');
   }
   return days % DAYS_PER_YEAR === 0
-    ? t('settings.retentionYears', { count: days / DAYS_PER_YEAR })
-    : t('settings.retentionDays', { count: days });
+    ? t('formEditor.settings.retentionYears', { count: days / DAYS_PER_YEAR })
+    : t('formEditor.settings.retentionDays', { count: days });
 };
 
 const describeRange = field => {
   const [hasMin, hasMax] = [field.min, field.max].map(Number.isFinite);
   if (hasMin && hasMax) {
-    return t('summary.range', {
+    return t('formEditor.summary.range', {
       min: formatNumber(field.min),
       max: formatQuantity(field.max, field),
     });
   }
   if (hasMin) {
-    return t('summary.min', { min: formatQuantity(field.min, field) });
+    return t('formEditor.summary.min', {
+      min: formatQuantity(field.min, field),
+    });
   }
   return hasMax
-    ? t('summary.max', { max: formatQuantity(field.max, field) })
+    ? t('formEditor.summary.max', { max: formatQuantity(field.max, field) })
     : field.unit;
 };
 
@@ -57,7 +65,7 @@ const describeSymbol = (symbol, fieldsById) => {
   if (fieldId) {
     return fieldsById.has(fieldId)
       ? getFieldLabel(fieldsById.get(fieldId))
-      : t('field.missing');
+      : t('formEditor.field.missing');
   }
   return symbol in OPERATOR_SIGNS ? ` ${OPERATOR_SIGNS[symbol]} ` : symbol;
 };
@@ -73,18 +81,19 @@ export const describeField = (field, fieldsById) =>
     getTypeName(field.type),
     field.formula && describeFormula(field.formula, fieldsById),
     describeRange(field),
-    field.options && t('summary.options', { count: field.options.length }),
-    hasScores(field) && t('summary.scored'),
-    field.maxCount > 1 && t('summary.max', { max: field.maxCount }),
-    field.isCameraOnly && t('summary.cameraOnly'),
-    field.offersPlaces && t('summary.places'),
-    field.isPersonal && t('summary.personal'),
+    field.options &&
+      t('formEditor.summary.options', { count: field.options.length }),
+    hasScores(field) && t('formEditor.summary.scored'),
+    field.maxCount > 1 && t('formEditor.summary.max', { max: field.maxCount }),
+    field.isCameraOnly && t('formEditor.summary.cameraOnly'),
+    field.offersPlaces && t('formEditor.summary.places'),
+    field.isPersonal && t('formEditor.summary.personal'),
   ]
     .filter(Boolean)
     .reduce(formatPair);
 
 export const getOperatorName = (operator, source) =>
-  t(`operators.${operator}`, {
+  t(`formEditor.operators.${operator}`, {
     context: TEMPORAL_TYPES.includes(source.type) ? 'temporal' : source.type,
   });
 

@@ -15,7 +15,11 @@ import { calculateScore, findLocation } from '../../../domain/forms/summary';
 import LocationEvidence from '../../../fields/location/LocationEvidence';
 import LocationMap from '../../../fields/location/LocationMap';
 import { getErrorMessage } from '../../../i18n/errorMessages';
-import { formatNumber, formatTimestamp } from '../../../i18n/format';
+import {
+  formatDate,
+  formatNumber,
+  formatTimestamp,
+} from '../../../i18n/format';
 import { selectUser } from '../../../store/sessionSlice';
 import { makeStyles } from '../../../theme';
 
@@ -41,10 +45,23 @@ const SubmissionSummary = ({ submission, version }) => {
       {submission.isOutcomeUnknown && (
         <Notice message={getErrorMessage('outcome_unknown')} />
       )}
+      {submission.erasedAt && (
+        <Notice
+          icon="eraser"
+          message={t('privacy.erasedNotice', {
+            date: formatDate(submission.erasedAt),
+          })}
+        />
+      )}
       <DividedCard>
         <Column>
           <ListRow
-            leading={<Avatar name={authorName} />}
+            leading={
+              <Avatar
+                userId={submission.authorId ?? user.id}
+                name={authorName}
+              />
+            }
             title={authorName}
             subtitle={formatTimestamp(submission.createdAt)}
             trailing={<SubmissionStatusTag submission={submission} />}
@@ -65,6 +82,14 @@ const SubmissionSummary = ({ submission, version }) => {
             <Text variant="sheetTitle">{scoreText}</Text>
             <ProgressBar label={scoreText} progress={score / 100} />
           </Column>
+        )}
+        {submission.consentedAt && (
+          <ListRow
+            icon="shield-check-outline"
+            tone="success"
+            title={t('privacy.consent.agreedAt')}
+            subtitle={formatTimestamp(submission.consentedAt)}
+          />
         )}
       </DividedCard>
     </Column>
