@@ -1,15 +1,13 @@
 """Runs the rendering of a report in a child process.
 
 The worker's event loop stays free, the memory is returned afterwards, and cancellation stops
-the work at once. The request arrives pickled on stdin, and the result leaves as JSON on stdout.
+the work at once.
 """
 
 import asyncio
-import pickle
-import sys
-from asyncio.subprocess import PIPE
-from contextlib import suppress
-from pathlib import Path
+import multiprocessing
+from multiprocessing.connection import Connection
+from multiprocessing.process import BaseProcess
 
 from sqlalchemy.ext.asyncio import async_sessionmaker
 
@@ -19,23 +17,9 @@ from waypost.core.logs import configure_logging, log_error
 from waypost.core.settings import Settings
 from waypost.reports.rendering import RenderRequest, RenderResult, render_report
 
-SERVER_DIRECTORY = Path(__file__).parents[2]
-
-
-async def render_in_process(settings: Settings, request: RenderRequest) -> RenderResult:
-    process = await asyncio.create_subprocess_exec(
-        sys.executable, "-m", __name__, cwd=SERVER_DIRECTORY, stdin=PIPE, stdout=PIPE
-    )
-    try:
-        output, _ = await process.communicate(pickle.dumps((settings, request)))
-    finally:
-        with suppress(ProcessLookupError):
-            process.kill()
-        await process.wait()
-
-    if process.returncode != 0:
-        raise ChildProcessError(f"render process exited with returncode={process.returncode}")
-    return RenderResult.model_validate_json(output)
+# The fork server imports the libraries once, so that no report waits for them again.
+process_context = multiprocessing.get_context("forkserver")
+process_context.set_forkserver_preload([__name__])
 
 
 async def serve_request(settings: Settings, request: RenderRequest) -> RenderResult:
@@ -50,16 +34,27 @@ async def serve_request(settings: Settings, request: RenderRequest) -> RenderRes
         await engine.dispose()
 
 
-def main() -> None:
+def run_child(settings: Settings, request: RenderRequest, sender: Connection) -> None:
     configure_logging()
     try:
-        result = asyncio.run(serve_request(*pickle.load(sys.stdin.buffer)))
+        sender.send(asyncio.run(serve_request(settings, request)))
     except Exception as error:
         # The default traceback would print the message, which can quote answers.
         log_error("report_rendering_failed", error)
-        sys.exit(1)
-    sys.stdout.write(result.model_dump_json())
 
 
-if __name__ == "__main__":
-    main()
+def start_child(settings: Settings, request: RenderRequest) -> tuple[BaseProcess, Connection]:
+    receiver, sender = process_context.Pipe(duplex=False)
+    with sender:
+        process = process_context.Process(target=run_child, args=(settings, request, sender))
+        process.start()
+    return process, receiver
+
+
+async def render_in_process(settings: Settings, request: RenderRequest) -> RenderResult:
+    """Raises EOFError if the child fails or is killed."""
+    process, receiver = await asyncio.to_thread(start_child, settings, request)
+    try:
+        return await asyncio.to_thread(receiver.recv)
+    finally:
+        process.kill()

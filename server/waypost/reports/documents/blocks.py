@@ -23,11 +23,6 @@ class Note:
 
 
 @dataclass(frozen=True)
-class PageBreak:
-    pass
-
-
-@dataclass(frozen=True)
 class SubmissionHeading:
     title: str
     subtitle: str
@@ -84,15 +79,7 @@ class PictureRow:
 
 
 Block = (
-    Heading
-    | Subheading
-    | Note
-    | PageBreak
-    | SubmissionHeading
-    | FigureRow
-    | TextTable
-    | BarChart
-    | PictureRow
+    Heading | Subheading | Note | SubmissionHeading | FigureRow | TextTable | BarChart | PictureRow
 )
 
 

@@ -10,7 +10,7 @@ from waypost.reports.documents.answers import (
     list_form_sections,
     list_layout_sections,
 )
-from waypost.reports.documents.blocks import Block, Note, PageBreak, SubmissionHeading
+from waypost.reports.documents.blocks import Block, Note, SubmissionHeading
 from waypost.reports.documents.formatting import format_score, format_timestamp
 from waypost.reports.documents.pictures import PictureLoader
 from waypost.reports.documents.summary import iterate_summary_blocks
@@ -60,7 +60,6 @@ def iterate_report_blocks(
     }
 
     yield from iterate_summary_blocks(template, columns, submissions)
-    yield PageBreak()
     for number, submission in enumerate(submissions, start=1):
         details = [submission.author_name, format_timestamp(submission.created_at)]
         yield SubmissionHeading(

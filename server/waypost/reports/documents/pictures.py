@@ -64,5 +64,5 @@ class PictureLoader:
             return None
 
         width, height = fit_image(jpeg, PICTURE_BOUNDS[kind])
-        caption = item.get("caption") or item.get("signerName") or ""
+        caption = " ".join((item.get("caption") or item.get("signerName", "")).split())
         return Picture(jpeg, width, height, caption, self.describe_capture(item))

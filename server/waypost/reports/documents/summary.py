@@ -56,7 +56,7 @@ def iterate_statistic_rows(label: str, answers: Sequence[Answer]) -> Iterator[li
         total = field.format_value(round_statistic(fsum(numbers)))
         if field.type in SCALE_FIELD_TYPES or unit.startswith(NON_ADDITIVE_UNIT_PREFIXES):
             total = ""
-        yield [label, *map(field.format_value, statistics), total]
+        yield [label.removesuffix(f" ({unit})"), *map(field.format_value, statistics), total]
 
 
 def build_bars(answers: Sequence[Answer]) -> list[Bar]:

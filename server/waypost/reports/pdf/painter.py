@@ -5,6 +5,7 @@ from io import BytesIO
 from typing import IO, Final
 
 import uharfbuzz
+from PIL import Image
 from reportlab import rl_config
 from reportlab.lib.utils import ImageReader
 from reportlab.pdfgen.canvas import Canvas
@@ -116,7 +117,8 @@ class Painter:
                 extents.width,
                 -extents.height,
             )
-            self.canvas.drawImage(ImageReader(BytesIO(png)), *box, mask="auto")
+            image = Image.open(BytesIO(png)).convert("RGBA")
+            self.canvas.drawImage(ImageReader(image), *box, mask="auto")
         elif extents and extents.width:
             path = self.canvas.beginPath()
             font.draw_glyph(glyph.glyph_id, OUTLINE_FUNCTIONS, path)

@@ -10,7 +10,6 @@ from waypost.reports.documents.blocks import (
     FigureRow,
     Heading,
     Note,
-    PageBreak,
     PictureRow,
     Subheading,
     SubmissionHeading,
@@ -39,6 +38,7 @@ DETAIL_STYLE = TextStyle(7.5, MUTED_COLOR)
 
 # A heading moves to the next page unless this much of what follows fits below it.
 MIN_FOLLOWING_HEIGHT = 92
+LINE_GAP = 3
 BOX_PADDING = 11
 BOX_RADIUS = 7
 FIGURE_GAP = 10
@@ -59,7 +59,7 @@ def wrap_captions(row: PictureRow) -> list[list[Line]]:
 
 def measure_picture_row(row: PictureRow) -> float:
     heights = [
-        picture.height + 3 + measure_height(caption)
+        picture.height + LINE_GAP + measure_height(caption)
         for picture, caption in zip(row.pictures, wrap_captions(row), strict=True)
     ]
     label_height = measure_height(wrap_text(row.label, LABEL_STYLE, LABEL_WIDTH))
@@ -96,12 +96,16 @@ class PdfWriter:
         style = TextStyle(10.5, self.branding.accent_color, is_bold=True)
         following_height: float = MIN_FOLLOWING_HEIGHT
         if isinstance(next_block, PictureRow):
-            following_height = measure_picture_row(next_block) + 3
+            following_height = measure_picture_row(next_block) + LINE_GAP
+        if isinstance(next_block, BarChart):
+            following_height = (
+                len(next_block.bars) * (LABEL_STYLE.line_height + LINE_GAP) + LINE_GAP
+            )
 
         self.flow.add_space(11)
         self.flow.reserve_height(style.line_height + following_height)
         self.draw_paragraph(text, style, indent=CELL_PADDING)
-        self.flow.add_space(3)
+        self.flow.add_space(LINE_GAP)
 
     def draw_submission_heading(self, heading: SubmissionHeading) -> None:
         color = self.branding.on_primary_color
@@ -123,7 +127,7 @@ class PdfWriter:
                 Line("Score", TextStyle(9, color, is_right_aligned=True)),
             ]
             self.painter.draw_lines(score_lines, left, top + BOX_PADDING, width)
-        self.flow.top += height + 3
+        self.flow.top += height + LINE_GAP
 
     def draw_figures(self, row: FigureRow) -> None:
         width = (CONTENT_WIDTH + FIGURE_GAP) / len(row.figures) - FIGURE_GAP
@@ -141,7 +145,7 @@ class PdfWriter:
     def draw_bar(self, bar: Bar) -> None:
         label = wrap_text(bar.label, LABEL_STYLE, LABEL_WIDTH)
         value = Line(bar.value, BODY_STYLE._replace(is_right_aligned=True))
-        height = measure_height(label) + 3
+        height = measure_height(label) + LINE_GAP
         self.flow.reserve_height(height)
 
         top = self.flow.top
@@ -150,7 +154,9 @@ class PdfWriter:
         layers = [(1.0, self.branding.tint_color), (bar.fraction, self.branding.accent_color)]
         for fraction, color in layers:
             width = max(CONTENT_WIDTH * BAR_WIDTHS[1] * fraction, BAR_HEIGHT)
-            self.painter.fill_box(VALUE_LEFT, top + 3, width, BAR_HEIGHT, color, BAR_HEIGHT / 2)
+            self.painter.fill_box(
+                VALUE_LEFT, top + LINE_GAP, width, BAR_HEIGHT, color, BAR_HEIGHT / 2
+            )
         self.flow.top += height
 
     def draw_pictures(self, row: PictureRow) -> None:
@@ -164,7 +170,7 @@ class PdfWriter:
             picture = row.pictures[index]
             left = VALUE_LEFT + index * PICTURE_CELL_WIDTH
             self.painter.draw_image(picture.jpeg, left, top, picture.width, picture.height)
-            self.painter.draw_lines(caption, left, top + picture.height + 3, PICTURE_WIDTH)
+            self.painter.draw_lines(caption, left, top + picture.height + LINE_GAP, PICTURE_WIDTH)
         self.flow.top += height
         draw_rule(self.flow)
 
@@ -177,8 +183,6 @@ class PdfWriter:
             case Note(text):
                 self.flow.add_space(10)
                 self.draw_paragraph(text, LABEL_STYLE)
-            case PageBreak():
-                self.flow.finish_page()
             case SubmissionHeading():
                 self.draw_submission_heading(block)
             case FigureRow():
