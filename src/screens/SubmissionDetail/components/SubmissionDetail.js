@@ -14,6 +14,20 @@ import useSubmissionActions from '../hooks/useSubmissionActions';
 import AnswerList from './AnswerList';
 import SubmissionSummary from './SubmissionSummary';
 
+const ActionButton = ({ action, variant }) => {
+  const [runAction, isRunning] = useAsyncAction(action.onPress);
+
+  return (
+    <Button
+      variant={variant}
+      icon={action.icon}
+      label={action.label}
+      isBusy={isRunning}
+      onPress={runAction}
+    />
+  );
+};
+
 const SubmissionDetail = ({ submission }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -21,7 +35,6 @@ const SubmissionDetail = ({ submission }) => {
   const actionSheet = useSheet();
   const confirmSheet = useSheet();
   const actions = useSubmissionActions(submission, confirmSheet);
-  const [runAction] = useAsyncAction(action => action.onPress());
   const { id, title, templateId, templateVersion } = submission;
 
   const historyAction = {
@@ -70,12 +83,10 @@ const SubmissionDetail = ({ submission }) => {
       {barActions.length > 0 && versionQuery.currentData && (
         <BottomBar>
           {barActions.map((action, index) => (
-            <Button
+            <ActionButton
               key={action.label}
+              action={action}
               variant={index === barActions.length - 1 ? 'primary' : 'outline'}
-              icon={action.icon}
-              label={action.label}
-              onPress={() => runAction(action)}
             />
           ))}
         </BottomBar>

@@ -1,9 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
+import { getDay } from '../../../domain/days';
+import { REPORT_CONTENT_TYPES } from '../../../domain/reports';
 import { canDeleteSubmission, canEditSubmission } from '../../../domain/rights';
 import { ROUTES } from '../../../navigation/routes';
 import { selectUser } from '../../../store/sessionSlice';
+import { shareServerFile } from '../../../sync/sharing';
 import {
   discardRecord,
   queueSubmissionDeletion,
@@ -42,12 +45,25 @@ const listSyncedActions = context => {
     });
   };
 
+  const sharePdf = () =>
+    dispatch(
+      shareServerFile({
+        url: `/submissions/${submission.id}/pdf`,
+        fileName: t('reports.submissionFileName', {
+          title: submission.title,
+          day: getDay(submission.createdAt),
+        }),
+        contentType: REPORT_CONTENT_TYPES.pdf,
+      }),
+    );
+
   return [
     canEditSubmission(user, submission) && {
       icon: 'pencil-outline',
       label: t('common.edit'),
       onPress: editSubmission,
     },
+    { icon: 'export-variant', label: t('reports.sharePdf'), onPress: sharePdf },
     canDeleteSubmission(user, submission) &&
       buildRemovalAction(context, {
         label: t('common.delete'),

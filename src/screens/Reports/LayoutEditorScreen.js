@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+import EditorScreen from './components/EditorScreen';
+import LayoutForm from './components/LayoutForm';
+
+/** Edits `route.params.layout`, or adds a layout without it. */
+const LayoutEditorScreen = ({ route }) => {
+  const { t } = useTranslation();
+  const layout = route.params?.layout;
+
+  return (
+    <EditorScreen
+      title={t(layout ? 'reports.layouts.edit' : 'reports.layouts.new')}
+    >
+      {templates => <LayoutForm layout={layout} templates={templates} />}
+    </EditorScreen>
+  );
+};
+
+export default LayoutEditorScreen;

@@ -1,0 +1,99 @@
+import { act, screen } from '@testing-library/react-native';
+import { buildErrorResponse } from '../../../dev/fakeApi/responses';
+import { buildReadyReport } from '../../../dev/fakeApi/routes/reports';
+import {
+  pressElement,
+  renderApp,
+  settleApp,
+} from '../../../dev/testing/renderApp';
+import TestPhone from '../../../dev/testing/TestPhone';
+
+const renderReports = async (reports = []) => {
+  const phone = await TestPhone.createSignedIn({
+    user: { rights: ['runReports', 'viewAll'] },
+  });
+  phone.api.data.reports = reports;
+  await renderApp(phone);
+  await pressElement('Reports');
+  return phone;
+};
+
+test('shows a report as ready without a push event', async () => {
+  const phone = await renderReports();
+  await pressElement('New report');
+  await pressElement('Create report');
+  expect(screen.getByText('Waiting')).toBeOnTheScreen();
+
+  phone.api.data.reports = [
+    buildReadyReport({ id: phone.api.data.reports[0].id }),
+  ];
+  await settleApp(3000);
+
+  expect(screen.getByText('Ready')).toBeOnTheScreen();
+});
+
+test('refuses a request while offline', async () => {
+  const phone = await renderReports();
+  await pressElement('New report');
+  await act(() => phone.setOnline(false));
+
+  await pressElement('Create report');
+
+  expect(screen.getByText('Reports need a connection')).toBeOnTheScreen();
+  expect(phone.api.countRequests('POST /reports')).toBe(0);
+});
+
+test('offers a spreadsheet when the PDF would be too large', async () => {
+  const phone = await renderReports();
+  phone.api.interceptRequests('POST /reports', (respondNormally, { data }) =>
+    JSON.parse(data).format === 'pdf'
+      ? buildErrorResponse(422, 'report_too_many_submissions')
+      : respondNormally(),
+  );
+  await pressElement('New report');
+  await pressElement('Create report');
+  expect(screen.getByText(/up to 2,000 records/)).toBeOnTheScreen();
+
+  await pressElement('Create in Excel instead');
+
+  expect(phone.api.data.reports).toMatchObject([{ format: 'xlsx' }]);
+});
+
+test('retries a failed report', async () => {
+  await renderReports([
+    buildReadyReport({
+      status: 'failed',
+      errorCode: 'report_failed',
+      fileUrl: null,
+    }),
+  ]);
+
+  await pressElement(/Failed/);
+  await pressElement('Try again');
+
+  expect(screen.getByText('Waiting')).toBeOnTheScreen();
+});
+
+test('shares a report under the name of its template and dates', async () => {
+  const phone = await renderReports([buildReadyReport()]);
+
+  await pressElement('Open or share Store visit');
+
+  expect(phone.device.sharing.shareFile.mock.calls).toMatchObject([
+    [
+      {
+        fileName: 'Store visit 2027-03-01 to 2027-03-31.pdf',
+        contentType: 'application/pdf',
+      },
+    ],
+  ]);
+});
+
+test('explains a report whose content the user may no longer read', async () => {
+  await renderReports([buildReadyReport({ fileUrl: null })]);
+
+  await pressElement(/No access/);
+
+  expect(screen.getByText(/you can no longer see/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/Open or share/)).toBeNull();
+});

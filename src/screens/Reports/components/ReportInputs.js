@@ -1,0 +1,107 @@
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import ChoiceButtons from '../../../components/inputs/ChoiceButtons';
+import LabelledInput from '../../../components/inputs/LabelledInput';
+import { Select } from '../../../components/inputs/Select';
+import { REPORT_FORMATS, REPORT_FREQUENCIES } from '../../../domain/reports';
+import { useListReportLayoutsQuery } from '../../../store/endpoints/reports';
+
+const OptionInput = ({
+  name,
+  label,
+  hint,
+  options,
+  onChange,
+  Input = Select,
+}) => {
+  const { field } = useController({ name, rules: { onChange } });
+
+  return (
+    <LabelledInput label={label} hint={hint}>
+      <Input
+        label={label}
+        options={options}
+        value={field.value}
+        onChange={value => value !== field.value && field.onChange(value)}
+      />
+    </LabelledInput>
+  );
+};
+
+export const TemplateInput = ({ templates, onChange }) => {
+  const { t } = useTranslation();
+  const options = templates.map(({ id, name, status }) => ({
+    id,
+    label: name,
+    hint: status === 'archived' && t('reports.request.archived'),
+  }));
+
+  return (
+    <OptionInput
+      name="templateId"
+      label={t('reports.request.template')}
+      options={options}
+      onChange={onChange}
+    />
+  );
+};
+
+export const FormatInput = () => {
+  const { t } = useTranslation();
+  const format = useWatch({ name: 'format' });
+
+  return (
+    <OptionInput
+      name="format"
+      label={t('reports.request.format')}
+      hint={t(`reports.formatHints.${format}`)}
+      options={REPORT_FORMATS.map(id => ({
+        id,
+        label: t(`reports.formats.${id}`),
+      }))}
+      Input={ChoiceButtons}
+    />
+  );
+};
+
+export const FrequencyInput = () => {
+  const { t } = useTranslation();
+  const frequency = useWatch({ name: 'frequency' });
+
+  return (
+    <OptionInput
+      name="frequency"
+      label={t('reports.schedules.frequency')}
+      hint={t(`reports.frequencyHints.${frequency}`)}
+      options={REPORT_FREQUENCIES.map(id => ({
+        id,
+        label: t(`reports.frequencies.${id}`),
+      }))}
+      Input={ChoiceButtons}
+    />
+  );
+};
+
+/** Renders nothing for a template without saved layouts. */
+export const LayoutInput = () => {
+  const { t } = useTranslation();
+  const templateId = useWatch({ name: 'templateId' });
+  const layouts = useListReportLayoutsQuery().data?.items ?? [];
+  const options = layouts
+    .filter(layout => layout.templateId === templateId)
+    .map(({ id, name }) => ({ id, label: name }));
+
+  if (options.length === 0) {
+    return null;
+  }
+  return (
+    <OptionInput
+      name="layoutId"
+      label={t('reports.request.layout')}
+      options={[
+        { id: null, label: t('reports.request.allColumns') },
+        ...options,
+      ]}
+    />
+  );
+};

@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import { FormProvider, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import Button from '../../../components/Button';
+import Card from '../../../components/Card';
+import BottomBar from '../../../components/screen/BottomBar';
+import ScrollContent from '../../../components/screen/ScrollContent';
+import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
+import useSheet from '../../../components/sheets/useSheet';
+import { showErrorToast, showToast } from '../../../components/Toast';
+import { getPeriodRange, isSizeRefusal } from '../../../domain/reports';
+import useAsyncAction from '../../../hooks/useAsyncAction';
+import { getErrorMessage } from '../../../i18n/errorMessages';
+import { selectIsOnline } from '../../../store/connectivitySlice';
+import { useCreateReportMutation } from '../../../store/endpoints/reports';
+import RangeInput from './RangeInput';
+import { FormatInput, LayoutInput, TemplateInput } from './ReportInputs';
+import VisibilityNotice from './VisibilityNotice';
+
+const RequestForm = ({ templates }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOnline = useSelector(selectIsOnline);
+  const [createReport] = useCreateReportMutation();
+  const refusalSheet = useSheet();
+  const form = useForm({
+    defaultValues: {
+      templateId: templates[0].id,
+      range: getPeriodRange('thisMonth'),
+      format: 'pdf',
+      layoutId: null,
+    },
+  });
+
+  const requestReport = async overrides => {
+    if (!isOnline) {
+      showErrorToast('offline');
+      return;
+    }
+    const { range, ...options } = form.getValues();
+    await createReport({ ...options, ...range, ...overrides }).unwrap();
+    showToast(t('reports.request.requested'));
+    navigation.goBack();
+  };
+  const showRefusal = ({ code }) => {
+    if (!isSizeRefusal(code)) {
+      showErrorToast(code);
+      return;
+    }
+    refusalSheet.open({
+      title: t('reports.request.tooLarge'),
+      message: getErrorMessage(code),
+      variant: 'primary',
+      confirmLabel: t('reports.request.useSpreadsheet'),
+      cancelLabel: t('reports.request.changeDates'),
+      onConfirm: () => submitRequest({ format: 'xlsx' }),
+    });
+  };
+  const [submitRequest, isSubmitting] = useAsyncAction(requestReport, {
+    onError: showRefusal,
+  });
+
+  return (
+    <FormProvider {...form}>
+      <ScrollContent>
+        <VisibilityNotice />
+        <Card gap="lg" padding="lg">
+          <TemplateInput
+            templates={templates}
+            onChange={() => form.setValue('layoutId', null)}
+          />
+          <RangeInput />
+        </Card>
+        <Card gap="lg" padding="lg">
+          <FormatInput />
+          <LayoutInput />
+        </Card>
+      </ScrollContent>
+      <BottomBar>
+        <Button
+          label={t('reports.request.submit')}
+          isBusy={isSubmitting}
+          onPress={submitRequest}
+        />
+      </BottomBar>
+      <ConfirmSheet sheet={refusalSheet} />
+    </FormProvider>
+  );
+};
+
+export default RequestForm;
