@@ -30,10 +30,18 @@ const getRenderedText = node => {
   return types.isJSXText(node) ? node.value : '';
 };
 
+const isTranslationCall = node =>
+  types.isCallExpression(node) &&
+  (node.callee.property ?? node.callee).name === 't' &&
+  types.isStringLiteral(node.arguments[0]);
+
 /** Parses the app's source. In `literals`, each `${…}` of a template literal is a `*`. */
 export const readSourceStrings = () => {
   const nodes = listSourceNodes();
   return {
+    translatedKeys: nodes
+      .filter(isTranslationCall)
+      .map(node => node.arguments[0].value),
     literals: [
       ...nodes
         .filter(node => types.isStringLiteral(node))

@@ -14,7 +14,7 @@ const buildPattern = reference =>
     `^${reference.replaceAll('.', '\\.').replaceAll('*', '.+')}([_.].+)?$`,
   );
 
-const { literals, renderedTexts } = readSourceStrings();
+const { literals, renderedTexts, translatedKeys } = readSourceStrings();
 const keys = listKeys(en);
 const patterns = [...new Set(literals)]
   .filter(

@@ -100,7 +100,7 @@ export const getOperatorName = (operator, source) =>
 /** "Shown when “Doors close” is No". */
 export const describeCondition = ({ match, rules }, fieldsById) => {
   if (rules.length > 1) {
-    return t('condition.summaryOfRules', {
+    return t('formEditor.condition.summaryOfRules', {
       context: match,
       total: rules.length,
     });
@@ -109,9 +109,9 @@ export const describeCondition = ({ match, rules }, fieldsById) => {
   const [rule] = rules;
   const source = fieldsById.get(rule.fieldId);
   if (!source || !isRuleComplete(rule, source)) {
-    return t('condition.summaryIncomplete');
+    return t('formEditor.condition.summaryIncomplete');
   }
-  return t('condition.summary', {
+  return t('formEditor.condition.summary', {
     name: getFieldLabel(source),
     operator: getOperatorName(rule.operator, source),
     value: UNARY_OPERATORS.includes(rule.operator)
