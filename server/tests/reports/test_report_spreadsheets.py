@@ -3,12 +3,12 @@ from io import BytesIO
 
 import pytest
 from openpyxl import load_workbook
-from xlsxwriter import Workbook
 
 from tests.builders import build_field, create_submission
 from tests.reports.builders import export_csv, generate_file, read_cells
 from tests.tenants import create_tenant
-from waypost.reports.tables.xlsx_writer import build_sheet_name
+from waypost.reports import queue, render_process, source
+from waypost.reports.tables import xlsx_writer
 
 
 async def generate_row(tenant, answers):
@@ -96,7 +96,26 @@ async def test_exports_a_repeating_section_as_csv(tenant, repeat_template):
     ],
 )
 def test_builds_a_valid_and_unique_sheet_name(table_name, expected_name):
-    with Workbook(BytesIO()) as workbook:
-        workbook.add_worksheet("Parts")
+    assert xlsx_writer.build_sheet_name(["Parts"], table_name) == expected_name
 
-        assert build_sheet_name(workbook, table_name) == expected_name
+
+async def test_writes_a_header_that_resembles_a_formula_as_text(tenant):
+    template = await tenant.publish_template([build_field("note", "text", label="=1+1")])
+
+    sheet = load_workbook(BytesIO(await generate_file(tenant, template))).active
+
+    assert ("=1+1", "s") in [(cell.value, cell.data_type) for cell in sheet[1]]
+
+
+async def test_continues_a_full_sheet_on_another(tenant, template, monkeypatch):
+    # The patched limits do not reach a child process.
+    monkeypatch.setattr(queue, "render_in_process", render_process.serve_request)
+    monkeypatch.setattr(source, "SELECT_BATCH", source.SELECT_BATCH.limit(1))
+    monkeypatch.setattr(xlsx_writer, "MAX_SHEET_ROWS", 3)
+    for share in range(3):
+        await create_submission(tenant.field_user, template, {"share": share})
+
+    content = await generate_file(tenant, template)
+
+    sheets = [[row["Share"].value for row in read_cells(content, index)] for index in range(2)]
+    assert sheets == [[0, 1], [2]]

@@ -5,9 +5,11 @@ the work at once.
 """
 
 import asyncio
+import gc
 import multiprocessing
 from multiprocessing.connection import Connection
 from multiprocessing.process import BaseProcess
+from typing import cast
 
 from sqlalchemy.ext.asyncio import async_sessionmaker
 
@@ -35,6 +37,8 @@ async def serve_request(settings: Settings, request: RenderRequest) -> RenderRes
 
 
 def run_child(settings: Settings, request: RenderRequest, sender: Connection) -> None:
+    # Collections would otherwise traverse, and so copy, the memory shared with the fork server.
+    gc.freeze()
     configure_logging()
     try:
         sender.send(asyncio.run(serve_request(settings, request)))
@@ -55,6 +59,6 @@ async def render_in_process(settings: Settings, request: RenderRequest) -> Rende
     """Raises EOFError if the child fails or is killed."""
     process, receiver = await asyncio.to_thread(start_child, settings, request)
     try:
-        return await asyncio.to_thread(receiver.recv)
+        return cast(RenderResult, await asyncio.to_thread(receiver.recv))
     finally:
         process.kill()

@@ -20,7 +20,8 @@ from waypost.templates.version_cache import load_versions
 from waypost.users.models import User
 from waypost.users.rights import Principal
 
-BATCH_SIZE = 1000
+# A larger batch survives into the oldest generation and causes full garbage collections.
+BATCH_SIZE = 400
 
 users = User.__table__
 

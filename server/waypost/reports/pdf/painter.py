@@ -1,12 +1,14 @@
 """Draws on a PDF canvas. `top` is measured in points from the top of the page."""
 
 from codecs import BOM_UTF16_BE
+from functools import lru_cache
 from io import BytesIO
 from typing import IO, Final
 
 import uharfbuzz
 from PIL import Image
 from reportlab import rl_config
+from reportlab.lib.colors import Color, HexColor
 from reportlab.lib.utils import ImageReader
 from reportlab.pdfgen.canvas import Canvas
 
@@ -30,6 +32,11 @@ OUTLINE_FUNCTIONS.set_cubic_to_func(lambda *arguments: arguments[-1].curveTo(*ar
 OUTLINE_FUNCTIONS.set_close_path_func(lambda path: path.close())
 
 
+@lru_cache
+def parse_color(color: str) -> Color:
+    return HexColor(color)
+
+
 class Painter:
     def __init__(self, output: IO[bytes]) -> None:
         self.canvas = Canvas(
@@ -41,7 +48,7 @@ class Painter:
     def fill_box(
         self, x: float, top: float, width: float, height: float, color: str, radius: float = 0
     ) -> None:
-        self.canvas.setFillColor(color)
+        self.canvas.setFillColor(parse_color(color))
         y = PAGE_HEIGHT - top - height
         if radius:
             self.canvas.roundRect(x, y, width, height, radius, stroke=0, fill=1)
@@ -59,7 +66,7 @@ class Painter:
             baseline = PAGE_HEIGHT - top - style.size * BASELINE_OFFSET_EM
             font = load_bundled_font(style.is_bold)
 
-            self.canvas.setFillColor(style.color)
+            self.canvas.setFillColor(parse_color(style.color))
             if font.is_plain_text(line.text):
                 text_object = self.canvas.beginText(left, baseline)
                 text_object.setFont(font.name, style.size)

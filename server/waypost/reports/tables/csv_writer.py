@@ -1,10 +1,8 @@
 """Streams a table as CSV. Text is always quoted, and numbers never are."""
 
 import asyncio
-import csv
 from codecs import BOM_UTF8
 from collections.abc import AsyncIterator, Callable, Iterable, Sequence
-from io import StringIO
 from operator import methodcaller
 from typing import Any
 
@@ -21,33 +19,39 @@ def escape_text(text: str) -> str:
     return f"'{text}" if text[:1] in ESCAPED_PREFIXES else text
 
 
+def quote_text(text: str) -> str:
+    return '"' + escape_text(text).replace('"', '""') + '"'
+
+
+# The csv module cannot quote only text before Python 3.12: it also quotes empty cells.
 FORMATTERS: dict[CellType, Callable[[Any], str]] = {
-    "text": escape_text,
+    "text": quote_text,
+    "number": str,
+    "date": str,
     "time": methodcaller("isoformat", "minutes"),
     "dateTime": methodcaller("isoformat", "T", "seconds"),
 }
 
 
-def encode_rows(rows: Iterable[Sequence[Any]]) -> bytes:
-    output = StringIO()
-    csv.writer(output, quoting=csv.QUOTE_NONNUMERIC).writerows(rows)
-    return output.getvalue().encode()
+def encode_rows(rows: Iterable[Sequence[str]]) -> bytes:
+    # Readers skip a blank line, so a row of one empty cell is written as empty text.
+    return "".join([(",".join(row) or '""') + "\r\n" for row in rows]).encode()
 
 
 def encode_batch(table: Table, batch: list[ReportSubmission]) -> bytes:
-    rows = list(table.iterate_rows(batch))
-    for index, column in enumerate(table.columns):
-        if format_cell := FORMATTERS.get(column.cell_type):
-            for row in rows:
-                if row[index] is not None:
-                    row[index] = format_cell(row[index])
-    return encode_rows(rows)
+    formatters = [FORMATTERS[column.cell_type] for column in table.columns]
+    columns = zip(formatters, zip(*table.iterate_rows(batch), strict=True), strict=True)
+    formatted_columns = [
+        ["" if value is None else format_cell(value) for value in values]
+        for format_cell, values in columns
+    ]
+    return encode_rows(zip(*formatted_columns, strict=True))
 
 
 async def stream_csv(
     table: Table, batches: AsyncIterator[list[ReportSubmission]]
 ) -> AsyncIterator[bytes]:
     # Excel reads a file without a byte order mark in the system's legacy encoding.
-    yield BOM_UTF8 + encode_rows([[escape_text(column.label) for column in table.columns]])
+    yield BOM_UTF8 + encode_rows([[quote_text(column.label) for column in table.columns]])
     async for batch in batches:
         yield await asyncio.to_thread(encode_batch, table, batch)

@@ -1,37 +1,57 @@
-"""Writes tables as an XLSX workbook, one row at a time and in constant memory."""
+"""Writes tables as an XLSX workbook in constant memory.
+
+openpyxl writes the workbook with only its header rows. The other rows are collected in temporary
+files and inserted while that workbook is copied to the output.
+"""
 
 import re
-from collections.abc import AsyncIterator, Callable, Sequence
-from datetime import date
+import shutil
+from collections.abc import AsyncIterator, Sequence
+from io import BytesIO
 from pathlib import Path
 from typing import Any
+from zipfile import ZIP_DEFLATED, ZipFile
 
-from xlsxwriter import Workbook
+from openpyxl import Workbook
+from openpyxl.cell import WriteOnlyCell
+from openpyxl.styles import Alignment, Font, PatternFill
+from openpyxl.utils import get_column_letter
 
 from waypost.organisations.colors import get_text_color_on
 from waypost.reports.source import ReportSubmission
 from waypost.reports.tables.cells import CellType
 from waypost.reports.tables.table import Table
+from waypost.reports.tables.xlsx_rows import encode_rows
 
 MAX_SHEET_ROWS = 1_048_576
+# A larger sheet would need ZIP64, which not every spreadsheet program reads.
+MAX_SHEET_BYTES = 2_000_000_000
 # Excel allows 31 UTF-16 code units. The rest is reserved for a number that makes a name unique.
 MAX_SHEET_NAME_LENGTH = 26
 INVALID_SHEET_NAME_CHARACTERS = re.compile(r"[\[\]:*?/\\\s]+")
 RESERVED_SHEET_NAME = "history"
-MIN_EXCEL_YEAR = 1901
+DIMENSION_PATTERN = re.compile(rb'(?<=<dimension ref=")[^"]+')
+ROWS_END_TAG = b"</sheetData>"
+COMPRESSION_LEVEL = 3
+WIDTH_SAMPLE_ROW_COUNT = 100
 MIN_COLUMN_WIDTH = 12
 MAX_COLUMN_WIDTH = 45
 HEADER_HEIGHT = 32
-NUMBER_FORMATS = {"date": "yyyy-mm-dd", "time": "hh:mm", "dateTime": "yyyy-mm-dd hh:mm"}
-# The text format keeps a cell text when a user edits it.
-TEXT_FORMAT = "@"
+NUMBER_FORMATS: dict[CellType, str] = {
+    # The text format keeps a cell text when a user edits it.
+    "text": "@",
+    "number": "General",
+    "date": "yyyy-mm-dd",
+    "time": "hh:mm",
+    "dateTime": "yyyy-mm-dd hh:mm",
+}
 
 
-def build_sheet_name(workbook: Workbook, table_name: str) -> str:
+def build_sheet_name(existing_names: Sequence[str], table_name: str) -> str:
     encoded_name = INVALID_SHEET_NAME_CHARACTERS.sub(" ", table_name).encode("utf-16-le")
     base_name = encoded_name[: MAX_SHEET_NAME_LENGTH * 2].decode("utf-16-le", errors="ignore")
     base_name = base_name.strip("' ") or "Sheet"
-    used_names = {RESERVED_SHEET_NAME, *(sheet.name.lower() for sheet in workbook.worksheets())}
+    used_names = {RESERVED_SHEET_NAME, *map(str.lower, existing_names)}
 
     name, number = base_name, 1
     while name.lower() in used_names:
@@ -40,79 +60,86 @@ def build_sheet_name(workbook: Workbook, table_name: str) -> str:
     return name
 
 
-class TableWriter:
-    """A table that exceeds MAX_SHEET_ROWS continues on another sheet."""
-
-    def __init__(self, workbook: Workbook, table: Table, header_color: str) -> None:
-        self.workbook = workbook
+class SheetWriter:
+    def __init__(self, workbook: Workbook, table: Table, directory: Path) -> None:
         self.table = table
-        self.header_format = workbook.add_format(
-            {
-                "bold": True,
-                "bg_color": header_color,
-                "font_color": get_text_color_on(header_color),
-                "text_wrap": True,
-                "valign": "vcenter",
-            }
-        )
-        self.cell_writers = [self.build_cell_writer(column.cell_type) for column in table.columns]
+        self.sheet = workbook.create_sheet(build_sheet_name(workbook.sheetnames, table.name))
+        self.rows_path = directory / f"rows-{len(workbook.sheetnames)}.xml"
+        self.rows_path.touch()
+        self.row_count = 1
+        self.byte_count = 0
         self.sample_rows: list[list[Any]] = []
-        self.start_sheet()
+        self.column_styles = [
+            (column.cell_type, self.register_style(column.cell_type)) for column in table.columns
+        ]
 
-    def build_cell_writer(self, cell_type: CellType) -> tuple[Callable[..., None], Any]:
-        if cell_type == "number":
-            return self.write_number, None
-        if cell_type == "text":
-            return self.write_text, self.workbook.add_format({"num_format": TEXT_FORMAT})
-        properties = {"num_format": NUMBER_FORMATS[cell_type], "align": "left"}
-        return self.write_temporal, self.workbook.add_format(properties)
+    def register_style(self, cell_type: CellType) -> int:
+        cell = WriteOnlyCell(self.sheet)
+        cell.number_format = NUMBER_FORMATS[cell_type]
+        if cell_type != "number":
+            cell.alignment = Alignment(horizontal="left")
+        return cell.style_id
 
-    def start_sheet(self) -> None:
-        self.sheet = self.workbook.add_worksheet(build_sheet_name(self.workbook, self.table.name))
-        self.row_index = 0
-        self.sheet.freeze_panes(1, 0)
-        self.sheet.repeat_rows(0)
-        self.sheet.set_landscape()
-        self.sheet.set_row(0, HEADER_HEIGHT)
+    def append_rows(self, rows: list[list[Any]]) -> bool:
+        """Return False, and write nothing, if the sheet already has rows and these do not fit."""
+        xml = encode_rows(
+            rows, first_row_number=self.row_count + 1, column_styles=self.column_styles
+        )
+        row_count, byte_count = self.row_count + len(rows), self.byte_count + len(xml)
+        if self.byte_count and (row_count > MAX_SHEET_ROWS or byte_count > MAX_SHEET_BYTES):
+            return False
+
+        with self.rows_path.open("ab") as output:
+            output.write(xml)
+        self.row_count, self.byte_count = row_count, byte_count
+        self.sample_rows = self.sample_rows or rows[:WIDTH_SAMPLE_ROW_COUNT]
+        return True
+
+    def write_header(self, color: str) -> None:
         for index, column in enumerate(self.table.columns):
-            self.write_text(index, column.label, self.header_format)
+            cell = self.sheet.cell(1, index + 1, column.label)
+            # openpyxl infers a formula from a leading "=".
+            cell.data_type = "s"
+            cell.font = Font(name="Calibri", size=11, bold=True, color=get_text_color_on(color)[1:])
+            cell.fill = PatternFill("solid", fgColor=color[1:])
+            cell.alignment = Alignment(vertical="center", wrap_text=True)
 
-    def finish_sheet(self) -> None:
-        self.sheet.autofilter(0, 0, self.row_index, len(self.table.columns) - 1)
-        for index, column in enumerate(self.table.columns):
             texts = [row[index] for row in self.sample_rows if isinstance(row[index], str)]
-            length = max(map(len, [column.label, NUMBER_FORMATS.get(column.cell_type, ""), *texts]))
+            length = max(map(len, [column.label, NUMBER_FORMATS[column.cell_type], *texts]))
             width = min(max(length + 3, MIN_COLUMN_WIDTH), MAX_COLUMN_WIDTH)
-            self.sheet.set_column(index, index, width)
+            self.sheet.column_dimensions[cell.column_letter].width = width
 
-    def write_number(self, index: int, number: float, cell_format: Any) -> None:
-        self.sheet.write_number(self.row_index, index, number, cell_format)
+        last_column = get_column_letter(len(self.table.columns))
+        self.sheet.auto_filter.ref = f"A1:{last_column}{self.row_count}"
+        self.sheet.row_dimensions[1].height = HEADER_HEIGHT
+        self.sheet.freeze_panes = "A2"
+        self.sheet.print_title_rows = "1:1"
+        self.sheet.page_setup.orientation = "landscape"
 
-    def write_text(self, index: int, text: str, cell_format: Any) -> None:
-        if text.startswith("<r>") and text.endswith("</r>"):
-            # write_string would emit this text unescaped, as rich-text XML.
-            fragments = [text[0], text[1], text[2:]]
-            self.sheet.write_rich_string(self.row_index, index, *fragments, cell_format)
-        else:
-            self.sheet.write_string(self.row_index, index, text, cell_format)
+    def write_part(self, archive: ZipFile, name: str, header_xml: bytes) -> None:
+        xml = DIMENSION_PATTERN.sub(self.sheet.auto_filter.ref.encode(), header_xml, count=1)
+        rows_end = xml.index(ROWS_END_TAG)
+        with archive.open(name, "w") as part, self.rows_path.open("rb") as rows:
+            part.write(xml[:rows_end])
+            shutil.copyfileobj(rows, part)
+            part.write(xml[rows_end:])
 
-    def write_temporal(self, index: int, value: Any, cell_format: Any) -> None:
-        if isinstance(value, date) and value.year < MIN_EXCEL_YEAR:
-            self.sheet.write_string(self.row_index, index, value.isoformat())
-        else:
-            self.sheet.write_datetime(self.row_index, index, value, cell_format)
 
-    def write_batch(self, batch: list[ReportSubmission]) -> None:
-        self.sample_rows = self.sample_rows or list(self.table.iterate_rows(batch[:100]))
-        for row in self.table.iterate_rows(batch):
-            if self.row_index + 1 == MAX_SHEET_ROWS:
-                self.finish_sheet()
-                self.start_sheet()
-            self.row_index += 1
-            for index, value in enumerate(row):
-                if value is not None:
-                    write_cell, cell_format = self.cell_writers[index]
-                    write_cell(index, value, cell_format)
+def save_workbook(path: Path, workbook: Workbook, writers: Sequence[SheetWriter]) -> None:
+    header_workbook = BytesIO()
+    workbook.properties.creator = "Waypost"
+    workbook.save(header_workbook)
+    writers_by_name = {writer.sheet.path.lstrip("/"): writer for writer in writers}
+
+    with (
+        ZipFile(header_workbook) as source,
+        ZipFile(path, "w", ZIP_DEFLATED, compresslevel=COMPRESSION_LEVEL) as archive,
+    ):
+        for name in source.namelist():
+            if name in writers_by_name:
+                writers_by_name[name].write_part(archive, name, source.read(name))
+            else:
+                archive.writestr(name, source.read(name))
 
 
 async def write_xlsx(
@@ -122,11 +149,18 @@ async def write_xlsx(
     batches: AsyncIterator[list[ReportSubmission]],
     header_color: str,
 ) -> None:
-    options = {"constant_memory": True, "remove_timezone": True, "tmpdir": path.parent}
-    with Workbook(path, options | {"use_zip64": True}) as workbook:
-        writers = [TableWriter(workbook, table, header_color) for table in tables]
-        async for batch in batches:
-            for writer in writers:
-                writer.write_batch(batch)
-        for writer in writers:
-            writer.finish_sheet()
+    """A table that does not fit on one sheet continues on another."""
+    workbook = Workbook()
+    workbook.remove(workbook.worksheets[0])
+    writers_by_table = {table: [SheetWriter(workbook, table, path.parent)] for table in tables}
+
+    async for batch in batches:
+        for table, table_writers in writers_by_table.items():
+            rows = list(table.iterate_rows(batch))
+            while not table_writers[-1].append_rows(rows):
+                table_writers.append(SheetWriter(workbook, table, path.parent))
+
+    writers = [writer for group in writers_by_table.values() for writer in group]
+    for writer in writers:
+        writer.write_header(header_color)
+    save_workbook(path, workbook, writers)
