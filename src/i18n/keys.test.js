@@ -18,7 +18,9 @@ const { literals, renderedTexts, translatedKeys } = readSourceStrings();
 const keys = listKeys(en);
 const patterns = [...new Set(literals)]
   .filter(
-    literal => /^\w+\.[\w.*]+$/.test(literal) && literal.split('.')[0] in en,
+    literal =>
+      /^\w+\.[\w.*]+$/.test(literal) &&
+      (literal.split('.')[0] in en || translatedKeys.includes(literal)),
   )
   .map(buildPattern);
 
