@@ -1,6 +1,7 @@
 import moment from 'moment';
 import CalendarPage from './pages/CalendarPage';
 import TaskDetailPage from './pages/TaskDetailPage';
+import { requestApi } from './support/api';
 import { expect, test } from './support/fixtures';
 import {
   buildUtcPeriod,
@@ -86,6 +87,30 @@ test('acceptance 5: the task completes when the assignee is offline between Star
 
   await expect(detail.getText('Done')).toBeVisible();
   await expect(calendar.getBlock(`${TITLE}, Done`)).toBeVisible();
+});
+
+test('a task’s record shows the distance from its site to a real fix', async ({
+  openPhone,
+  tenant,
+}) => {
+  const template = await tenant.publishTemplate({
+    fields: [{ id: 'location', type: 'location', label: 'Location' }],
+  });
+  const place = await requestApi('POST', '/places', {
+    token: tenant.manager.token,
+    body: { name: 'Station Road', lat: 51.44968, lng: -2.58062 },
+  });
+  await createTask(tenant, { templateId: template.id, placeId: place.id });
+  const phone = await signInAssignee({ openPhone, tenant });
+
+  const form = await new TaskDetailPage(phone.page).startForm();
+  await form.getButton('Add location').click();
+  await form.chooseInSheet('Use this location');
+  const detail = await (
+    await form.submitForm()
+  ).openSubmission(/^Station Road.*Synced$/);
+
+  await expect(detail.getText(/^1\.2\skm from the site/).first()).toBeVisible();
 });
 
 test('a drag reschedules to a quarter hour, notifies the assignee and can be undone', async ({

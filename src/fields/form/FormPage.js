@@ -9,12 +9,13 @@ const FormPage = ({
   answerForm,
   paging,
   submissionId,
+  taskId,
   saveNow,
   rejectionCodes,
 }) => {
   const context = useMemo(
-    () => ({ answerForm, submissionId, saveNow }),
-    [answerForm, submissionId, saveNow],
+    () => ({ answerForm, submissionId, taskId, saveNow }),
+    [answerForm, submissionId, taskId, saveNow],
   );
   const PageList = paging.page.section.repeatId ? RepeatList : QuestionList;
 

@@ -3,13 +3,19 @@ import { useSelector } from 'react-redux';
 import { findNearbyPlaces } from '../../../domain/location/places';
 import { isAtPlace } from '../../../domain/location/values';
 import { selectPlaces } from '../../../store/selectors/places';
+import { selectOwnTask } from '../../../store/selectors/tasks';
+import { useFormContext } from '../../FormContext';
 
 const NO_PLACES = [];
 
-/** Until the user chooses, `place` is the nearest one if `position` is at it, and otherwise null. */
+/** Until the user chooses, `place` is the task's, else the nearest one if `position` is at it, else null. */
 const usePlaceChoice = ({ position, offersPlaces }) => {
   const places = useSelector(state =>
     offersPlaces ? selectPlaces(state) : NO_PLACES,
+  );
+  const taskId = useFormContext()?.taskId;
+  const taskPlaceId = useSelector(
+    state => selectOwnTask(state, taskId)?.placeId,
   );
   const [choice, setChoice] = useState(null);
   const nearbyPlaces = useMemo(
@@ -19,7 +25,8 @@ const usePlaceChoice = ({ position, offersPlaces }) => {
 
   const [nearestPlace] = nearbyPlaces;
   const defaultPlace =
-    nearestPlace && isAtPlace(position, nearestPlace) ? nearestPlace : null;
+    places.find(({ id }) => id === taskPlaceId) ??
+    (nearestPlace && isAtPlace(position, nearestPlace) ? nearestPlace : null);
 
   return {
     places,

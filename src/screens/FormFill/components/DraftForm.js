@@ -74,6 +74,7 @@ const DraftForm = ({ draft, version, isUnchangedCopy }) => {
         answerForm={answerForm}
         paging={paging}
         submissionId={draft.id}
+        taskId={draft.taskId}
         saveNow={writer.saveNow}
         rejectionCodes={draft.fieldErrors}
       />
