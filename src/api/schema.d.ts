@@ -2503,7 +2503,7 @@ export interface components {
          * NotificationKind
          * @enum {string}
          */
-        NotificationKind: "taskAssigned" | "taskRescheduled" | "taskCancelled" | "reportReady";
+        NotificationKind: "taskAssigned" | "taskRescheduled" | "taskCancelled" | "taskEditReplaced" | "reportReady";
         /** NotificationPage */
         NotificationPage: {
             /** Unreadcount */

@@ -162,13 +162,13 @@ async def test_older_edit_is_refused(planner, second_planner):
     assert (await planner.get_task(task))["title"] == "Later"
 
 
-async def test_editor_whose_schedule_is_replaced_is_notified(tenant, planner, second_planner):
+async def test_editor_whose_change_is_replaced_is_notified(tenant, planner, second_planner):
     task = await planner.create_task()
     await planner.patch_task(task, **build_period("2027-03-27"))
 
     await second_planner.patch_task(task, **build_period("2027-03-30"))
 
-    assert await planner.list_notification_kinds(tenant.manager) == ["taskRescheduled"]
+    assert await planner.list_notification_kinds(tenant.manager) == ["taskEditReplaced"]
 
 
 async def test_concurrent_edits_of_different_attributes_are_both_kept(planner, second_planner):
@@ -178,6 +178,7 @@ async def test_concurrent_edits_of_different_attributes_are_both_kept(planner, s
     edited = (await second_planner.patch_task(task, title="Price check")).json()
 
     assert (edited["title"], edited["notes"]) == ("Price check", "Use the side door.")
+    assert await planner.list_notification_kinds(planner.client) == []
 
 
 async def test_clock_set_years_ahead_does_not_block_later_edits(planner, second_planner):

@@ -16,6 +16,7 @@ class NotificationKind(StrEnum):
     TASK_ASSIGNED = "taskAssigned"
     TASK_RESCHEDULED = "taskRescheduled"
     TASK_CANCELLED = "taskCancelled"
+    TASK_EDIT_REPLACED = "taskEditReplaced"
     REPORT_READY = "reportReady"
 
 

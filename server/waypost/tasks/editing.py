@@ -79,18 +79,22 @@ async def validate_references(session: AsyncSession, tasks: list[Task], columns:
 
 
 def apply_columns(
-    task: Task, columns: Columns, notifications: NotificationBatch, replaced_editor_ids: set[UUID]
+    task: Task, columns: Columns, notifications: NotificationBatch, *, is_concurrent: bool
 ) -> None:
-    previous_ids, previous_period = set(task.assignee_ids), (task.start, task.end)
+    changed_names = {name for name, value in columns.items() if getattr(task, name) != value}
+    if is_concurrent and changed_names.intersection(task.updated_columns):
+        notifications.add_task(task, NotificationKind.TASK_EDIT_REPLACED, [task.updated_by])
+
+    previous_ids = set(task.assignee_ids)
+    task.updated_columns = sorted(changed_names)
     for name, value in columns.items():
         setattr(task, name, value)
 
     current_ids = set(task.assignee_ids)
     notifications.add_task(task, NotificationKind.TASK_ASSIGNED, current_ids - previous_ids)
     notifications.add_task(task, NotificationKind.TASK_CANCELLED, previous_ids - current_ids)
-    if (task.start, task.end) != previous_period:
-        recipient_ids = (previous_ids & current_ids) | replaced_editor_ids
-        notifications.add_task(task, NotificationKind.TASK_RESCHEDULED, recipient_ids)
+    if changed_names & {"start", "end"}:
+        notifications.add_task(task, NotificationKind.TASK_RESCHEDULED, previous_ids & current_ids)
 
 
 async def update_tasks(
@@ -99,17 +103,15 @@ async def update_tasks(
     tasks = await lock_tasks(session, org_id=principal.org_id, task_id=task_id, scope=body.scope)
     target = tasks[0]
     is_concurrent = body.base_updated_at not in (None, target.updated_at)
-    replaced_editor_ids = {target.updated_by} if is_concurrent else set()
-    columns = get_content_columns(body) | {
-        "updated_at": resolve_updated_at(target, body),
-        "updated_by": principal.user_id,
-    }
+    updated_at = resolve_updated_at(target, body)
+    columns = get_content_columns(body)
     await validate_references(session, tasks, columns)
 
     notifications = NotificationBatch(principal)
     schedules = list_schedule_columns(tasks, body, principal.time_zone)
     for task, schedule_columns in zip(tasks, schedules, strict=True):
-        apply_columns(task, columns | schedule_columns, notifications, replaced_editor_ids)
+        apply_columns(task, columns | schedule_columns, notifications, is_concurrent=is_concurrent)
+        task.updated_at, task.updated_by = updated_at, principal.user_id
     await session.flush()
 
     await notifications.store_notifications(session)

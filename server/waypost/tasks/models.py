@@ -55,6 +55,7 @@ class Task(Base):
     submission_id: Mapped[UUID | None]
     created_by: Mapped[UUID] = mapped_column(ForeignKey(User.id))
     created_at: Mapped[datetime] = mapped_column(default=get_now)
-    # Only edits set these two, so a status change never competes with an edit.
+    # Only edits set these, so a status change never competes with an edit.
     updated_by: Mapped[UUID] = mapped_column(ForeignKey(User.id))
     updated_at: Mapped[datetime] = mapped_column(default=get_now)
+    updated_columns: Mapped[list[str]] = mapped_column(default=list)

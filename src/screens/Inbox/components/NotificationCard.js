@@ -18,6 +18,7 @@ const BADGES = {
   taskAssigned: { icon: 'calendar-plus', tone: 'accent' },
   taskRescheduled: { icon: 'calendar-clock', tone: 'warning' },
   taskCancelled: { icon: 'calendar-remove', tone: 'error' },
+  taskEditReplaced: { icon: 'calendar-edit', tone: 'warning' },
   reportReady: { icon: 'file-check-outline', tone: 'success' },
 };
 
