@@ -1,1 +1,4 @@
-export default {};
+import { ROUTES } from '../../navigation/routes';
+import RecordsScreen from './RecordsScreen';
+
+export default { [ROUTES.records]: RecordsScreen };

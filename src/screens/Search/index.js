@@ -1,1 +1,4 @@
-export default {};
+import { ROUTES } from '../../navigation/routes';
+import SearchScreen from './SearchScreen';
+
+export default { [ROUTES.search]: SearchScreen };

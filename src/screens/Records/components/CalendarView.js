@@ -1,0 +1,88 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { Column } from '../../../components/Layout';
+import MonthCalendar from '../../../components/MonthCalendar';
+import PagedList from '../../../components/screen/PagedList';
+import SectionHeading from '../../../components/SectionHeading';
+import QueryContent from '../../../components/states/QueryContent';
+import Text from '../../../components/Text';
+import { clampDay, intersectDayRange } from '../../../domain/dataViews/dayRanges';
+import { listDays } from '../../../domain/days';
+import { formatLongDay } from '../../../i18n/format';
+import { selectOrganisation } from '../../../store/sessionSlice';
+import formatRecordCount from '../formatRecordCount';
+import useOrganisationToday from '../hooks/useOrganisationToday';
+import { linkRefetch, useDayCounts, useRows } from '../hooks/viewQueries';
+import { DRAW_DISTANCE, renderRecordCard } from './ListView';
+import RetryNotice from './RetryNotice';
+
+const NO_ROWS = { pages: [] };
+
+const TimeZoneCaption = () => {
+  const { t } = useTranslation();
+  const { timeZone } = useSelector(selectOrganisation);
+  const city = timeZone.split('/').at(-1).replace(/_/g, ' ');
+
+  return (
+    timeZone !== new Intl.DateTimeFormat().resolvedOptions().timeZone && (
+      <Text variant="caption" color="textMuted" align="center">
+        {t('records.calendar.timeZone', { city })}
+      </Text>
+    )
+  );
+};
+
+const CalendarHeader = ({ day, dayCounts, onSelectDay }) => {
+  const countsByDay = Object.fromEntries((dayCounts.currentData ?? []).map(item => [item.day, item.count]));
+
+  return (
+    <Column gap="md">
+      <RetryNotice query={dayCounts} />
+      <MonthCalendar selectedDay={day} countsByDay={countsByDay} formatCount={formatRecordCount} onSelectDay={onSelectDay} />
+      <TimeZoneCaption />
+      <SectionHeading
+        title={formatLongDay(day)}
+        trailing={
+          day in countsByDay && (
+            <Text variant="caption" color="textMuted">
+              {formatRecordCount(countsByDay[day])}
+            </Text>
+          )
+        }
+      />
+    </Column>
+  );
+};
+
+const DayList = ({ filters }) => {
+  const { t } = useTranslation();
+  const [day, setDay] = useState(clampDay(useOrganisationToday(), filters));
+  const dayCounts = useDayCounts(filters, listDays(day, 'month')[0]);
+  const dayFilters = useMemo(() => ({ ...filters, ...intersectDayRange(filters, day) }), [filters, day]);
+  const rows = linkRefetch(useRows(dayFilters), dayCounts);
+
+  // The loading and error states go under the calendar, which stays mounted.
+  return (
+    <PagedList
+      query={{ ...rows, currentData: rows.currentData ?? NO_ROWS }}
+      header={<CalendarHeader day={day} dayCounts={dayCounts} onSelectDay={setDay} />}
+      renderItem={renderRecordCard}
+      drawDistance={DRAW_DISTANCE}
+      empty={
+        <QueryContent query={rows}>
+          {() => (
+            <Text color="textMuted" align="center">
+              {t('records.calendar.empty')}
+            </Text>
+          )}
+        </QueryContent>
+      }
+    />
+  );
+};
+
+/** A new date range selects its day that is closest to today. */
+const CalendarView = ({ filters }) => <DayList key={`${filters.from}/${filters.to}`} filters={filters} />;
+
+export default CalendarView;

@@ -1,0 +1,89 @@
+import moment from 'moment';
+import { useTranslation } from 'react-i18next';
+import Button from '../../../../components/Button';
+import Chip from '../../../../components/inputs/Chip';
+import DateTimeInput from '../../../../components/inputs/DateTimeInput';
+import LabelledInput from '../../../../components/inputs/LabelledInput';
+import { Row } from '../../../../components/Layout';
+import Sheet from '../../../../components/sheets/Sheet';
+import useSheet from '../../../../components/sheets/useSheet';
+import { clampDay, listRangePresets } from '../../../../domain/dataViews/dayRanges';
+import { getDay } from '../../../../domain/days';
+import { formatDate } from '../../../../i18n/format';
+import { formatRange } from '../../../../i18n/formatDays';
+import useOrganisationToday from '../../hooks/useOrganisationToday';
+import FilterChip from './FilterChip';
+
+const formatCustomRange = ({ from, to }, t) => {
+  if (!to) {
+    return t('records.dates.since', { date: formatDate(from) });
+  }
+  if (!from) {
+    return t('records.dates.until', { date: formatDate(to) });
+  }
+  return from === to ? formatDate(from) : formatRange(formatDate(from), formatDate(to));
+};
+
+const DayInput = ({ label, day, onChange }) => (
+  <LabelledInput label={label}>
+    <DateTimeInput
+      mode="date"
+      label={label}
+      value={day ? moment(day).toDate() : null}
+      text={day && formatDate(day)}
+      onChange={date => onChange(getDay(date))}
+      onClear={() => onChange(undefined)}
+    />
+  </LabelledInput>
+);
+
+/** Moving one end of the range past the other moves both. */
+const DateFilter = ({ from, to, onChange }) => {
+  const { t } = useTranslation();
+  const sheet = useSheet();
+  const presets = listRangePresets(useOrganisationToday());
+  const activeId = presets.find(preset => preset.from === from && preset.to === to)?.id;
+  const name = t('records.filters.dates');
+
+  const selectPreset = range => {
+    onChange(range);
+    sheet.close();
+  };
+
+  return (
+    <>
+      <FilterChip
+        name={name}
+        label={activeId ? t(`records.dates.${activeId}`) : formatCustomRange({ from, to }, t)}
+        isSelected={Boolean(from || to)}
+        onPress={sheet.open}
+      />
+      <Sheet sheet={sheet} title={name} footer={<Button label={t('common.done')} onPress={sheet.close} />}>
+        <Row role="radiogroup" aria-label={name} wrap gap="xs">
+          {presets.map(({ id, ...range }) => (
+            <Chip
+              key={id}
+              role="radio"
+              aria-checked={id === activeId}
+              label={t(`records.dates.${id}`)}
+              isSelected={id === activeId}
+              onPress={() => selectPreset(range)}
+            />
+          ))}
+        </Row>
+        <DayInput
+          label={t('records.dates.from')}
+          day={from}
+          onChange={day => onChange({ from: day, to: to && clampDay(to, { from: day }) })}
+        />
+        <DayInput
+          label={t('records.dates.to')}
+          day={to}
+          onChange={day => onChange({ from: from && clampDay(from, { to: day }), to: day })}
+        />
+      </Sheet>
+    </>
+  );
+};
+
+export default DateFilter;

@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { useSelector } from 'react-redux';
+import { selectUnsentRecords, selectViewableTemplates } from '../../../store/selectors/dataViews';
+import { selectCachedSubmissions } from '../../../store/selectors/submissions';
+
+const NO_FILTERS = { from: undefined, to: undefined, authorId: undefined, status: undefined, bounds: undefined };
+
+const selectDefaultTemplateId = state => {
+  const latest = selectUnsentRecords(state)[0] ?? selectCachedSubmissions(state)[0];
+  return latest?.templateId ?? selectViewableTemplates(state)[0]?.id;
+};
+
+/** The filters are the route's params. The default template is the one that the user last filled in. */
+const useFilters = params => {
+  const navigation = useNavigation();
+  const defaultTemplateId = useSelector(selectDefaultTemplateId);
+  // A later sync must not switch the template under the user.
+  const [initialTemplateId] = useState(defaultTemplateId);
+  const templateId = params?.templateId ?? initialTemplateId ?? defaultTemplateId;
+  const filters = useMemo(() => ({ ...params, templateId }), [params, templateId]);
+
+  return {
+    filters,
+    hasFilters: Object.keys(NO_FILTERS).some(name => filters[name]),
+    updateFilters: changes => navigation.setParams(changes),
+    clearFilters: () => navigation.setParams(NO_FILTERS),
+  };
+};
+
+export default useFilters;
