@@ -2,7 +2,10 @@ import RecordsPage from './pages/RecordsPage';
 import { requestApi, STORE_VISIT_FIELDS } from './support/api';
 import { expect, test } from './support/fixtures';
 
-const FIELDS = [...STORE_VISIT_FIELDS, { id: 'location', type: 'location', label: 'Location' }];
+const FIELDS = [
+  ...STORE_VISIT_FIELDS,
+  { id: 'location', type: 'location', label: 'Location' },
+];
 const BRISTOL = { lat: 51.45, lng: -2.59 };
 const BATH = { lat: 51.38, lng: -2.36 };
 const GLASGOW = { lat: 55.86, lng: -4.25 };
@@ -17,14 +20,24 @@ const createVisits = async tenant => {
   ]) {
     await tenant.createSubmission(tenant.fieldUser, template, values);
   }
-  const { id } = await tenant.createSubmission(tenant.admin, template, { store: 'Store D', location: GLASGOW });
-  await requestApi('DELETE', `/submissions/${id}`, { token: tenant.admin.token });
+  const { id } = await tenant.createSubmission(tenant.admin, template, {
+    store: 'Store D',
+    location: GLASGOW,
+  });
+  await requestApi('DELETE', `/submissions/${id}`, {
+    token: tenant.admin.token,
+  });
 };
 
 const expectStores = (records, suffixes) =>
-  expect(records.getRow(/^Store [A-Z]\b/)).toContainText(suffixes.map(suffix => `Store ${suffix}`));
+  expect(records.getRow(/^Store [A-Z]\b/)).toContainText(
+    suffixes.map(suffix => `Store ${suffix}`),
+  );
 
-test('applies the status filter to all four views and flags a deleted record', async ({ phone, tenant }) => {
+test('applies the status filter to all four views and flags a deleted record', async ({
+  phone,
+  tenant,
+}) => {
   await createVisits(tenant);
   const records = await RecordsPage.open(await phone.signIn(tenant.manager));
 
@@ -32,13 +45,18 @@ test('applies the status filter to all four views and flags a deleted record', a
 
   for (const view of ['List', 'Table', 'Calendar']) {
     await records.openView(view);
-    await expect(records.getRow(/^Store [A-Z]\b/)).toHaveText([/Store D.*Deleted/]);
+    await expect(records.getRow(/^Store [A-Z]\b/)).toHaveText([
+      /Store D.*Deleted/,
+    ]);
   }
   await records.openView('Map');
   await expect(records.getPins()).toHaveAccessibleName('1 record');
 });
 
-test('zooms into a cluster and lists the records of one site', async ({ phone, tenant }) => {
+test('zooms into a cluster and lists the records of one site', async ({
+  phone,
+  tenant,
+}) => {
   await createVisits(tenant);
   const records = await RecordsPage.open(await phone.signIn(tenant.manager));
   await records.openView('Map');
@@ -52,10 +70,16 @@ test('zooms into a cluster and lists the records of one site', async ({ phone, t
   await expect(records.getText('2 records')).toBeVisible();
 });
 
-test('sorts the table over records that are not loaded, and pages to the last', async ({ phone, tenant }) => {
+test('sorts the table over records that are not loaded, and pages to the last', async ({
+  phone,
+  tenant,
+}) => {
   const template = await tenant.publishTemplate();
   for (let share = 0; share <= 100; share += 1) {
-    await tenant.createSubmission(tenant.fieldUser, template, { store: `Store ${share}.`, share });
+    await tenant.createSubmission(tenant.fieldUser, template, {
+      store: `Store ${share}.`,
+      share,
+    });
   }
   const records = await RecordsPage.open(await phone.signIn(tenant.manager));
   await records.openView('Table');
@@ -65,10 +89,15 @@ test('sorts the table over records that are not loaded, and pages to the last', 
   await records.scrollBy(0, 10000);
 
   await expect(records.getText('Store 100.')).toBeVisible();
-  await expect(records.getButton('Share of shelf, sorted ascending')).toBeInViewport();
+  await expect(
+    records.getButton('Share of shelf, sorted ascending'),
+  ).toBeInViewport();
 });
 
-test('shows own synced and queued records in all four views offline', async ({ phone, tenant }) => {
+test('shows own synced and queued records in all four views offline', async ({
+  phone,
+  tenant,
+}) => {
   await createVisits(tenant);
   const home = await phone.signIn(tenant.fieldUser);
   await home.waitUntilSynced();

@@ -11,7 +11,9 @@ export default class RecordsPage extends BasePage {
   }
 
   openFilter(name) {
-    return this.getRow(new RegExp(`^${name},`)).first().click();
+    return this.getRow(new RegExp(`^${name},`))
+      .first()
+      .click();
   }
 
   async chooseFilter(name, option) {
@@ -21,7 +23,9 @@ export default class RecordsPage extends BasePage {
   }
 
   getPins(name) {
-    return this.page.getByTestId('map').getByRole('button', { name, exact: true });
+    return this.page
+      .getByTestId('map')
+      .getByRole('button', { name, exact: true });
   }
 
   getSelectedDay() {

@@ -5,7 +5,8 @@ import { test } from './fixtures';
 
 const TEMPLATE_NAMES = { retail: 'Store visit', lifts: 'Lift service' };
 const SEARCH_QUERIES = { retail: 'market low', lifts: 'house door' };
-const LONG_NAME = 'Quarterly refrigeration and food safety inspection, northern';
+const LONG_NAME =
+  'Quarterly refrigeration and food safety inspection, northern';
 
 const openRecords = async (home, brand) => {
   const records = await RecordsPage.open(home);
@@ -35,7 +36,12 @@ test('records views', async ({ brand, signInAs, captureScreen }) => {
   await captureScreen('records-dates');
 });
 
-test('records offline and error', async ({ brand, phone, signInAs, captureScreen }) => {
+test('records offline and error', async ({
+  brand,
+  phone,
+  signInAs,
+  captureScreen,
+}) => {
   const home = await signInAs('Field users');
   await phone.updateSimulation({ isServerUnreachable: true });
   const records = await openRecords(home, brand);
@@ -51,9 +57,15 @@ test('records offline and error', async ({ brand, phone, signInAs, captureScreen
 test('records empty and deleted', async ({ phone, tenant, captureScreen }) => {
   await tenant.publishTemplate({ name: 'Delivery check' });
   const template = await tenant.publishTemplate({ name: LONG_NAME });
-  await tenant.createSubmission(tenant.fieldUser, template, { store: LONG_NAME });
-  const { id } = await tenant.createSubmission(tenant.admin, template, { store: 'Quayside Market' });
-  await requestApi('DELETE', `/submissions/${id}`, { token: tenant.admin.token });
+  await tenant.createSubmission(tenant.fieldUser, template, {
+    store: LONG_NAME,
+  });
+  const { id } = await tenant.createSubmission(tenant.admin, template, {
+    store: 'Quayside Market',
+  });
+  await requestApi('DELETE', `/submissions/${id}`, {
+    token: tenant.admin.token,
+  });
   const records = await RecordsPage.open(await phone.signIn(tenant.manager));
   await captureScreen('records-empty');
 

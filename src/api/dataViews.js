@@ -9,7 +9,10 @@ const PAGE_SIZE = 100;
  * @returns {Promise<Schemas['Page_SubmissionRead_']>}
  */
 export const listViewRows = async (api, query) =>
-  getBodyWith('items', await api.post('/data-views/rows', { limit: PAGE_SIZE, ...query }));
+  getBodyWith(
+    'items',
+    await api.post('/data-views/rows', { limit: PAGE_SIZE, ...query }),
+  );
 
 /**
  * @param {Schemas['ViewFilters']} filters
@@ -34,4 +37,7 @@ export const listMapClusters = async (api, query) =>
 
 /** @returns {Promise<Schemas['TemplateVersionRead'][]>} */
 export const listViewVersions = async (api, templateId) =>
-  getBodyWith('items', await api.get('/data-views/versions', { params: { templateId } })).items;
+  getBodyWith(
+    'items',
+    await api.get('/data-views/versions', { params: { templateId } }),
+  ).items;

@@ -2,7 +2,9 @@
 
 
 async def post_query(client, view, template, **attributes):
-    return await client.post(f"/data-views/{view}", json={"templateId": template["id"]} | attributes)
+    return await client.post(
+        f"/data-views/{view}", json={"templateId": template["id"]} | attributes
+    )
 
 
 async def list_items(client, view, template, **attributes):

@@ -8,8 +8,12 @@ from sqlalchemy import DateTime, func, literal, select, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from waypost.data_views.filters import Bounds, ViewFilters, build_view_conditions
-from waypost.data_views.filters import build_bounds_condition
+from waypost.data_views.filters import (
+    Bounds,
+    ViewFilters,
+    build_bounds_condition,
+    build_view_conditions,
+)
 from waypost.data_views.schemas import Cluster, ClusterQuery, DayCount, DayCountQuery
 from waypost.submissions.filters import get_day_start
 from waypost.submissions.visibility import submissions

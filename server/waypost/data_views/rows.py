@@ -1,23 +1,21 @@
 """Pages through the filtered submissions in the order of any table column."""
 
-from typing import Any
+from typing import Annotated, Any
 
-from pydantic import FiniteFloat, TypeAdapter
-from sqlalchemy import ColumnElement, Text, select
+from pydantic import FiniteFloat, StringConstraints, TypeAdapter
+from sqlalchemy import ColumnElement, Text, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypost.core.paging import Page, decode_cursor, encode_cursor
-from waypost.core.schemas import ShortText
-from waypost.core.text import UNSTORABLE_CHARACTERS
 from waypost.data_views.filters import build_view_conditions
 from waypost.data_views.schemas import RowQuery
 from waypost.data_views.sort_keys import build_sort_key
 from waypost.submissions.reading import (
-    creation_order,
     NEWEST_FIRST,
     SELECT_SUBMISSIONS,
     CreationKey,
     build_submission_reads,
+    creation_order,
     list_by_creation,
     users,
 )
@@ -26,8 +24,6 @@ from waypost.submissions.visibility import submissions
 from waypost.templates.models import Template
 from waypost.templates.version_cache import load_versions
 from waypost.users.rights import Principal
-from typing import Annotated
-from pydantic import StringConstraints
 
 # Sanitizing would strip a truncated key's trailing space, so U+0000 is rejected instead.
 TextKey = Annotated[str, StringConstraints(pattern=r"^[^\x00]*$")]
@@ -45,7 +41,7 @@ def build_cursor_condition(
         return sort_key.is_(None) & is_older
 
     follows_value = sort_key < value if is_descending else sort_key > value
-    return sort_key.is_(None) | follows_value | (is_older & (sort_key == value))
+    return or_(sort_key.is_(None), follows_value, is_older & (sort_key == value))
 
 
 async def list_by_sort_key(

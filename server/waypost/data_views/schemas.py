@@ -7,17 +7,15 @@ from waypost.core.schemas import ApiModel
 from waypost.data_views.filters import Bounds, ViewFilters
 from waypost.forms.fields.base import ElementId
 from waypost.submissions.filters import Day
+from waypost.submissions.reading import Paging
 
 WORLD_BOUNDS = Bounds(south=-90, north=90, west=-180, east=180)
 
 
-class RowQuery(ViewFilters):
+class RowQuery(Paging, ViewFilters):
     sort_by: Literal["$createdAt", "$title", "$author", "$score"] | ElementId = Field(
         default="$createdAt", description="A built-in column or a field id."
     )
-    is_descending: bool = True
-    limit: int = Field(default=100, ge=1, le=500)
-    cursor: str | None = None
 
 
 class ClusterQuery(ViewFilters):

@@ -1,24 +1,57 @@
+"""The text by which a search finds a submission."""
+
 import re
 import unicodedata
-from collections.abc import Iterable
+from collections.abc import Iterable, Iterator
 
+from waypost.forms.fields.media import MediaField
+from waypost.forms.fields.registry import FieldDef
 from waypost.forms.layout import Answer
 
-COMBINING_MARKS = re.compile("[\u0300-\u036f]")
-SEARCHABLE_TYPES = frozenset(
-    {"barcode", "email", "longText", "multiChoice", "phone", "singleChoice", "text"}
+ALPHANUMERIC = r"[^\W_]"
+# Accents, Hebrew and Arabic vowel marks, and the selectors of an emoji's style.
+IGNORED_MARKS = re.compile("[\u0300-\u036f\u05b0-\u05bc\u064b-\u0652\ufe0e\ufe0f]")
+WORD_START_AFTER_SYMBOL = re.compile(rf"(?<=[^\w\s]|_)(?={ALPHANUMERIC})")
+# Letters that Unicode does not decompose, and the punctuation that phone keyboards substitute.
+REPLACEMENTS = str.maketrans(
+    {"æ": "ae", "œ": "oe", "ø": "o", "ł": "l", "đ": "d", "ð": "d", "ħ": "h", "\u0131": "i"}
+    | dict.fromkeys("\u2018\u2019", "'")
+    | dict.fromkeys("\u201c\u201d", '"')
+    | dict.fromkeys("\u2010\u2013\u2014", "-")
 )
+MEDIA_TEXT_KEYS = ("caption", "fileName", "signerName")
+# "No" or "4 / 5" means nothing without its question, and would match most submissions.
+UNSEARCHABLE_TYPES = frozenset({"yesNo", "rating"})
 
 
 def normalize_for_search(text: str) -> str:
-    return COMBINING_MARKS.sub("", unicodedata.normalize("NFD", text)).lower()
+    if text.isascii():
+        return text.lower()
+    decomposed_text = unicodedata.normalize("NFKD", text)
+    return IGNORED_MARKS.sub("", decomposed_text).casefold().translate(REPLACEMENTS)
+
+
+def separate_words(text: str) -> str:
+    """Turn "l-12" into "l- 12", so that a space precedes every word but the first."""
+    return WORD_START_AFTER_SYMBOL.sub(" ", " ".join(text.split()))
+
+
+def list_answer_texts(answer: Answer) -> list[str | None]:
+    if answer.field.type == "location":
+        return [answer.value.get("placeName")]
+    if isinstance(answer.field, MediaField):
+        return [item.get(key) for item in answer.value for key in MEDIA_TEXT_KEYS]
+    return [answer.field.format_value(answer.value)]
+
+
+def iterate_searchable_texts(answers: Iterable[Answer]) -> Iterator[tuple[FieldDef, str]]:
+    """Personal answers are excluded, so no search can reveal them."""
+    for answer in answers:
+        if not answer.field.is_personal and answer.field.type not in UNSEARCHABLE_TYPES:
+            yield from ((answer.field, text) for text in list_answer_texts(answer) if text)
 
 
 def build_search_text(answers: Iterable[Answer]) -> str:
-    """Personal answers are excluded, so no search can reveal them."""
-    texts = (
-        answer.field.format_value(answer.value)
-        for answer in answers
-        if answer.field.type in SEARCHABLE_TYPES and not answer.field.is_personal
-    )
-    return normalize_for_search("\n".join(texts))
+    """A space precedes every word, so that LIKE can match a word's start."""
+    text = " ".join(text for _, text in iterate_searchable_texts(answers))
+    return f" {separate_words(normalize_for_search(text))}"

@@ -11,8 +11,8 @@ from waypost.search.terms import Term, parse_terms
 from waypost.submissions.filters import build_conditions
 from waypost.submissions.reading import (
     CREATION_CURSOR,
-    creation_order,
     Paging,
+    creation_order,
     force_custom_plans,
     list_by_creation,
 )

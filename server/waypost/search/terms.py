@@ -3,7 +3,6 @@
 import re
 from dataclasses import dataclass
 from functools import cached_property
-from string import ascii_lowercase, digits
 
 from sqlalchemy import ColumnElement, Index, Text, func, literal_column, null
 from sqlalchemy.dialects.postgresql import ARRAY
@@ -12,14 +11,14 @@ from waypost.forms.search_text import ALPHANUMERIC, normalize_for_search, separa
 from waypost.submissions.visibility import submissions
 
 TRIGRAM = re.compile(f"{ALPHANUMERIC}{{3}}")
-BASIC_CHARACTERS = f" {ascii_lowercase}{digits}"
+BASIC_CHARACTERS = "[ a-z0-9]+"
 # Every search reads a GIN index's whole pending list, which holds 4 MB by default.
 GIN_PARAMETERS = {"gin_pending_list_limit": 512}
 
 # The constants are inlined, because the planner matches an index expression literally.
 SPECIAL_CHARACTERS = func.string_to_array(
-    func.translate(
-        submissions.c.search_text, literal_column(f"'{BASIC_CHARACTERS}'"), literal_column("''")
+    func.regexp_replace(
+        submissions.c.search_text, literal_column(f"'{BASIC_CHARACTERS}', '', 'g'")
     ),
     null(),
     type_=ARRAY(Text),
@@ -75,7 +74,7 @@ class Term:
         condition = submissions.c.search_text.like(f"%{escaped_substring}%")
         if self.is_word_prefix or self.has_trigram:
             return condition
-        characters = sorted(set(self.text).difference(BASIC_CHARACTERS))
+        characters = list(re.sub(BASIC_CHARACTERS, "", self.text))
         return condition & SPECIAL_CHARACTERS.contains(characters)
 
 

@@ -18,7 +18,8 @@ const listCorners = ({ bounds }) => [
 export const fitClusters = clusters => fitRegion(clusters.flatMap(listCorners));
 
 /** Whether zooming in would separate the cluster into different sites. */
-export const isExpandable = cluster => getDistance(...listCorners(cluster)) > MAX_SITE_SPAN_METERS;
+export const isExpandable = cluster =>
+  getDistance(...listCorners(cluster)) > MAX_SITE_SPAN_METERS;
 
 /** A map shows more than `region` along one axis, unless their aspect ratios are equal. */
 export const expandRegion = (region, { width, height }) => {
@@ -54,7 +55,12 @@ const addCluster = (total, { count, bounds }) => {
 
 /** Merges the clusters whose pins would overlap where the globe is `worldWidth` points wide. */
 export const mergeOverlappingClusters = (clusters, worldWidth) =>
-  new Supercluster({ maxZoom: 0, extent: worldWidth, radius: MIN_PIN_DISTANCE, reduce: addCluster })
+  new Supercluster({
+    maxZoom: 0,
+    extent: worldWidth,
+    radius: MIN_PIN_DISTANCE,
+    reduce: addCluster,
+  })
     .load(
       clusters.map(({ count, bounds, lat, lng }) => ({
         type: 'Feature',

@@ -2,10 +2,14 @@ import { buildLayout } from '../forms/layout';
 import { hasRight } from '../rights';
 
 export const buildLayoutsByVersion = versions =>
-  new Map(versions.map(({ version, fields }) => [version, buildLayout(fields)]));
+  new Map(
+    versions.map(({ version, fields }) => [version, buildLayout(fields)]),
+  );
 
 const isScored = field =>
-  field.type === 'singleChoice' && !field.isPersonal && field.options.some(option => typeof option.score === 'number');
+  field.type === 'singleChoice' &&
+  !field.isPersonal &&
+  field.options.some(option => typeof option.score === 'number');
 
 /**
  * The built-in columns, the latest version's fields, and then the fields of earlier versions.
@@ -13,15 +17,30 @@ const isScored = field =>
  */
 export const listColumns = (layoutsByVersion, user) => {
   const definitions = [...layoutsByVersion.values()].flatMap(layout =>
-    layout.sections.flatMap(section => section.fields.map(field => ({ field, section }))),
+    layout.sections.flatMap(section =>
+      section.fields.map(field => ({ field, section })),
+    ),
   );
   const hasScore = definitions.some(({ field }) => isScored(field));
-  const builtInIds = ['$title', '$createdAt', '$author', ...(hasScore ? ['$score'] : [])];
-  const columnsById = new Map(builtInIds.map(id => [id, { id, isSortable: true }]));
-  const hasWithheldAnswers = hasRight(user, 'viewAll') && !hasRight(user, 'viewPersonalData');
+  const builtInIds = [
+    '$title',
+    '$createdAt',
+    '$author',
+    ...(hasScore ? ['$score'] : []),
+  ];
+  const columnsById = new Map(
+    builtInIds.map(id => [id, { id, isSortable: true }]),
+  );
+  const hasWithheldAnswers =
+    hasRight(user, 'viewAll') && !hasRight(user, 'viewPersonalData');
 
   for (const { field, section } of definitions) {
-    const column = columnsById.get(field.id) ?? { id: field.id, field, section, isSortable: true };
+    const column = columnsById.get(field.id) ?? {
+      id: field.id,
+      field,
+      section,
+      isSortable: true,
+    };
     column.isSortable &&= !(field.isPersonal && hasWithheldAnswers);
     columnsById.set(field.id, column);
   }

@@ -2,19 +2,27 @@ import { buildField, buildUser } from '../../../dev/testing/builders';
 import { getViewport, mergeOverlappingClusters } from './clusters';
 import { buildLayoutsByVersion, listColumns } from './columns';
 import { intersectDayRange } from './dayRanges';
-import { countByDay, filterSubmissions, listClusters } from './localSubmissions';
+import {
+  countByDay,
+  filterSubmissions,
+  listClusters,
+} from './localSubmissions';
 import { sortSubmissions } from './sorting';
 
 const CREATED_AT = '2027-03-01T12:30:00Z';
 
 test('counts a submission on its day in the time zone of the organisation', () => {
-  expect(countByDay([{ createdAt: CREATED_AT }], 'Pacific/Auckland')).toEqual([{ day: '2027-03-02', count: 1 }]);
+  expect(countByDay([{ createdAt: CREATED_AT }], 'Pacific/Auckland')).toEqual([
+    { day: '2027-03-02', count: 1 },
+  ]);
 });
 
 test('finds nothing on a calendar day outside the date filter', () => {
   const filters = intersectDayRange({ from: '2027-03-05' }, '2027-03-01');
 
-  expect(filterSubmissions([{ createdAt: CREATED_AT }], filters, 'UTC')).toEqual([]);
+  expect(
+    filterSubmissions([{ createdAt: CREATED_AT }], filters, 'UTC'),
+  ).toEqual([]);
 });
 
 test.each([
@@ -22,12 +30,22 @@ test.each([
   ['decimal', [0, 9, 10, undefined]],
   ['yesNo', [false, true, undefined]],
 ])('sorts %s answers with empty cells last', (type, expected) => {
-  const layouts = buildLayoutsByVersion([{ version: 1, fields: [buildField('answer', type)] }]);
+  const layouts = buildLayoutsByVersion([
+    { version: 1, fields: [buildField('answer', type)] },
+  ]);
   const submissions = expected
-    .map(answer => ({ templateVersion: 1, createdAt: CREATED_AT, values: { answer } }))
+    .map(answer => ({
+      templateVersion: 1,
+      createdAt: CREATED_AT,
+      values: { answer },
+    }))
     .reverse();
 
-  const sorted = sortSubmissions(submissions, { sortBy: 'answer', isDescending: false }, layouts);
+  const sorted = sortSubmissions(
+    submissions,
+    { sortBy: 'answer', isDescending: false },
+    layouts,
+  );
 
   expect(sorted.map(({ values }) => values.answer)).toEqual(expected);
 });
@@ -35,7 +53,10 @@ test.each([
 test('lists the columns of removed fields last', () => {
   const layouts = buildLayoutsByVersion([
     { version: 2, fields: [buildField('kept', 'text')] },
-    { version: 1, fields: [buildField('removed', 'text'), buildField('kept', 'text')] },
+    {
+      version: 1,
+      fields: [buildField('removed', 'text'), buildField('kept', 'text')],
+    },
   ]);
 
   const ids = listColumns(layouts, buildUser()).map(column => column.id);

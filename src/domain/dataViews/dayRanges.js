@@ -11,7 +11,9 @@ export const getDayInZone = (instant, timeZone) => {
     month: '2-digit',
     day: '2-digit',
   });
-  const [month, day, year] = formatsByTimeZone[timeZone].format(new Date(instant)).split('/');
+  const [month, day, year] = formatsByTimeZone[timeZone]
+    .format(new Date(instant))
+    .split('/');
   return `${year}-${month}-${day}`;
 };
 

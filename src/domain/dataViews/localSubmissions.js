@@ -8,7 +8,10 @@ export const UNSENT_STATUSES = ['queued', 'failed'];
 
 /** Adds what the server derives from a local record. An unreadable `version` is undefined. */
 export const summarizeRecord = (record, version, author) => {
-  const answers = listAnswers(buildLayout(version?.fields ?? []), record.values);
+  const answers = listAnswers(
+    buildLayout(version?.fields ?? []),
+    record.values,
+  );
   const location = findLocation(answers);
 
   return {
@@ -23,14 +26,16 @@ export const summarizeRecord = (record, version, author) => {
 };
 
 const isInBounds = ({ lat, lng }, { south, north, west, east }) => {
-  const isInLongitudeRange = west > east ? lng >= west || lng <= east : lng >= west && lng <= east;
+  const isInLongitudeRange =
+    west > east ? lng >= west || lng <= east : lng >= west && lng <= east;
   return lat !== null && lat >= south && lat <= north && isInLongitudeRange;
 };
 
 export const filterSubmissions = (submissions, filters, timeZone) =>
   submissions.filter(submission => {
     const day = getDayInZone(submission.createdAt, timeZone);
-    const matchesAttribute = name => !filters[name] || submission[name] === filters[name];
+    const matchesAttribute = name =>
+      !filters[name] || submission[name] === filters[name];
 
     return (
       ['templateId', 'authorId', 'status'].every(matchesAttribute) &&

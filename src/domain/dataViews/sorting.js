@@ -35,7 +35,11 @@ const getSortKey = (submission, sortBy, layoutsByVersion) => {
     return BUILT_IN_KEYS.get(sortBy)(submission);
   }
   const layout = layoutsByVersion.get(submission.templateVersion);
-  const answer = layout && listAnswers(layout, submission.values).find(({ field }) => field.id === sortBy);
+  const answer =
+    layout &&
+    listAnswers(layout, submission.values).find(
+      ({ field }) => field.id === sortBy,
+    );
   return answer ? getAnswerKey(answer) : null;
 };
 
@@ -43,14 +47,24 @@ const compareKeys = (first, second, isDescending) => {
   if (first === null || second === null) {
     return (first === null) - (second === null);
   }
-  const order = typeof first === 'string' ? COLLATOR.compare(first, second) : first - second;
+  const order =
+    typeof first === 'string'
+      ? COLLATOR.compare(first, second)
+      : first - second;
   return isDescending ? -order : order;
 };
 
 /** Orders as the server does: empty cells last, and equal cells newest first. */
-export const sortSubmissions = (submissions, { sortBy, isDescending }, layoutsByVersion) =>
+export const sortSubmissions = (
+  submissions,
+  { sortBy, isDescending },
+  layoutsByVersion,
+) =>
   submissions
-    .map(submission => ({ submission, key: getSortKey(submission, sortBy, layoutsByVersion) }))
+    .map(submission => ({
+      submission,
+      key: getSortKey(submission, sortBy, layoutsByVersion),
+    }))
     .sort(
       (first, second) =>
         compareKeys(first.key, second.key, isDescending) ||

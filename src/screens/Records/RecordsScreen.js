@@ -17,7 +17,12 @@ import formatRecordCount from './formatRecordCount';
 import useFilters from './hooks/useFilters';
 import { useRowCount } from './hooks/viewQueries';
 
-const VIEWS = { list: ListView, map: MapView, table: TableView, calendar: CalendarView };
+const VIEWS = {
+  list: ListView,
+  map: MapView,
+  table: TableView,
+  calendar: CalendarView,
+};
 
 const DataViews = ({ filters, updateFilters, clearFilters, hasFilters }) => {
   const { t } = useTranslation();
@@ -33,11 +38,17 @@ const DataViews = ({ filters, updateFilters, clearFilters, hasFilters }) => {
   return (
     <Screen
       title={t('records.title')}
-      subtitle={rowCount.currentData !== undefined && formatRecordCount(rowCount.currentData)}
+      subtitle={
+        rowCount.currentData !== undefined &&
+        formatRecordCount(rowCount.currentData)
+      }
     >
       <OfflineBanner message={t('records.offline')} />
       <TabBar
-        tabs={Object.keys(VIEWS).map(key => ({ key, label: t(`records.views.${key}`) }))}
+        tabs={Object.keys(VIEWS).map(key => ({
+          key,
+          label: t(`records.views.${key}`),
+        }))}
         activeKey={viewKey}
         onChange={setViewKey}
       />
@@ -46,7 +57,12 @@ const DataViews = ({ filters, updateFilters, clearFilters, hasFilters }) => {
         <ActiveView
           key={filters.templateId}
           filters={filters}
-          empty={<NoRecordsState hasFilters={hasFilters} onClearFilters={clearFilters} />}
+          empty={
+            <NoRecordsState
+              hasFilters={hasFilters}
+              onClearFilters={clearFilters}
+            />
+          }
           onListArea={listArea}
         />
       </Column>
@@ -65,7 +81,11 @@ const RecordsScreen = ({ route }) => {
     <Screen title={t('records.title')}>
       <CachedContent name="templates">
         <ScrollView>
-          <EmptyState icon="table-large" title={t('records.empty.title')} message={t('records.empty.noForms')} />
+          <EmptyState
+            icon="table-large"
+            title={t('records.empty.title')}
+            message={t('records.empty.noForms')}
+          />
         </ScrollView>
       </CachedContent>
     </Screen>

@@ -1,9 +1,12 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, fireEvent } from '@testing-library/react-native';
 import { throwNetworkError } from '../../../dev/fakeApi';
 import { buildField } from '../../../dev/testing/builders';
-import { pressElement, renderApp, settleApp } from '../../../dev/testing/renderApp';
+import {
+  pressElement,
+  renderApp,
+  settleApp,
+} from '../../../dev/testing/renderApp';
 import TestPhone from '../../../dev/testing/TestPhone';
-import { fireEvent } from '@testing-library/react-native';
 
 const openRecords = async phone => {
   await renderApp(phone);
@@ -41,19 +44,26 @@ test('lists queued records but no drafts under the Queued status', async () => {
 test('disables sorting by a personal column without viewPersonalData', async () => {
   const phone = await TestPhone.createSignedIn({
     user: { rights: ['viewAll'] },
-    template: { fields: [buildField('contact', 'email', { label: 'Contact' })] },
+    template: {
+      fields: [buildField('contact', 'email', { label: 'Contact' })],
+    },
   });
   await openRecords(phone);
 
   await pressElement('Table', 'tab');
 
-  expect(screen.getByRole('button', { name: /^Contact, personal details/ })).toBeDisabled();
+  expect(
+    screen.getByRole('button', { name: /^Contact, personal details/ }),
+  ).toBeDisabled();
 });
 
 test('loads the list and its count after a retry', async () => {
   const phone = await TestPhone.createSignedIn();
   await phone.submitDraft();
-  const removeInterceptor = phone.api.interceptRequests('POST /data-views', throwNetworkError);
+  const removeInterceptor = phone.api.interceptRequests(
+    'POST /data-views',
+    throwNetworkError,
+  );
   await openRecords(phone);
   removeInterceptor();
 

@@ -22,7 +22,10 @@ const SearchScreen = ({ navigation }) => {
   const title = useMenuLabel('search');
   const isOnline = useSelector(selectIsOnline);
   const [inputText, setInputText] = useState('');
-  const queryText = useDebouncedValue(sanitizeText(inputText), DEBOUNCE_DELAY_MS);
+  const queryText = useDebouncedValue(
+    sanitizeText(inputText),
+    DEBOUNCE_DELAY_MS,
+  );
 
   if (!isOnline) {
     return (
@@ -33,7 +36,10 @@ const SearchScreen = ({ navigation }) => {
             tone="warning"
             title={t('search.offline.title')}
             message={t('search.offline.message')}
-            action={{ label: t('search.offline.action'), onPress: () => navigation.navigate(ROUTES.records) }}
+            action={{
+              label: t('search.offline.action'),
+              onPress: () => navigation.navigate(ROUTES.records),
+            }}
           />
         </ScrollView>
       </Screen>
@@ -43,13 +49,23 @@ const SearchScreen = ({ navigation }) => {
   return (
     <Screen title={title}>
       <View style={styles.searchBar}>
-        <SearchInput autoFocus label={t('search.label')} maxLength={MAX_QUERY_LENGTH} value={inputText} onChangeText={setInputText} />
+        <SearchInput
+          autoFocus
+          label={t('search.label')}
+          maxLength={MAX_QUERY_LENGTH}
+          value={inputText}
+          onChangeText={setInputText}
+        />
       </View>
       {queryText ? (
         <SearchResults queryText={queryText} />
       ) : (
         <ScrollView keyboardDismissMode="on-drag">
-          <EmptyState icon="text-search" title={t('search.start.title')} message={t('search.start.message')} />
+          <EmptyState
+            icon="text-search"
+            title={t('search.start.title')}
+            message={t('search.start.message')}
+          />
         </ScrollView>
       )}
     </Screen>

@@ -1,6 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 import { throwNetworkError } from '../../../dev/fakeApi';
-import { enterText, pressElement, renderApp, settleApp } from '../../../dev/testing/renderApp';
+import {
+  enterText,
+  pressElement,
+  renderApp,
+  settleApp,
+} from '../../../dev/testing/renderApp';
 import TestPhone from '../../../dev/testing/TestPhone';
 
 const openSearch = async () => {
@@ -23,7 +28,9 @@ test('sends one request for consecutive keystrokes', async () => {
   await enterText('Search records', 'q');
   await enterQuery('quay');
 
-  expect(screen.getByTestId('search-match')).toHaveTextContent('Quayside Market');
+  expect(screen.getByTestId('search-match')).toHaveTextContent(
+    'Quayside Market',
+  );
   expect(phone.api.countRequests('GET /search')).toBe(1);
 });
 

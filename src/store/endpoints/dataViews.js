@@ -1,4 +1,10 @@
-import { countViewRows, listDayCounts, listMapClusters, listViewRows, listViewVersions } from '../../api/dataViews';
+import {
+  countViewRows,
+  listDayCounts,
+  listMapClusters,
+  listViewRows,
+  listViewVersions,
+} from '../../api/dataViews';
 import { createQueryFn, CURSOR_PAGING, onlineApi } from '../onlineApi';
 
 export const {
@@ -20,6 +26,8 @@ export const {
         listViewRows(api, { ...queryArg, cursor: pageParam }),
       ),
     }),
-    listViewVersions: builder.query({ queryFn: createQueryFn(listViewVersions) }),
+    listViewVersions: builder.query({
+      queryFn: createQueryFn(listViewVersions),
+    }),
   }),
 });

@@ -7,7 +7,10 @@ import PagedList from '../../../components/screen/PagedList';
 import SectionHeading from '../../../components/SectionHeading';
 import QueryContent from '../../../components/states/QueryContent';
 import Text from '../../../components/Text';
-import { clampDay, intersectDayRange } from '../../../domain/dataViews/dayRanges';
+import {
+  clampDay,
+  intersectDayRange,
+} from '../../../domain/dataViews/dayRanges';
 import { listDays } from '../../../domain/days';
 import { formatLongDay } from '../../../i18n/format';
 import { selectOrganisation } from '../../../store/sessionSlice';
@@ -34,12 +37,19 @@ const TimeZoneCaption = () => {
 };
 
 const CalendarHeader = ({ day, dayCounts, onSelectDay }) => {
-  const countsByDay = Object.fromEntries((dayCounts.currentData ?? []).map(item => [item.day, item.count]));
+  const countsByDay = Object.fromEntries(
+    (dayCounts.currentData ?? []).map(item => [item.day, item.count]),
+  );
 
   return (
     <Column gap="md">
       <RetryNotice query={dayCounts} />
-      <MonthCalendar selectedDay={day} countsByDay={countsByDay} formatCount={formatRecordCount} onSelectDay={onSelectDay} />
+      <MonthCalendar
+        selectedDay={day}
+        countsByDay={countsByDay}
+        formatCount={formatRecordCount}
+        onSelectDay={onSelectDay}
+      />
       <TimeZoneCaption />
       <SectionHeading
         title={formatLongDay(day)}
@@ -59,14 +69,19 @@ const DayList = ({ filters }) => {
   const { t } = useTranslation();
   const [day, setDay] = useState(clampDay(useOrganisationToday(), filters));
   const dayCounts = useDayCounts(filters, listDays(day, 'month')[0]);
-  const dayFilters = useMemo(() => ({ ...filters, ...intersectDayRange(filters, day) }), [filters, day]);
+  const dayFilters = useMemo(
+    () => ({ ...filters, ...intersectDayRange(filters, day) }),
+    [filters, day],
+  );
   const rows = linkRefetch(useRows(dayFilters), dayCounts);
 
   // The loading and error states go under the calendar, which stays mounted.
   return (
     <PagedList
       query={{ ...rows, currentData: rows.currentData ?? NO_ROWS }}
-      header={<CalendarHeader day={day} dayCounts={dayCounts} onSelectDay={setDay} />}
+      header={
+        <CalendarHeader day={day} dayCounts={dayCounts} onSelectDay={setDay} />
+      }
       renderItem={renderRecordCard}
       drawDistance={DRAW_DISTANCE}
       empty={
@@ -83,6 +98,8 @@ const DayList = ({ filters }) => {
 };
 
 /** A new date range selects its day that is closest to today. */
-const CalendarView = ({ filters }) => <DayList key={`${filters.from}/${filters.to}`} filters={filters} />;
+const CalendarView = ({ filters }) => (
+  <DayList key={`${filters.from}/${filters.to}`} filters={filters} />
+);
 
 export default CalendarView;

@@ -13,13 +13,22 @@ const NoRecordsState = ({ hasFilters, onClearFilters }) => {
         icon="filter-off-outline"
         title={t('records.noMatches.title')}
         message={t('records.noMatches.message')}
-        action={{ label: t('records.noMatches.action'), onPress: onClearFilters }}
+        action={{
+          label: t('records.noMatches.action'),
+          onPress: onClearFilters,
+        }}
       />
     );
   }
 
   const key = isOnline ? 'records.empty' : 'records.emptyOffline';
-  return <EmptyState icon="table-large" title={t(`${key}.title`)} message={t(`${key}.message`)} />;
+  return (
+    <EmptyState
+      icon="table-large"
+      title={t(`${key}.title`)}
+      message={t(`${key}.message`)}
+    />
+  );
 };
 
 export default NoRecordsState;

@@ -9,7 +9,8 @@ import { formatNumber, formatTimestamp } from '../../../i18n/format';
 import { makeStyles } from '../../../theme';
 
 /** Nearly every row is synced, so only the exceptions show their status. */
-export const hasStatusTag = ({ status, deletedAt }) => Boolean(deletedAt) || status !== 'synced';
+export const hasStatusTag = ({ status, deletedAt }) =>
+  Boolean(deletedAt) || status !== 'synced';
 
 const RecordRow = ({ submission }) => {
   const { t } = useTranslation();
@@ -20,13 +21,23 @@ const RecordRow = ({ submission }) => {
     <SubmissionRow
       submission={submission}
       leading={<Avatar name={authorName} />}
-      subtitle={t('records.byline', { author: authorName, time: formatTimestamp(createdAt) })}
+      subtitle={t('records.byline', {
+        author: authorName,
+        time: formatTimestamp(createdAt),
+      })}
       trailing={undefined}
     >
       {(hasStatusTag(submission) || score !== null) && (
         <Row wrap gap="xs" style={styles.tags}>
-          {hasStatusTag(submission) && <SubmissionStatusTag submission={submission} />}
-          {score !== null && <Tag tone="accent" label={t('submission.score', { score: formatNumber(score) })} />}
+          {hasStatusTag(submission) && (
+            <SubmissionStatusTag submission={submission} />
+          )}
+          {score !== null && (
+            <Tag
+              tone="accent"
+              label={t('submission.score', { score: formatNumber(score) })}
+            />
+          )}
         </Row>
       )}
     </SubmissionRow>

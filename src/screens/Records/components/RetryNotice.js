@@ -12,7 +12,11 @@ const RetryNotice = ({ query }) => {
   }
   return (
     <Notice tone="error" message={getErrorMessage(query.error.code)}>
-      <Button variant="link" label={t('common.retry')} onPress={query.refetch} />
+      <Button
+        variant="link"
+        label={t('common.retry')}
+        onPress={query.refetch}
+      />
     </Notice>
   );
 };

@@ -8,14 +8,22 @@ import { selectUnsentRecords } from '../../../store/selectors/dataViews';
 export const useUnsentCount = ({ templateId, status }) =>
   useSelector(state =>
     selectIsOnline(state) && !status
-      ? selectUnsentRecords(state).filter(record => record.templateId === templateId).length
+      ? selectUnsentRecords(state).filter(
+          record => record.templateId === templateId,
+        ).length
       : 0,
   );
 
 const UnsentNotice = ({ count }) => {
   const { t } = useTranslation();
 
-  return <Notice tone="warning" icon="clock-outline" message={t('records.unsent', { count })} />;
+  return (
+    <Notice
+      tone="warning"
+      icon="clock-outline"
+      message={t('records.unsent', { count })}
+    />
+  );
 };
 
 export default UnsentNotice;

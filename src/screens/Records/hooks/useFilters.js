@@ -1,13 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
-import { selectUnsentRecords, selectViewableTemplates } from '../../../store/selectors/dataViews';
+import {
+  selectUnsentRecords,
+  selectViewableTemplates,
+} from '../../../store/selectors/dataViews';
 import { selectCachedSubmissions } from '../../../store/selectors/submissions';
 
-const NO_FILTERS = { from: undefined, to: undefined, authorId: undefined, status: undefined, bounds: undefined };
+const NO_FILTERS = {
+  from: undefined,
+  to: undefined,
+  authorId: undefined,
+  status: undefined,
+  bounds: undefined,
+};
 
 const selectDefaultTemplateId = state => {
-  const latest = selectUnsentRecords(state)[0] ?? selectCachedSubmissions(state)[0];
+  const latest =
+    selectUnsentRecords(state)[0] ?? selectCachedSubmissions(state)[0];
   return latest?.templateId ?? selectViewableTemplates(state)[0]?.id;
 };
 
@@ -17,8 +27,12 @@ const useFilters = params => {
   const defaultTemplateId = useSelector(selectDefaultTemplateId);
   // A later sync must not switch the template under the user.
   const [initialTemplateId] = useState(defaultTemplateId);
-  const templateId = params?.templateId ?? initialTemplateId ?? defaultTemplateId;
-  const filters = useMemo(() => ({ ...params, templateId }), [params, templateId]);
+  const templateId =
+    params?.templateId ?? initialTemplateId ?? defaultTemplateId;
+  const filters = useMemo(
+    () => ({ ...params, templateId }),
+    [params, templateId],
+  );
 
   return {
     filters,

@@ -15,7 +15,11 @@ const Segments = ({ segments }) => {
   const styles = useStyles();
 
   return segments.map(({ text, isMatch }, index) => (
-    <InlineText key={index} testID={isMatch ? 'search-match' : undefined} style={isMatch && styles.match}>
+    <InlineText
+      key={index}
+      testID={isMatch ? 'search-match' : undefined}
+      style={isMatch && styles.match}
+    >
       {text}
     </InlineText>
   ));
@@ -34,7 +38,10 @@ const SearchHitCard = ({ hit }) => {
         subtitle={
           <>
             <Segments segments={hit.authorSegments} />
-            {t('search.hitDetails', { form: hit.templateName, day: formatRelativeDay(hit.createdAt) })}
+            {t('search.hitDetails', {
+              form: hit.templateName,
+              day: formatRelativeDay(hit.createdAt),
+            })}
           </>
         }
         trailing={undefined}
@@ -60,9 +67,17 @@ const SearchHitCard = ({ hit }) => {
 };
 
 const useStyles = makeStyles(({ colors, spacing }) => ({
-  match: { fontFamily: FONTS.bold, color: colors.accent, backgroundColor: colors.accentTint },
+  match: {
+    fontFamily: FONTS.bold,
+    color: colors.accent,
+    backgroundColor: colors.accentTint,
+  },
   detail: { marginTop: spacing.sm },
-  excerpt: { paddingStart: spacing.sm, borderStartWidth: 3, borderColor: colors.border },
+  excerpt: {
+    paddingStart: spacing.sm,
+    borderStartWidth: 3,
+    borderColor: colors.border,
+  },
 }));
 
 export default memo(SearchHitCard);

@@ -29,7 +29,8 @@ const SearchResults = ({ queryText }) => {
 
   // While the next query loads, `data` holds the previous hits, which flicker less than a skeleton.
   const hitCount = query.data?.pages.flatMap(page => page.items).length ?? 0;
-  const visibleData = query.isFetching && hitCount > 0 ? query.data : query.currentData;
+  const visibleData =
+    query.isFetching && hitCount > 0 ? query.data : query.currentData;
 
   return (
     <PagedList

@@ -7,7 +7,10 @@ import LabelledInput from '../../../../components/inputs/LabelledInput';
 import { Row } from '../../../../components/Layout';
 import Sheet from '../../../../components/sheets/Sheet';
 import useSheet from '../../../../components/sheets/useSheet';
-import { clampDay, listRangePresets } from '../../../../domain/dataViews/dayRanges';
+import {
+  clampDay,
+  listRangePresets,
+} from '../../../../domain/dataViews/dayRanges';
 import { getDay } from '../../../../domain/days';
 import { formatDate } from '../../../../i18n/format';
 import { formatRange } from '../../../../i18n/formatDays';
@@ -21,7 +24,9 @@ const formatCustomRange = ({ from, to }, t) => {
   if (!from) {
     return t('records.dates.until', { date: formatDate(to) });
   }
-  return from === to ? formatDate(from) : formatRange(formatDate(from), formatDate(to));
+  return from === to
+    ? formatDate(from)
+    : formatRange(formatDate(from), formatDate(to));
 };
 
 const DayInput = ({ label, day, onChange }) => (
@@ -42,7 +47,9 @@ const DateFilter = ({ from, to, onChange }) => {
   const { t } = useTranslation();
   const sheet = useSheet();
   const presets = listRangePresets(useOrganisationToday());
-  const activeId = presets.find(preset => preset.from === from && preset.to === to)?.id;
+  const activeId = presets.find(
+    preset => preset.from === from && preset.to === to,
+  )?.id;
   const name = t('records.filters.dates');
 
   const selectPreset = range => {
@@ -54,11 +61,19 @@ const DateFilter = ({ from, to, onChange }) => {
     <>
       <FilterChip
         name={name}
-        label={activeId ? t(`records.dates.${activeId}`) : formatCustomRange({ from, to }, t)}
+        label={
+          activeId
+            ? t(`records.dates.${activeId}`)
+            : formatCustomRange({ from, to }, t)
+        }
         isSelected={Boolean(from || to)}
         onPress={sheet.open}
       />
-      <Sheet sheet={sheet} title={name} footer={<Button label={t('common.done')} onPress={sheet.close} />}>
+      <Sheet
+        sheet={sheet}
+        title={name}
+        footer={<Button label={t('common.done')} onPress={sheet.close} />}
+      >
         <Row role="radiogroup" aria-label={name} wrap gap="xs">
           {presets.map(({ id, ...range }) => (
             <Chip
@@ -74,12 +89,16 @@ const DateFilter = ({ from, to, onChange }) => {
         <DayInput
           label={t('records.dates.from')}
           day={from}
-          onChange={day => onChange({ from: day, to: to && clampDay(to, { from: day }) })}
+          onChange={day =>
+            onChange({ from: day, to: to && clampDay(to, { from: day }) })
+          }
         />
         <DayInput
           label={t('records.dates.to')}
           day={to}
-          onChange={day => onChange({ from: from && clampDay(from, { to: day }), to: day })}
+          onChange={day =>
+            onChange({ from: from && clampDay(from, { to: day }), to: day })
+          }
         />
       </Sheet>
     </>

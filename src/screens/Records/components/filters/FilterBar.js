@@ -12,28 +12,49 @@ import OptionFilter from './OptionFilter';
 
 const TemplateFilter = props => {
   const { t } = useTranslation();
-  const options = useSelector(selectViewableTemplates).map(({ id, name, status }) => ({
-    id,
-    label: name,
-    hint: status === 'archived' && t('records.filters.archived'),
-  }));
+  const options = useSelector(selectViewableTemplates).map(
+    ({ id, name, status }) => ({
+      id,
+      label: name,
+      hint: status === 'archived' && t('records.filters.archived'),
+    }),
+  );
 
-  return <OptionFilter name={t('records.filters.form')} options={options} {...props} />;
+  return (
+    <OptionFilter
+      name={t('records.filters.form')}
+      options={options}
+      {...props}
+    />
+  );
 };
 
 const AuthorFilter = props => {
   const { t } = useTranslation();
   const options = [
     { id: undefined, label: t('records.filters.anyAuthor') },
-    ...useSelector(selectDirectory).map(({ id, displayName }) => ({ id, label: displayName })),
+    ...useSelector(selectDirectory).map(({ id, displayName }) => ({
+      id,
+      label: displayName,
+    })),
   ];
 
-  return <OptionFilter name={t('records.filters.author')} options={options} {...props} />;
+  return (
+    <OptionFilter
+      name={t('records.filters.author')}
+      options={options}
+      {...props}
+    />
+  );
 };
 
 const StatusFilter = ({ canViewAll, ...props }) => {
   const { t } = useTranslation();
-  const statuses = ['synced', ...(canViewAll ? ['deleted'] : []), ...UNSENT_STATUSES];
+  const statuses = [
+    'synced',
+    ...(canViewAll ? ['deleted'] : []),
+    ...UNSENT_STATUSES,
+  ];
   const options = [
     { id: undefined, label: t('records.filters.anyStatus') },
     ...statuses.map(id => ({
@@ -43,7 +64,13 @@ const StatusFilter = ({ canViewAll, ...props }) => {
     })),
   ];
 
-  return <OptionFilter name={t('records.filters.status')} options={options} {...props} />;
+  return (
+    <OptionFilter
+      name={t('records.filters.status')}
+      options={options}
+      {...props}
+    />
+  );
 };
 
 const FilterBar = ({ filters, onChange }) => {
@@ -59,7 +86,10 @@ const FilterBar = ({ filters, onChange }) => {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.chips}
       >
-        <TemplateFilter value={filters.templateId} onChange={templateId => onChange({ templateId, bounds: undefined })} />
+        <TemplateFilter
+          value={filters.templateId}
+          onChange={templateId => onChange({ templateId, bounds: undefined })}
+        />
         {filters.bounds && (
           <FilterChip
             name={t('common.remove')}
@@ -71,15 +101,28 @@ const FilterBar = ({ filters, onChange }) => {
           />
         )}
         <DateFilter from={filters.from} to={filters.to} onChange={onChange} />
-        {canViewAll && <AuthorFilter value={filters.authorId} onChange={authorId => onChange({ authorId })} />}
-        <StatusFilter canViewAll={canViewAll} value={filters.status} onChange={status => onChange({ status })} />
+        {canViewAll && (
+          <AuthorFilter
+            value={filters.authorId}
+            onChange={authorId => onChange({ authorId })}
+          />
+        )}
+        <StatusFilter
+          canViewAll={canViewAll}
+          value={filters.status}
+          onChange={status => onChange({ status })}
+        />
       </ScrollView>
     </View>
   );
 };
 
 const useStyles = makeStyles(({ spacing }) => ({
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  chips: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+  },
 }));
 
 export default FilterBar;

@@ -9,7 +9,12 @@ const FilterChip = ({ name, label, ...props }) => {
 
   return (
     <Column style={styles.container}>
-      <Chip label={label} aria-label={formatPair(name, label)} trailingIcon="chevron-down" {...props} />
+      <Chip
+        label={label}
+        aria-label={formatPair(name, label)}
+        trailingIcon="chevron-down"
+        {...props}
+      />
     </Column>
   );
 };

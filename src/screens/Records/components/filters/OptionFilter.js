@@ -14,7 +14,13 @@ const OptionFilter = ({ name, options, value, onChange }) => {
         isSelected={value !== undefined}
         onPress={sheet.open}
       />
-      <OptionSheet sheet={sheet} title={name} options={options} selectedIds={[value]} onSelect={onChange} />
+      <OptionSheet
+        sheet={sheet}
+        title={name}
+        options={options}
+        selectedIds={[value]}
+        onSelect={onChange}
+      />
     </>
   );
 };

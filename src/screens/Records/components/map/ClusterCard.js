@@ -15,10 +15,18 @@ import RecordRow from '../RecordRow';
 import RetryNotice from '../RetryNotice';
 
 /** The newest submission of a tapped pin, and a link to the others. */
-const ClusterCard = ({ cluster: { count, bounds }, filters, onListArea, onClose }) => {
+const ClusterCard = ({
+  cluster: { count, bounds },
+  filters,
+  onListArea,
+  onClose,
+}) => {
   const { t } = useTranslation();
   const styles = useStyles();
-  const areaFilters = useMemo(() => ({ ...filters, bounds }), [filters, bounds]);
+  const areaFilters = useMemo(
+    () => ({ ...filters, bounds }),
+    [filters, bounds],
+  );
   const rows = useRows(areaFilters, { limit: 1 });
   const submission = rows.currentData?.pages[0].items[0];
 
@@ -26,11 +34,22 @@ const ClusterCard = ({ cluster: { count, bounds }, filters, onListArea, onClose 
     <Card style={styles.card}>
       <Row gap="xs" style={styles.header}>
         <Column fill>
-          <Text role="heading" variant="captionStrong" color="textMuted" aria-live="polite">
+          <Text
+            role="heading"
+            variant="captionStrong"
+            color="textMuted"
+            aria-live="polite"
+          >
             {t('records.map.countHere', { count, number: formatNumber(count) })}
           </Text>
         </Column>
-        {count > 1 && <Button variant="link" label={t('records.map.listAll')} onPress={() => onListArea(bounds)} />}
+        {count > 1 && (
+          <Button
+            variant="link"
+            label={t('records.map.listAll')}
+            onPress={() => onListArea(bounds)}
+          />
+        )}
         <IconButton icon="close" label={t('common.close')} onPress={onClose} />
       </Row>
       <Divider />

@@ -5,7 +5,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import IconButton from '../../../../components/IconButton';
 import { Column } from '../../../../components/Layout';
 import MarkerMap from '../../../../components/map/MarkerMap';
-import { expandRegion, fitClusters, getViewport, isExpandable, mergeOverlappingClusters } from '../../../../domain/dataViews/clusters';
+import {
+  expandRegion,
+  fitClusters,
+  getViewport,
+  isExpandable,
+  mergeOverlappingClusters,
+} from '../../../../domain/dataViews/clusters';
 import { makeStyles } from '../../../../theme';
 import { FLOATING_SHADOW } from '../../../../theme/tokens';
 import formatRecordCount from '../../formatRecordCount';
@@ -14,14 +20,18 @@ import RetryNotice from '../RetryNotice';
 import ClusterCard from './ClusterCard';
 import ClusterPin from './ClusterPin';
 
-const getClusterId = ({ count, bounds }) => [count, ...Object.values(bounds)].join();
+const getClusterId = ({ count, bounds }) =>
+  [count, ...Object.values(bounds)].join();
 
 /** The previous region's pins stay until the new ones have loaded. */
 const useVisibleClusters = ({ filters, region, size }) => {
   const visibleRegion = expandRegion(region, size);
   const query = useClusters(filters, getViewport(visibleRegion));
   const worldWidth = (size.width * 360) / visibleRegion.lngDelta;
-  const clusters = useMemo(() => mergeOverlappingClusters(query.data ?? [], worldWidth), [query.data, worldWidth]);
+  const clusters = useMemo(
+    () => mergeOverlappingClusters(query.data ?? [], worldWidth),
+    [query.data, worldWidth],
+  );
 
   return { query, clusters };
 };
@@ -46,16 +56,30 @@ const ClusterMap = ({ filters, overviewRegion, onListArea }) => {
     lat: cluster.lat,
     lng: cluster.lng,
     label: formatRecordCount(cluster.count),
-    content: <ClusterPin count={cluster.count} isSelected={getClusterId(cluster) === selectedId} />,
-    onPress: () => (isExpandable(cluster) ? showRegion(fitClusters([cluster])) : setSelectedCluster(cluster)),
+    content: (
+      <ClusterPin
+        count={cluster.count}
+        isSelected={getClusterId(cluster) === selectedId}
+      />
+    ),
+    onPress: () =>
+      isExpandable(cluster)
+        ? showRegion(fitClusters([cluster]))
+        : setSelectedCluster(cluster),
   });
 
   // A screen that another one covers may be laid out with no size.
-  const storeSize = ({ nativeEvent: { layout } }) => layout.width > 0 && layout.height > 0 && setSize(layout);
+  const storeSize = ({ nativeEvent: { layout } }) =>
+    layout.width > 0 && layout.height > 0 && setSize(layout);
 
   return (
     <Column fill onLayout={storeSize}>
-      <MarkerMap isInteractive region={region} markers={clusters.map(buildMarker)} onRegionChange={setRegion} />
+      <MarkerMap
+        isInteractive
+        region={region}
+        markers={clusters.map(buildMarker)}
+        onRegionChange={setRegion}
+      />
       <IconButton
         icon="fit-to-screen-outline"
         color="text"
@@ -67,7 +91,12 @@ const ClusterMap = ({ filters, overviewRegion, onListArea }) => {
       <View style={[styles.overlay, { marginBottom: insets.bottom }]}>
         <RetryNotice query={query} />
         {selectedCluster && (
-          <ClusterCard cluster={selectedCluster} filters={filters} onListArea={onListArea} onClose={() => setSelectedCluster(null)} />
+          <ClusterCard
+            cluster={selectedCluster}
+            filters={filters}
+            onListArea={onListArea}
+            onClose={() => setSelectedCluster(null)}
+          />
         )}
       </View>
     </Column>
@@ -83,7 +112,13 @@ const useStyles = makeStyles(({ colors, radii, spacing }) => ({
     backgroundColor: colors.surface,
     boxShadow: FLOATING_SHADOW,
   },
-  overlay: { position: 'absolute', start: spacing.md, end: spacing.md, bottom: spacing.md, gap: spacing.sm },
+  overlay: {
+    position: 'absolute',
+    start: spacing.md,
+    end: spacing.md,
+    bottom: spacing.md,
+    gap: spacing.sm,
+  },
 }));
 
 export default ClusterMap;

@@ -25,7 +25,12 @@ const ClusterPin = ({ count, isSelected }) => {
 };
 
 const useStyles = makeStyles(({ colors, radii, sizes, spacing }) => ({
-  target: { minWidth: sizes.touchTarget, height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
+  target: {
+    minWidth: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   pin: {
     minWidth: 40,
     height: 40,
@@ -37,7 +42,11 @@ const useStyles = makeStyles(({ colors, radii, sizes, spacing }) => ({
     borderRadius: radii.round,
     backgroundColor: colors.primary,
   },
-  selected: { minWidth: sizes.touchTarget, height: sizes.touchTarget, backgroundColor: colors.secondary },
+  selected: {
+    minWidth: sizes.touchTarget,
+    height: sizes.touchTarget,
+    backgroundColor: colors.secondary,
+  },
 }));
 
 export default ClusterPin;

@@ -12,16 +12,27 @@ const MapView = ({ filters, empty, onListArea }) => {
   const rowCount = useRowCount(filters);
   const overview = linkRefetch(useClusters(filters), rowCount);
   const noPositions = (
-    <EmptyState icon="map-marker-off-outline" title={t('records.map.emptyTitle')} message={t('records.map.emptyMessage')} />
+    <EmptyState
+      icon="map-marker-off-outline"
+      title={t('records.map.emptyTitle')}
+      message={t('records.map.emptyMessage')}
+    />
   );
 
   return (
     <QueryContent query={overview}>
       {clusters =>
         clusters.length > 0 ? (
-          <ClusterMap key={JSON.stringify(filters)} filters={filters} overviewRegion={fitClusters(clusters)} onListArea={onListArea} />
+          <ClusterMap
+            key={JSON.stringify(filters)}
+            filters={filters}
+            overviewRegion={fitClusters(clusters)}
+            onListArea={onListArea}
+          />
         ) : (
-          <ScrollView>{rowCount.currentData === 0 ? empty : noPositions}</ScrollView>
+          <ScrollView>
+            {rowCount.currentData === 0 ? empty : noPositions}
+          </ScrollView>
         )
       }
     </QueryContent>

@@ -6,11 +6,20 @@ const FixedCell = ({ grid, style, children }) => {
   const styles = useStyles();
   const layout = { width: grid.fixedWidth, marginRight: grid.skippedWidth };
 
-  return <Animated.View style={[styles.cell, layout, grid.fixedStyle, style]}>{children}</Animated.View>;
+  return (
+    <Animated.View style={[styles.cell, layout, grid.fixedStyle, style]}>
+      {children}
+    </Animated.View>
+  );
 };
 
 const useStyles = makeStyles(({ colors }) => ({
-  cell: { zIndex: 1, justifyContent: 'center', borderRightWidth: 2, borderColor: colors.border },
+  cell: {
+    zIndex: 1,
+    justifyContent: 'center',
+    borderRightWidth: 2,
+    borderColor: colors.border,
+  },
 }));
 
 export default FixedCell;

@@ -20,7 +20,9 @@ const TableBody = ({ query, submissions, layoutsByVersion, grid, empty }) => {
   if (submissions.length === 0) {
     return (
       <Animated.View style={[viewportStyle, styles.placeholder]}>
-        <QueryContent query={query}>{() => <ScrollView>{empty}</ScrollView>}</QueryContent>
+        <QueryContent query={query}>
+          {() => <ScrollView>{empty}</ScrollView>}
+        </QueryContent>
       </Animated.View>
     );
   }
@@ -30,12 +32,21 @@ const TableBody = ({ query, submissions, layoutsByVersion, grid, empty }) => {
       data={submissions}
       keyExtractor={submission => submission.id}
       renderItem={({ item }) => (
-        <TableRow submission={item} layout={layoutsByVersion.get(item.templateVersion)} grid={grid} />
+        <TableRow
+          submission={item}
+          layout={layoutsByVersion.get(item.templateVersion)}
+          grid={grid}
+        />
       )}
       ListFooterComponent={
         query.hasNextPage ? (
           <Animated.View style={[viewportStyle, styles.footer]}>
-            {query.isFetching && <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} />}
+            {query.isFetching && (
+              <ActivityIndicator
+                aria-label={t('common.loading')}
+                color={colors.accent}
+              />
+            )}
             <RetryNotice query={{ ...query, refetch: query.fetchNextPage }} />
           </Animated.View>
         ) : null

@@ -33,7 +33,9 @@ const HeaderCell = ({ column, width, height, sort, onSort }) => {
     <Touchable
       aria-label={t(`records.table.${sortState}`, { label })}
       disabled={!column.isSortable}
-      onPress={() => onSort({ sortBy: column.id, isDescending: sortState === 'ascending' })}
+      onPress={() =>
+        onSort({ sortBy: column.id, isDescending: sortState === 'ascending' })
+      }
       style={[styles.cell, { width, height }]}
     >
       <Text
@@ -45,7 +47,11 @@ const HeaderCell = ({ column, width, height, sort, onSort }) => {
       >
         {label}
       </Text>
-      <Icon name={SORT_ICONS[sortState]} size={16} color={isActive ? 'accent' : 'textMuted'} />
+      <Icon
+        name={SORT_ICONS[sortState]}
+        size={16}
+        color={isActive ? 'accent' : 'textMuted'}
+      />
     </Touchable>
   );
 };
@@ -60,7 +66,12 @@ const TableHeader = ({ grid, sort, onSort }) => {
         <HeaderCell column={grid.fixedColumn} {...cellProps} />
       </FixedCell>
       {grid.mountedColumns.map(column => (
-        <HeaderCell key={column.id} column={column} width={grid.columnWidth} {...cellProps} />
+        <HeaderCell
+          key={column.id}
+          column={column}
+          width={grid.columnWidth}
+          {...cellProps}
+        />
       ))}
     </Row>
   );
@@ -69,7 +80,13 @@ const TableHeader = ({ grid, sort, onSort }) => {
 const useStyles = makeStyles(({ colors, spacing }) => ({
   row: { borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.border },
   fill: { backgroundColor: colors.accentTint },
-  cell: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingStart: spacing.md, paddingEnd: spacing.xs },
+  cell: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingStart: spacing.md,
+    paddingEnd: spacing.xs,
+  },
   label: { flexShrink: 1 },
 }));
 

@@ -15,18 +15,29 @@ const TableRow = ({ submission, layout, grid }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const texts = useMemo(() => buildCellTexts(submission, layout), [submission, layout]);
+  const texts = useMemo(
+    () => buildCellTexts(submission, layout),
+    [submission, layout],
+  );
   const hasTag = hasStatusTag(submission);
 
   return (
     <Touchable
-      onPress={() => navigation.navigate(ROUTES.submissionDetail, { submissionId: submission.id })}
+      onPress={() =>
+        navigation.navigate(ROUTES.submissionDetail, {
+          submissionId: submission.id,
+        })
+      }
       // Android would otherwise show the covered cells through the pressed fixed cell.
       needsOffscreenAlphaCompositing
       style={[styles.row, { height: grid.rowHeight }]}
     >
       <FixedCell grid={grid} style={styles.title}>
-        <Text variant="captionStrong" numberOfLines={hasTag ? 1 : 2} maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}>
+        <Text
+          variant="captionStrong"
+          numberOfLines={hasTag ? 1 : 2}
+          maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
+        >
           {submission.title}
         </Text>
         {hasTag && <SubmissionStatusTag submission={submission} />}
@@ -48,9 +59,24 @@ const TableRow = ({ submission, layout, grid }) => {
 };
 
 const useStyles = makeStyles(({ colors, spacing }) => ({
-  row: { flexDirection: 'row', borderBottomWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
-  title: { alignItems: 'flex-start', gap: 2, paddingStart: spacing.md, paddingEnd: spacing.xs, backgroundColor: colors.surface },
-  cell: { alignSelf: 'center', paddingStart: spacing.md, paddingEnd: spacing.xs },
+  row: {
+    flexDirection: 'row',
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  title: {
+    alignItems: 'flex-start',
+    gap: 2,
+    paddingStart: spacing.md,
+    paddingEnd: spacing.xs,
+    backgroundColor: colors.surface,
+  },
+  cell: {
+    alignSelf: 'center',
+    paddingStart: spacing.md,
+    paddingEnd: spacing.xs,
+  },
 }));
 
 export default memo(TableRow);

@@ -10,7 +10,10 @@ export const getColumnLabel = ({ id, field, section }) => {
     return i18next.t(`records.table.columns.${id.slice(1)}`);
   }
   return section.repeatId
-    ? i18next.t('records.table.repeatedColumn', { question: field.label, section: section.header.label })
+    ? i18next.t('records.table.repeatedColumn', {
+        question: field.label,
+        section: section.header.label,
+      })
     : field.label;
 };
 
@@ -26,7 +29,10 @@ export const buildCellTexts = (submission, layout) => {
     ...withheldFieldIds.map(id => [id, i18next.t('submission.withheld')]),
   ]);
   if (score !== null) {
-    texts.set('$score', i18next.t('records.table.score', { score: formatNumber(score) }));
+    texts.set(
+      '$score',
+      i18next.t('records.table.score', { score: formatNumber(score) }),
+    );
   }
 
   for (const answer of layout ? listAnswers(layout, values) : []) {

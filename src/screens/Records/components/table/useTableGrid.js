@@ -17,7 +17,10 @@ const BLOCK_COLUMN_COUNT = 4;
 const useTableGrid = columns => {
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const scale = Math.min(Math.max(fontScale, 1), MAX_TABLE_FONT_SCALE);
-  const columnWidth = Math.max(COLUMN_WIDTH * scale, windowWidth / columns.length);
+  const columnWidth = Math.max(
+    COLUMN_WIDTH * scale,
+    windowWidth / columns.length,
+  );
   const [scrollX] = useState(() => new Animated.Value(0));
   const [blockIndex, setBlockIndex] = useState(0);
 
@@ -26,16 +29,25 @@ const useTableGrid = columns => {
       Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], {
         useNativeDriver: true,
         listener: ({ nativeEvent }) =>
-          setBlockIndex(Math.floor(nativeEvent.contentOffset.x / columnWidth / BLOCK_COLUMN_COUNT)),
+          setBlockIndex(
+            Math.floor(
+              nativeEvent.contentOffset.x / columnWidth / BLOCK_COLUMN_COUNT,
+            ),
+          ),
       }),
     [scrollX, columnWidth],
   );
 
   const grid = useMemo(() => {
     const [fixedColumn, ...scrollingColumns] = columns;
-    const fixedWidth = Math.min(columnWidth, windowWidth * MAX_FIXED_COLUMN_SHARE);
+    const fixedWidth = Math.min(
+      columnWidth,
+      windowWidth * MAX_FIXED_COLUMN_SHARE,
+    );
     const startIndex = Math.max(blockIndex - 1, 0) * BLOCK_COLUMN_COUNT;
-    const endIndex = (blockIndex + 2) * BLOCK_COLUMN_COUNT + Math.ceil(windowWidth / columnWidth);
+    const endIndex =
+      (blockIndex + 2) * BLOCK_COLUMN_COUNT +
+      Math.ceil(windowWidth / columnWidth);
 
     return {
       fixedColumn,
