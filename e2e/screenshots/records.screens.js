@@ -49,7 +49,7 @@ test('records offline and error', async ({
 
   await phone.goOffline();
   await captureScreen('records-offline');
-  await records.chooseFilter('Status', 'Failed');
+  await records.chooseFilter('Status', 'Not sent');
   await records.openView('Table');
   await captureScreen('records-no-matches');
 });

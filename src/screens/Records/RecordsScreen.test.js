@@ -26,7 +26,7 @@ test('shows a record that syncs while the list is open', async () => {
   expect(screen.getByText('1 record')).toBeOnTheScreen();
 });
 
-test('lists queued records but no drafts under the Queued status', async () => {
+test('lists queued records but no drafts for the queued status', async () => {
   const phone = await TestPhone.createSignedIn();
   await phone.submitDraft();
   phone.api.interceptRequests('POST /submissions', throwNetworkError);
@@ -35,7 +35,7 @@ test('lists queued records but no drafts under the Queued status', async () => {
   await openRecords(phone);
 
   await pressElement('Status, Any status');
-  await pressElement(/^Queued/, 'radio');
+  await pressElement(/^Waiting/, 'radio');
 
   expect(screen.getByText('Hilltop')).toBeOnTheScreen();
   expect(screen.getByText('1 record')).toBeOnTheScreen();

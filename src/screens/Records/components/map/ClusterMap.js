@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import IconButton from '../../../../components/IconButton';
 import { Column } from '../../../../components/Layout';
 import MarkerMap from '../../../../components/map/MarkerMap';
+import Tag from '../../../../components/Tag';
 import {
   expandRegion,
   fitClusters,
@@ -12,6 +13,7 @@ import {
   isExpandable,
   mergeOverlappingClusters,
 } from '../../../../domain/dataViews/clusters';
+import { formatNumber } from '../../../../i18n/format';
 import { makeStyles } from '../../../../theme';
 import { FLOATING_SHADOW } from '../../../../theme/tokens';
 import formatRecordCount from '../../formatRecordCount';
@@ -36,7 +38,7 @@ const useVisibleClusters = ({ filters, region, size }) => {
   return { query, clusters };
 };
 
-const ClusterMap = ({ filters, overviewRegion, onListArea }) => {
+const ClusterMap = ({ filters, overviewRegion, unmappedCount, onListArea }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -80,6 +82,16 @@ const ClusterMap = ({ filters, overviewRegion, onListArea }) => {
         markers={clusters.map(buildMarker)}
         onRegionChange={setRegion}
       />
+      {unmappedCount > 0 && (
+        <View style={styles.unmappedCount}>
+          <Tag
+            icon="map-marker-off-outline"
+            label={t('records.map.withoutPosition', {
+              number: formatNumber(unmappedCount),
+            })}
+          />
+        </View>
+      )}
       <IconButton
         icon="fit-to-screen-outline"
         color="text"
@@ -104,6 +116,7 @@ const ClusterMap = ({ filters, overviewRegion, onListArea }) => {
 };
 
 const useStyles = makeStyles(({ colors, radii, spacing }) => ({
+  unmappedCount: { position: 'absolute', top: spacing.md, start: spacing.lg },
   overviewButton: {
     position: 'absolute',
     top: spacing.md,

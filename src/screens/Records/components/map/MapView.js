@@ -6,6 +6,9 @@ import { fitClusters } from '../../../../domain/dataViews/clusters';
 import { linkRefetch, useClusters, useRowCount } from '../../hooks/viewQueries';
 import ClusterMap from './ClusterMap';
 
+const sumCounts = clusters =>
+  clusters.reduce((sum, { count }) => sum + count, 0);
+
 /** The map starts on the extent of all matching submissions, and again when the filters change. */
 const MapView = ({ filters, empty, onListArea }) => {
   const { t } = useTranslation();
@@ -27,6 +30,7 @@ const MapView = ({ filters, empty, onListArea }) => {
             key={JSON.stringify(filters)}
             filters={filters}
             overviewRegion={fitClusters(clusters)}
+            unmappedCount={(rowCount.currentData ?? 0) - sumCounts(clusters)}
             onListArea={onListArea}
           />
         ) : (
