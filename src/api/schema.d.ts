@@ -482,6 +482,103 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/data-views/rows": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * List View Rows
+         * @description With viewAll, sorting by a field that is personal in any version needs viewPersonalData.
+         */
+        post: operations["list_view_rows"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/data-views/count": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Count View Rows */
+        post: operations["count_view_rows"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/data-views/days": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * List Day Counts
+         * @description Counts one month's submissions per day in the organisation's time zone.
+         */
+        post: operations["list_day_counts"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/data-views/clusters": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * List Map Clusters
+         * @description Groups the positions in `viewport` on a grid, largest cluster first.
+         */
+        post: operations["list_map_clusters"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/data-views/versions": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * List View Versions
+         * @description Every published version, newest first. Their fields are the table's columns.
+         */
+        get: operations["list_view_versions"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/changes": {
         parameters: {
             query?: never;
@@ -1189,6 +1286,28 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/search": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Search Submissions
+         * @description Searches answers, option labels, places and authors, ignoring case and accents.
+         *
+         *     Hits are newest first. Personal answers are never searched.
+         */
+        get: operations["search_submissions"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/tasks": {
         parameters: {
             query?: never;
@@ -1639,6 +1758,13 @@ export interface components {
             /** Sha256 Cert Fingerprints */
             sha256_cert_fingerprints: string[];
         };
+        /** AnswerExcerpt */
+        AnswerExcerpt: {
+            /** Label */
+            label: string;
+            /** Segments */
+            segments: components["schemas"]["TextSegment"][];
+        };
         /** ApiKeyCreate */
         ApiKeyCreate: {
             /** Label */
@@ -1782,6 +1908,20 @@ export interface components {
              */
             type: "barcode";
         };
+        /**
+         * Bounds
+         * @description Includes its edges. `west` exceeds `east` when the area crosses the antimeridian.
+         */
+        Bounds: {
+            /** South */
+            south: number;
+            /** North */
+            north: number;
+            /** West */
+            west: number;
+            /** East */
+            east: number;
+        };
         /** BrandingOptions */
         BrandingOptions: {
             /** Timezones */
@@ -1872,6 +2012,46 @@ export interface components {
              */
             value: number | null;
         };
+        /**
+         * Cluster
+         * @description The submissions in one grid cell: their mean position and their extent.
+         */
+        Cluster: {
+            /** Count */
+            count: number;
+            /** Lat */
+            lat: number;
+            /** Lng */
+            lng: number;
+            bounds: components["schemas"]["Bounds"];
+        };
+        /** ClusterQuery */
+        ClusterQuery: {
+            /**
+             * Templateid
+             * Format: uuid
+             */
+            templateId: string;
+            /** Authorid */
+            authorId?: string | null;
+            /** From */
+            from?: string | null;
+            /** To */
+            to?: string | null;
+            /** Status */
+            status?: ("synced" | "deleted") | null;
+            /** @description Selects submissions by position. */
+            bounds?: components["schemas"]["Bounds"] | null;
+            /**
+             * @default {
+             *       "south": -90,
+             *       "north": 90,
+             *       "west": -180,
+             *       "east": 180
+             *     }
+             */
+            viewport: components["schemas"]["Bounds"];
+        };
         /** ConditionRule */
         ConditionRule: {
             /** Fieldid */
@@ -1955,6 +2135,40 @@ export interface components {
              * @enum {string}
              */
             type: "dateTime";
+        };
+        /** DayCount */
+        DayCount: {
+            /** Count */
+            count: number;
+            /**
+             * Day
+             * Format: date
+             */
+            day: string;
+        };
+        /** DayCountQuery */
+        DayCountQuery: {
+            /**
+             * Templateid
+             * Format: uuid
+             */
+            templateId: string;
+            /** Authorid */
+            authorId?: string | null;
+            /** From */
+            from?: string | null;
+            /** To */
+            to?: string | null;
+            /** Status */
+            status?: ("synced" | "deleted") | null;
+            /** @description Selects submissions by position. */
+            bounds?: components["schemas"]["Bounds"] | null;
+            /**
+             * Month
+             * Format: date
+             * @description Any day of the month to count.
+             */
+            month: string;
         };
         /** DecimalField */
         DecimalField: {
@@ -2670,6 +2884,20 @@ export interface components {
             /** Nextcursor */
             nextCursor?: string | null;
         };
+        /** Page[Cluster] */
+        Page_Cluster_: {
+            /** Items */
+            items: components["schemas"]["Cluster"][];
+            /** Nextcursor */
+            nextCursor?: string | null;
+        };
+        /** Page[DayCount] */
+        Page_DayCount_: {
+            /** Items */
+            items: components["schemas"]["DayCount"][];
+            /** Nextcursor */
+            nextCursor?: string | null;
+        };
         /** Page[GroupRead] */
         Page_GroupRead_: {
             /** Items */
@@ -2740,6 +2968,13 @@ export interface components {
             /** Nextcursor */
             nextCursor?: string | null;
         };
+        /** Page[SearchHit] */
+        Page_SearchHit_: {
+            /** Items */
+            items: components["schemas"]["SearchHit"][];
+            /** Nextcursor */
+            nextCursor?: string | null;
+        };
         /** Page[SubmissionRead] */
         Page_SubmissionRead_: {
             /** Items */
@@ -2758,6 +2993,13 @@ export interface components {
         Page_TemplateSummary_: {
             /** Items */
             items: components["schemas"]["TemplateSummary"][];
+            /** Nextcursor */
+            nextCursor?: string | null;
+        };
+        /** Page[TemplateVersionRead] */
+        Page_TemplateVersionRead_: {
+            /** Items */
+            items: components["schemas"]["TemplateVersionRead"][];
             /** Nextcursor */
             nextCursor?: string | null;
         };
@@ -3360,6 +3602,85 @@ export interface components {
          * @enum {string}
          */
         Right: "fillForms" | "editOwnSynced" | "deleteOwnSynced" | "viewAll" | "viewPersonalData" | "planTasks" | "viewDashboards" | "runReports" | "buildForms" | "manageBranding" | "manageGroups" | "manageApi" | "erasePersonalData";
+        /** RowQuery */
+        RowQuery: {
+            /**
+             * Templateid
+             * Format: uuid
+             */
+            templateId: string;
+            /** Authorid */
+            authorId?: string | null;
+            /** From */
+            from?: string | null;
+            /** To */
+            to?: string | null;
+            /** Status */
+            status?: ("synced" | "deleted") | null;
+            /** @description Selects submissions by position. */
+            bounds?: components["schemas"]["Bounds"] | null;
+            /**
+             * Isdescending
+             * @default true
+             */
+            isDescending: boolean;
+            /**
+             * Limit
+             * @default 50
+             */
+            limit: number;
+            /** Cursor */
+            cursor?: string | null;
+            /**
+             * Sortby
+             * @description A built-in column or a field id.
+             * @default $createdAt
+             */
+            sortBy: ("$createdAt" | "$title" | "$author" | "$score") | string;
+        };
+        /** SearchHit */
+        SearchHit: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Templateid
+             * Format: uuid
+             */
+            templateId: string;
+            /** Templatename */
+            templateName: string;
+            /**
+             * Authorid
+             * Format: uuid
+             */
+            authorId: string;
+            /** Authorname */
+            authorName: string;
+            /** Title */
+            title: string;
+            /**
+             * Status
+             * @default synced
+             * @constant
+             */
+            status: "synced";
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /** Deletedat */
+            deletedAt: string | null;
+            /** Titlesegments */
+            titleSegments: components["schemas"]["TextSegment"][];
+            /** Authorsegments */
+            authorSegments: components["schemas"]["TextSegment"][];
+            /** Excerpts */
+            excerpts: components["schemas"]["AnswerExcerpt"][];
+        };
         /**
          * SectionField
          * @description Starts a section, which holds the fields up to the next section.
@@ -3586,6 +3907,11 @@ export interface components {
         SubmissionBatchResult: {
             /** Items */
             items: (components["schemas"]["WriteAcknowledgement"] | components["schemas"]["WriteRejection"])[];
+        };
+        /** SubmissionCount */
+        SubmissionCount: {
+            /** Count */
+            count: number;
         };
         /** SubmissionRead */
         SubmissionRead: {
@@ -4049,6 +4375,13 @@ export interface components {
              */
             type: "text";
         };
+        /** TextSegment */
+        TextSegment: {
+            /** Text */
+            text: string;
+            /** Ismatch */
+            isMatch: boolean;
+        };
         /** TimeField */
         TimeField: {
             /** Id */
@@ -4306,6 +4639,24 @@ export interface components {
              * @default false
              */
             isCameraOnly: boolean;
+        };
+        /** ViewFilters */
+        ViewFilters: {
+            /**
+             * Templateid
+             * Format: uuid
+             */
+            templateId: string;
+            /** Authorid */
+            authorId?: string | null;
+            /** From */
+            from?: string | null;
+            /** To */
+            to?: string | null;
+            /** Status */
+            status?: ("synced" | "deleted") | null;
+            /** @description Selects submissions by position. */
+            bounds?: components["schemas"]["Bounds"] | null;
         };
         /** VisibilityCondition */
         VisibilityCondition: {
@@ -4769,6 +5120,7 @@ export interface operations {
                 from?: string | null;
                 to?: string | null;
                 status?: ("synced" | "deleted") | null;
+                isDescending?: boolean;
                 limit?: number;
                 cursor?: string | null;
             };
@@ -5719,6 +6071,169 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["WidgetValues"];
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    list_view_rows: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["RowQuery"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_SubmissionRead_"];
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    count_view_rows: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ViewFilters"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SubmissionCount"];
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    list_day_counts: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["DayCountQuery"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_DayCount_"];
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    list_map_clusters: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ClusterQuery"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_Cluster_"];
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    list_view_versions: {
+        parameters: {
+            query: {
+                templateId: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_TemplateVersionRead_"];
                 };
             };
             /** @description The request was refused */
@@ -7207,6 +7722,45 @@ export interface operations {
                 };
                 content: {
                     "application/pdf": string;
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    search_submissions: {
+        parameters: {
+            query: {
+                templateId?: string | null;
+                authorId?: string | null;
+                from?: string | null;
+                to?: string | null;
+                status?: ("synced" | "deleted") | null;
+                /** @description Terms separated by whitespace. Each must match, and none is an operator. */
+                q: string;
+                limit?: number;
+                cursor?: string | null;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_SearchHit_"];
                 };
             };
             /** @description The request was refused */

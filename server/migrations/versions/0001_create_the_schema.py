@@ -9,6 +9,8 @@ down_revision = None
 
 
 def upgrade() -> None:
+    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
+    op.execute("CREATE EXTENSION IF NOT EXISTS btree_gin")
     op.create_table(
         "organisations",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -508,6 +510,13 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        "ix_submissions_data_views",
+        "submissions",
+        ["template_id", "created_at"],
+        unique=False,
+        postgresql_include=["org_id", "author_id", "deleted_at", "lat", "lng"],
+    )
+    op.create_index(
         op.f("ix_submissions_org_id_created_at_id"),
         "submissions",
         ["org_id", "created_at", "id"],
@@ -519,6 +528,28 @@ def upgrade() -> None:
         ["template_id", "created_at"],
         unique=False,
         postgresql_where=sa.text("has_personal_values"),
+    )
+    op.create_index(
+        "ix_submissions_search_characters",
+        "submissions",
+        [
+            "org_id",
+            sa.literal_column(
+                "string_to_array(regexp_replace(search_text, '[ a-z0-9]+', '', 'g'), NULL)"
+            ),
+        ],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"gin_pending_list_limit": 512},
+    )
+    op.create_index(
+        "ix_submissions_search_trigrams",
+        "submissions",
+        ["org_id", "search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 512},
     )
     op.create_index(
         op.f("ix_submissions_template_id_created_at_id"),
@@ -567,11 +598,29 @@ def downgrade() -> None:
     op.drop_table("submission_changes")
     op.drop_index(op.f("ix_submissions_template_id_created_at_id"), table_name="submissions")
     op.drop_index(
+        "ix_submissions_search_trigrams",
+        table_name="submissions",
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 512},
+    )
+    op.drop_index(
+        "ix_submissions_search_characters",
+        table_name="submissions",
+        postgresql_using="gin",
+        postgresql_with={"gin_pending_list_limit": 512},
+    )
+    op.drop_index(
         "ix_submissions_retention",
         table_name="submissions",
         postgresql_where=sa.text("has_personal_values"),
     )
     op.drop_index(op.f("ix_submissions_org_id_created_at_id"), table_name="submissions")
+    op.drop_index(
+        "ix_submissions_data_views",
+        table_name="submissions",
+        postgresql_include=["org_id", "author_id", "deleted_at", "lat", "lng"],
+    )
     op.drop_index(op.f("ix_submissions_author_id_created_at_id"), table_name="submissions")
     op.drop_table("submissions")
     op.drop_index(op.f("ix_report_schedules_next_run_at"), table_name="report_schedules")

@@ -10,7 +10,7 @@ from waypost.search.schemas import SearchHit, SearchQuery
 from waypost.search.terms import Term, parse_terms
 from waypost.submissions.filters import build_conditions
 from waypost.submissions.reading import (
-    CREATION_CURSOR,
+    SORT_KEY,
     Paging,
     creation_order,
     force_custom_plans,
@@ -42,7 +42,7 @@ async def search_submissions(
 
     conditions = build_conditions(principal, query)
     if query.cursor:
-        conditions.append(creation_order < decode_cursor(query.cursor, CREATION_CURSOR))
+        conditions.append(creation_order < decode_cursor(query.cursor, SORT_KEY))
 
     await force_custom_plans(session)
     is_match = await build_match_condition(session, org_id=principal.org_id, terms=terms)

@@ -32,7 +32,7 @@ CursorTime = Annotated[
 ]
 CreationKey = tuple[CursorTime, UUID]
 
-CREATION_CURSOR = TypeAdapter(CreationKey)
+SORT_KEY = TypeAdapter(CreationKey)
 creation_order = tuple_(submissions.c.created_at, submissions.c.id)
 OLDEST_FIRST = (submissions.c.created_at.asc(), submissions.c.id.asc())
 NEWEST_FIRST = (submissions.c.created_at.desc(), submissions.c.id.desc())
@@ -98,7 +98,7 @@ async def list_by_creation(
     order = NEWEST_FIRST if paging.is_descending else OLDEST_FIRST
     statement = SELECT_SUBMISSIONS.where(*conditions).order_by(*order).limit(paging.limit + 1)
     if paging.cursor:
-        key = decode_cursor(paging.cursor, CREATION_CURSOR)
+        key = decode_cursor(paging.cursor, SORT_KEY)
         follows_cursor = creation_order < key if paging.is_descending else creation_order > key
         statement = statement.where(follows_cursor)
 
