@@ -5,8 +5,8 @@ import os
 import socket
 import subprocess
 import sys
-from collections.abc import AsyncIterator, Iterator
-from contextlib import asynccontextmanager, contextmanager, suppress
+from collections.abc import AsyncIterator, Iterator, Mapping, Sequence
+from contextlib import AbstractContextManager, asynccontextmanager, contextmanager, suppress
 from pathlib import Path
 from typing import IO, NamedTuple
 
@@ -29,24 +29,34 @@ def find_free_port() -> int:
 
 
 @contextmanager
-def run_command(
-    settings: Settings, *arguments: str, log_file: IO | None = None
+def run_process(
+    command: Sequence[str],
+    *,
+    variables: Mapping[str, str] | None = None,
+    log_file: IO | None = None,
 ) -> Iterator[subprocess.Popen]:
-    """Run `python -m waypost` with `arguments` until the context exits."""
-    variables = {
-        name.upper(): str(value)
-        for name, value in settings.model_dump(exclude_defaults=True).items()
-    }
-    variables["SECRET_KEY"] = settings.secret_key.get_secret_value()
-    command = [sys.executable, "-m", "waypost", *arguments]
-
+    """Run `command` with additional environment `variables` until the context exits."""
+    environment = {**os.environ, **(variables or {})}
     with subprocess.Popen(
-        command, cwd=SERVER_DIRECTORY, env=os.environ | variables, stderr=log_file
+        command, cwd=SERVER_DIRECTORY, env=environment, stdout=log_file, stderr=log_file
     ) as process:
         try:
             yield process
         finally:
             process.terminate()
+
+
+def run_command(
+    settings: Settings, *arguments: str, log_file: IO | None = None
+) -> AbstractContextManager[subprocess.Popen]:
+    """Run `python -m waypost` with `arguments` until the context exits."""
+    variables = {
+        name.upper(): str(value)
+        for name, value in settings.model_dump(mode="json", exclude_defaults=True).items()
+    }
+    variables["SECRET_KEY"] = settings.secret_key.get_secret_value()
+    command = [sys.executable, "-m", "waypost", *arguments]
+    return run_process(command, variables=variables, log_file=log_file)
 
 
 async def wait_until_serving(process: subprocess.Popen, url: str) -> None:
