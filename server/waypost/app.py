@@ -33,7 +33,9 @@ from waypost.tasks.router import router as tasks_router
 from waypost.templates.router import router as templates_router
 from waypost.users.router import router as users_router
 
+# Routes are matched in order, so the most requested ones come first.
 ROUTERS = [
+    media_router,
     submissions_router,
     auth_router,
     health_router,
@@ -42,7 +44,6 @@ ROUTERS = [
     dashboards_router,
     data_views_router,
     integration_router,
-    media_router,
     notifications_router,
     passkeys_router,
     places_router,
@@ -74,6 +75,8 @@ def create_api() -> FastAPI:
         # Both documentation pages load scripts from a third-party CDN.
         docs_url=None,
         redoc_url=None,
+        # OpenTelemetry records query strings and exception messages, which can hold answers.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
     )
     add_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)

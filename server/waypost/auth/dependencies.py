@@ -24,8 +24,10 @@ async def get_bearer_token(credentials: BearerCredentials) -> str:
 BearerToken = Annotated[str, Depends(get_bearer_token)]
 
 
-async def get_current_principal(session: DatabaseSession, token: BearerToken) -> Principal:
-    return await authenticate_token(session, token=token)
+async def get_current_principal(
+    session: DatabaseSession, credentials: BearerCredentials
+) -> Principal:
+    return await authenticate_token(session, token=await get_bearer_token(credentials))
 
 
 CurrentPrincipal = Annotated[Principal, Depends(get_current_principal)]

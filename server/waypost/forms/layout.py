@@ -53,6 +53,7 @@ class FormLayout:
         self.fields_by_id = {field.id: field for field in fields}
         self.sections: list[Section] = []
         self.sections_by_field_id: dict[str, Section] = {}
+        self._repeat_ids_by_field_id: dict[str, str | None] = {}
 
         for field in fields:
             if isinstance(field, SectionField):
@@ -62,10 +63,10 @@ class FormLayout:
                 self.sections.append(Section(None, []))
             self.sections[-1].fields.append(field)
             self.sections_by_field_id[field.id] = self.sections[-1]
+            self._repeat_ids_by_field_id[field.id] = self.sections[-1].repeat_id
 
     def get_repeat_id(self, field_id: str) -> str | None:
-        section = self.sections_by_field_id.get(field_id)
-        return section.repeat_id if section else None
+        return self._repeat_ids_by_field_id.get(field_id)
 
     def get_dependency_ids(self, field: FieldDef) -> list[str]:
         """The ids of the fields that decide this field's visibility or value."""

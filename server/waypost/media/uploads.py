@@ -41,7 +41,8 @@ async def get_own_media(session: AsyncSession, *, author_id: UUID, media_id: UUI
 
 async def compare_and_set(session: AsyncSession, media: Media, **columns: object) -> bool:
     """Commit `columns`, unless another request changed received_bytes after `media` was read."""
-    connection = await session.connection()
+    # A single statement needs no BEGIN and COMMIT, which saves two round trips per part.
+    connection = await session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
     result = await connection.execute(
         UPDATE_AT_OFFSET, {"media_id": media.id, "offset": media.received_bytes, **columns}
     )
@@ -92,10 +93,6 @@ async def restart_upload(session: AsyncSession, file_store: FileStore, media: Me
 async def complete_upload(
     session: AsyncSession, file_store: FileStore, media: Media, part: bytes
 ) -> bool:
-    if media.part_keys:
-        # Assembling a video takes seconds, so the connection returns to the pool first.
-        await session.commit()
-
     try:
         content_type = await asyncio.to_thread(assemble_content, file_store, media, part)
     except FileNotFoundError:
@@ -124,6 +121,9 @@ async def receive_part(
     if end_offset > media.bytes:
         message = f"{end_offset=} exceeds the declared bytes={media.bytes} of media_id={media.id}"
         raise ApiError(413, "media_too_large", message)
+
+    # The connection returns to the pool, so that a slow file store delays no other request.
+    await session.commit()
 
     store_part = complete_upload if end_offset == media.bytes else append_part
     if await store_part(session, file_store, media, part):

@@ -21,7 +21,6 @@ from waypost.submissions.schemas import (
 )
 
 router = APIRouter(tags=["submissions"])
-router.include_router(media_router.router)
 
 
 @router.post("/submissions")
@@ -87,3 +86,6 @@ async def list_revisions(
     """Every accepted revision, most recently received first."""
     items = await reading.list_revisions(session, principal=principal, submission_id=submission_id)
     return Page(items=items)
+
+
+router.include_router(media_router.router)
