@@ -1,6 +1,7 @@
 """Operator commands: `python -m waypost --help`."""
 
 import asyncio
+import gc
 import json
 from collections.abc import Awaitable, Callable, Iterator
 from contextlib import contextmanager
@@ -63,12 +64,15 @@ def run_server(port: int = 8000, host: str = "127.0.0.1") -> None:
     settings = Settings()
     configure_logging()
     app = create_app(settings, SmtpMailer(settings), create_file_store(settings))
+    # Excludes the long-lived modules and schemas from every later garbage collection.
+    gc.freeze()
     # uvicorn's access log prints query strings, which can contain personal values.
     uvicorn.run(
         app,
         host=host,
         port=port,
         access_log=False,
+        log_config=None,
         log_level="warning",
         timeout_keep_alive=KEEP_ALIVE_SECONDS,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,

@@ -1,3 +1,4 @@
+import asyncio
 from typing import Literal
 
 from fastapi import APIRouter
@@ -5,6 +6,8 @@ from sqlalchemy import select
 
 from waypost.core.resources import DatabaseSession
 from waypost.core.schemas import ApiModel
+
+READINESS_TIMEOUT_SECONDS = 5
 
 router = APIRouter(tags=["health"])
 
@@ -22,5 +25,6 @@ async def get_health() -> HealthRead:
 @router.get("/ready")
 async def get_readiness(session: DatabaseSession) -> HealthRead:
     """Returns 503 while the database is unreachable."""
-    await session.execute(select(1))
+    async with asyncio.timeout(READINESS_TIMEOUT_SECONDS):
+        await session.execute(select(1))
     return HealthRead(status="ok")

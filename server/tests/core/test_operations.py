@@ -1,7 +1,10 @@
+import logging
+
 from httpx import ASGITransport, AsyncClient
 from structlog.testing import capture_logs
 
 from waypost.app import create_app
+from waypost.core.logs import LibraryLogHandler
 
 
 def create_client(app):
@@ -52,3 +55,14 @@ async def test_log_omits_the_message_of_an_unexpected_error(resources):
 
     assert entries[0]["error_type"] == "ValueError"
     assert "sam@example.com" not in str(entries)
+
+
+def test_library_log_omits_arguments_and_the_exception_message():
+    library_logger = logging.Logger("asyncio")
+    library_logger.addHandler(LibraryLogHandler())
+
+    with capture_logs() as entries:
+        library_logger.error("Task %s failed", "confidential", exc_info=ValueError("confidential"))
+
+    assert entries[0]["error_type"] == "ValueError"
+    assert "confidential" not in str(entries)

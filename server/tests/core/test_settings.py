@@ -1,7 +1,10 @@
 import pytest
 from pydantic import ValidationError
+from sqlalchemy import make_url, select
 
 from tests.stand_ins import build_settings
+from waypost.core.database import create_engine
+from waypost.core.settings import DatabaseSettings
 
 
 @pytest.mark.parametrize(
@@ -17,3 +20,12 @@ from tests.stand_ins import build_settings
 def test_unsafe_setting_is_refused(tmp_path, override):
     with pytest.raises(ValidationError, match=next(iter(override))):
         build_settings(database_url="postgresql:///waypost", storage_directory=tmp_path, **override)
+
+
+async def test_database_url_accepts_sslmode(settings):
+    url = make_url(settings.database_url).update_query_dict({"sslmode": "prefer"})
+    engine = create_engine(DatabaseSettings(database_url=url.render_as_string(hide_password=False)))
+
+    async with engine.connect() as connection:
+        assert await connection.scalar(select(1)) == 1
+    await engine.dispose()

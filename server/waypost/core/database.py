@@ -4,8 +4,9 @@ from datetime import datetime
 from typing import Any, ClassVar
 from uuid import UUID
 
-from sqlalchemy import DateTime, MetaData, Text, Uuid
+from sqlalchemy import AdaptedConnection, DateTime, MetaData, Text, Uuid, event
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
+from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
 
@@ -33,11 +34,22 @@ class Base(DeclarativeBase):
     }
 
 
+def reject_closed_connection(connection: AdaptedConnection, *_: object) -> None:
+    """Make the pool replace a connection that PostgreSQL closed, for example at a restart.
+
+    pool_pre_ping would do the same with three more round trips per request.
+    """
+    if connection.driver_connection.is_closed():
+        raise DisconnectionError
+
+
 def create_engine(settings: DatabaseSettings) -> AsyncEngine:
-    return create_async_engine(
+    engine = create_async_engine(
         settings.get_driver_url(),
         pool_size=POOL_SIZE,
         max_overflow=0,
         # Bound parameters contain answers, which must not appear in logged exceptions.
         hide_parameters=True,
     )
+    event.listen(engine.sync_engine, "checkout", reject_closed_connection)
+    return engine

@@ -3,6 +3,8 @@
 from http import HTTPStatus
 
 from asyncpg import OperatorInterventionError, TooManyConnectionsError
+from botocore.exceptions import ConnectionError as S3ConnectionError
+from botocore.exceptions import HTTPClientError as S3TransportError
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
@@ -19,6 +21,8 @@ UNAVAILABILITY_ERRORS = (
     PoolTimeoutError,
     OperatorInterventionError,
     TooManyConnectionsError,
+    S3ConnectionError,
+    S3TransportError,
 )
 
 

@@ -11,8 +11,18 @@ from typing import IO, Protocol, cast
 from urllib.request import url2pathname
 
 import boto3
+from botocore.config import Config
 
 from waypost.core.settings import Settings
+
+S3_CONFIG = Config(
+    # The defaults of 60 s and five attempts would block a thread for minutes during an outage.
+    connect_timeout=5,
+    read_timeout=20,
+    retries={"mode": "standard"},
+    # The largest size of asyncio's default thread pool.
+    max_pool_connections=32,
+)
 
 
 class FileStore(Protocol):
@@ -27,6 +37,14 @@ class FileStore(Protocol):
 
     def delete_directory(self, key: str) -> None:
         """Delete every file whose key starts with `key` and a slash."""
+
+
+def sync_directory(directory: Path) -> None:
+    descriptor = os.open(directory, os.O_RDONLY)
+    try:
+        os.fsync(descriptor)
+    finally:
+        os.close(descriptor)
 
 
 class DirectoryFileStore:
@@ -44,6 +62,8 @@ class DirectoryFileStore:
                 os.replace(temporary_file.name, path)
             finally:
                 Path(temporary_file.name).unlink(missing_ok=True)
+        # Without this, a power failure can undo the rename after the upload was acknowledged.
+        sync_directory(path.parent)
 
     def open_file(self, key: str, *, offset: int = 0) -> IO[bytes]:
         stream = (self.root / key).open("rb")
@@ -62,7 +82,7 @@ class S3FileStore:
     """Credentials and endpoint come from boto3's standard AWS_* environment variables."""
 
     def __init__(self, *, bucket: str, prefix: str) -> None:
-        self.client = boto3.client("s3")
+        self.client = boto3.client("s3", config=S3_CONFIG)
         self.bucket = bucket
         self.prefix = f"{prefix}/" if prefix else ""
 

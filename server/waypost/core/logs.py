@@ -19,7 +19,20 @@ REQUEST_ID_PATTERN = re.compile(r"[A-Za-z0-9_-]{1,64}")
 logger = structlog.get_logger()
 
 
+class LibraryLogHandler(logging.Handler):
+    """Writes the warnings and errors of uvicorn, asyncio and SQLAlchemy in the same format."""
+
+    def emit(self, record: logging.LogRecord) -> None:
+        # The arguments, and asyncio's further lines, can quote values.
+        event = str(record.msg).partition("\n")[0]
+        if record.exc_info and record.exc_info[1]:
+            log_error(event, record.exc_info[1], library=record.name)
+        else:
+            logger.log(record.levelno, event, library=record.name)
+
+
 def configure_logging(*, level: int = logging.INFO) -> None:
+    logging.basicConfig(level=logging.WARNING, handlers=[LibraryLogHandler()])
     structlog.configure(
         processors=[
             structlog.contextvars.merge_contextvars,

@@ -21,7 +21,10 @@ class DatabaseSettings(BaseSettings):
     database_url: str = Field(pattern=r"^postgres(ql)?(\+asyncpg)?://", repr=False)
 
     def get_driver_url(self) -> URL:
-        return make_url(self.database_url).set(drivername="postgresql+asyncpg")
+        url = make_url(self.database_url)
+        # asyncpg's name for PostgreSQL's standard `sslmode` parameter is `ssl`.
+        query = {"ssl" if name == "sslmode" else name: value for name, value in url.query.items()}
+        return url.set(drivername="postgresql+asyncpg", query=query)
 
 
 class Settings(DatabaseSettings):
