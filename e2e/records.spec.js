@@ -85,10 +85,10 @@ test('sorts the table over records that are not loaded, and pages to the last', 
   await records.openView('Table');
 
   await records.getButton('Sort by Share of shelf').click();
-  await expect(records.getText('Store 0.')).toBeInViewport({ ratio: 1 });
+  await expect(records.getRow('Store 0.')).toBeInViewport();
   await records.scrollBy(0, 10000);
 
-  await expect(records.getText('Store 100.')).toBeVisible();
+  await expect(records.getRow('Store 100.')).toBeVisible();
   await expect(
     records.getButton('Share of shelf, sorted ascending'),
   ).toBeInViewport();

@@ -9,7 +9,19 @@ from collections import defaultdict
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Uuid, and_, any_, literal, select, text
+from sqlalchemy import (
+    ColumnElement,
+    Select,
+    Subquery,
+    Uuid,
+    and_,
+    any_,
+    literal,
+    or_,
+    select,
+    text,
+    union,
+)
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -28,46 +40,58 @@ FORCE_BITMAP_SCAN = text("""
 """)
 
 
-async def build_match_condition(
+async def build_match_alternatives(
     session: AsyncSession, *, org_id: UUID, terms: Sequence[Term]
-) -> ColumnElement[bool]:
-    """Each term matches an answer or the author. Names are not indexed, because they change."""
+) -> list[ColumnElement[bool]]:
+    """Return one condition per way of dividing `terms` between the answers and the author's name.
+
+    Names are not part of search_text, because they change.
+    """
     authors = await session.execute(
         select(users.c.id, users.c.display_name).where(users.c.org_id == org_id)
     )
-    author_ids_by_term = defaultdict(list)
+    author_ids_by_terms = defaultdict(list)
     for author_id, name in authors:
-        for term in find_matching_terms(name, terms):
-            author_ids_by_term[term].append(author_id)
+        if name_terms := frozenset(find_matching_terms(name, terms)):
+            author_ids_by_terms[name_terms].append(author_id)
 
+    # With one "answer OR author" per term, the planner would read all of those authors' rows.
     conditions = {term: term.build_condition() for term in terms}
-    for term, author_ids in author_ids_by_term.items():
-        conditions[term] |= submissions.c.author_id == any_(literal(author_ids, ARRAY(Uuid)))
-    return and_(*conditions.values())
+    alternatives = [and_(*conditions.values())]
+    for name_terms, author_ids in author_ids_by_terms.items():
+        is_author = submissions.c.author_id == any_(literal(author_ids, ARRAY(Uuid)))
+        answer_conditions = [conditions[term] for term in terms if term not in name_terms]
+        alternatives.append(and_(is_author, *answer_conditions))
+    return alternatives
+
+
+def select_newest_ids(rows: Subquery, limit: int) -> Select[UUID]:
+    return select(rows.c.id).order_by(rows.c.created_at.desc(), rows.c.id.desc()).limit(limit)
 
 
 async def find_matching_ids(
     session: AsyncSession,
     *,
     conditions: Sequence[ColumnElement[bool]],
-    is_match: ColumnElement[bool],
+    alternatives: Sequence[ColumnElement[bool]],
     limit: int,
 ) -> Sequence[UUID]:
-    candidates = select(submissions.c.id).where(*conditions).order_by(*NEWEST_FIRST)
+    candidates = (
+        select(submissions.c.id, submissions.c.created_at)
+        .where(*conditions)
+        .order_by(*NEWEST_FIRST)
+    )
     recent = (
-        candidates.add_columns(submissions.c.created_at, is_match.label("is_match"))
+        candidates.add_columns(or_(*alternatives).label("is_match"))
         .limit(RECENT_ROW_COUNT)
         .subquery()
     )
-    result = await session.scalars(
-        select(recent.c.id)
-        .where(recent.c.is_match)
-        .order_by(recent.c.created_at.desc(), recent.c.id.desc())
-        .limit(limit)
-    )
-    recent_ids = result.all()
+    recent_matches = select_newest_ids(recent, limit).where(recent.c.is_match)
+    recent_ids = (await session.scalars(recent_matches)).all()
     if len(recent_ids) == limit:
         return recent_ids
 
     await session.execute(FORCE_BITMAP_SCAN)
-    return (await session.scalars(candidates.where(is_match).limit(limit))).all()
+    # Inside an OR, the planner does not intersect the author index with the trigram index.
+    branches = [candidates.where(alternative).limit(limit) for alternative in alternatives]
+    return (await session.scalars(select_newest_ids(union(*branches).subquery(), limit))).all()

@@ -5,7 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from waypost.core.paging import Page, decode_cursor
 from waypost.forms.layout import FormLayout
 from waypost.search.highlights import build_excerpts, build_segments, find_matching_terms
-from waypost.search.matching import build_match_condition, find_matching_ids
+from waypost.search.matching import build_match_alternatives, find_matching_ids
 from waypost.search.schemas import SearchHit, SearchQuery
 from waypost.search.terms import Term, parse_terms
 from waypost.submissions.filters import build_conditions
@@ -45,9 +45,9 @@ async def search_submissions(
         conditions.append(creation_order < decode_cursor(query.cursor, SORT_KEY))
 
     await force_custom_plans(session)
-    is_match = await build_match_condition(session, org_id=principal.org_id, terms=terms)
+    alternatives = await build_match_alternatives(session, org_id=principal.org_id, terms=terms)
     ids = await find_matching_ids(
-        session, conditions=conditions, is_match=is_match, limit=query.limit + 1
+        session, conditions=conditions, alternatives=alternatives, limit=query.limit + 1
     )
     page = await list_by_creation(
         session,

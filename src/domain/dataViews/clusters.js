@@ -8,6 +8,8 @@ const MIN_PIN_DISTANCE = 50;
 const VIEWPORT_MARGIN_FACTOR = 1.5;
 // GPS fixes at one site scatter by about this much.
 const MAX_SITE_SPAN_METERS = 150;
+const MAX_PAN_OFFSET_DEGREES = 20;
+const MIN_MAP_LATITUDE = -85;
 const WORLD_BOX = [-180, -90, 180, 90];
 
 const listCorners = ({ bounds }) => [
@@ -26,6 +28,16 @@ export const expandRegion = (region, { width, height }) => {
   const lngPerLat = width / height / Math.cos((region.lat * Math.PI) / 180);
   const latDelta = Math.max(region.latDelta, region.lngDelta / lngPerLat);
   return { ...region, latDelta, lngDelta: latDelta * lngPerLat };
+};
+
+/** Pans `region` until `position` is a quarter of the way down the map, clear of a bottom card. */
+export const panToPosition = (region, position, size) => {
+  const latOffset = Math.min(
+    expandRegion(region, size).latDelta / 4,
+    MAX_PAN_OFFSET_DEGREES,
+  );
+  const lat = Math.max(position.lat - latOffset, MIN_MAP_LATITUDE);
+  return { ...region, lat, lng: position.lng };
 };
 
 const wrapLongitude = lng => ((lng + 540) % 360) - 180;

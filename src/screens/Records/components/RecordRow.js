@@ -5,7 +5,7 @@ import { Row } from '../../../components/Layout';
 import SubmissionRow from '../../../components/submissions/SubmissionRow';
 import SubmissionStatusTag from '../../../components/submissions/SubmissionStatusTag';
 import Tag from '../../../components/Tag';
-import { formatNumber, formatTimestamp } from '../../../i18n/format';
+import { formatNumber, formatShortTimestamp } from '../../../i18n/format';
 import { makeStyles } from '../../../theme';
 
 /** Nearly every row is synced, so only the exceptions show their status. */
@@ -23,7 +23,7 @@ const RecordRow = ({ submission }) => {
       leading={<Avatar name={authorName} />}
       subtitle={t('records.byline', {
         author: authorName,
-        time: formatTimestamp(createdAt),
+        time: formatShortTimestamp(createdAt),
       })}
       trailing={undefined}
     >

@@ -12,6 +12,7 @@ import {
   getViewport,
   isExpandable,
   mergeOverlappingClusters,
+  panToPosition,
 } from '../../../../domain/dataViews/clusters';
 import { formatNumber } from '../../../../i18n/format';
 import { makeStyles } from '../../../../theme';
@@ -53,6 +54,11 @@ const ClusterMap = ({ filters, overviewRegion, unmappedCount, onListArea }) => {
     setRegion(nextRegion);
   };
 
+  const selectCluster = cluster => {
+    setSelectedCluster(cluster);
+    setRegion(panToPosition(region, cluster, size));
+  };
+
   const buildMarker = cluster => ({
     id: getClusterId(cluster),
     lat: cluster.lat,
@@ -67,7 +73,7 @@ const ClusterMap = ({ filters, overviewRegion, unmappedCount, onListArea }) => {
     onPress: () =>
       isExpandable(cluster)
         ? showRegion(fitClusters([cluster]))
-        : setSelectedCluster(cluster),
+        : selectCluster(cluster),
   });
 
   // A screen that another one covers may be laid out with no size.
