@@ -17,9 +17,15 @@ const TRANSFORMED_PACKAGES = [
   'uuid',
 ];
 
-module.exports = {
+const SCREEN_DIRECTORIES = [
+  'components',
+  'fields',
+  'navigation',
+  'screens',
+].map(name => `<rootDir>/src/${name}/`);
+
+const sharedConfig = {
   preset: '@react-native/jest-preset',
-  roots: ['<rootDir>/src', '<rootDir>/dev'],
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
@@ -28,6 +34,26 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/dev/testing/setup.js'],
   transformIgnorePatterns: [
     `node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+  ],
+};
+
+const buildScreenProject = platform => ({
+  ...sharedConfig,
+  displayName: platform,
+  roots: SCREEN_DIRECTORIES,
+  haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
+});
+
+module.exports = {
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: 'logic',
+      roots: ['<rootDir>/src', '<rootDir>/dev'],
+      testPathIgnorePatterns: SCREEN_DIRECTORIES,
+    },
+    buildScreenProject('android'),
+    buildScreenProject('ios'),
   ],
   testTimeout: 60000,
 };

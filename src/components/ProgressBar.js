@@ -16,6 +16,7 @@ const ProgressBar = ({ progress, label, color = 'accent' }) => {
 
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

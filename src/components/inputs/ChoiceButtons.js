@@ -29,7 +29,7 @@ const ChoiceButtons = ({ label, options, value, hasError, onChange }) => {
               variant="label"
               color={isSelected ? 'onPrimary' : 'text'}
               align="center"
-              style={!isSelected && styles.unselectedLabel}
+              style={[styles.label, !isSelected && styles.unselectedLabel]}
             >
               {option.label}
             </Text>
@@ -58,6 +58,7 @@ const useStyles = makeStyles(({ colors, radii, sizes, spacing }) => ({
   },
   invalid: { borderColor: colors.error },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
+  label: { flexShrink: 1 },
   // Reserves the width of the check mark, so that selecting does not resize the buttons.
   unselectedLabel: { marginHorizontal: 11 },
 }));

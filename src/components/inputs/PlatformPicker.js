@@ -31,7 +31,8 @@ const PlatformPicker = ({ label, options, value, onChange, ...boxProps }) => {
 
   const renderPicker = props => (
     <Picker
-      aria-label={label}
+      // The native pickers ignore aria-label.
+      accessibilityLabel={label}
       selectedValue={value ?? NO_SELECTION}
       onValueChange={optionId => onChange(optionId || null)}
       {...props}

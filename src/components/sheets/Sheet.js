@@ -1,13 +1,14 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
+import ActionSheet from 'react-native-actions-sheet';
 import { useReducedMotion } from 'react-native-reanimated';
 import { makeStyles, useTheme } from '../../theme';
 import IconButton from '../IconButton';
 import { Column, Row } from '../Layout';
 import Text from '../Text';
+import { SheetPanBlocker, SheetScrollView } from './SheetGestures';
 
-export { FlatList as SheetList } from 'react-native-actions-sheet';
+export { SheetList } from './SheetGestures';
 
 const BACKDROP_PROPS = { 'aria-hidden': true, focusable: false, tabIndex: -1 };
 
@@ -27,6 +28,18 @@ const OpenSheet = ({
   useEffect(() => {
     sheet.ref.current.show();
   }, [sheet.ref]);
+
+  const body = isScrollable ? (
+    <SheetScrollView
+      keyboardShouldPersistTaps="handled"
+      style={styles.body}
+      contentContainerStyle={styles.content}
+    >
+      {children}
+    </SheetScrollView>
+  ) : (
+    <Column style={[styles.body, styles.content]}>{children}</Column>
+  );
 
   return (
     <ActionSheet
@@ -57,16 +70,10 @@ const OpenSheet = ({
           onPress={sheet.close}
         />
       </Row>
-      {isScrollable ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          style={styles.body}
-          contentContainerStyle={styles.content}
-        >
-          {children}
-        </ScrollView>
+      {isDraggable ? (
+        body
       ) : (
-        <Column style={[styles.body, styles.content]}>{children}</Column>
+        <SheetPanBlocker style={styles.body}>{body}</SheetPanBlocker>
       )}
       {footer && (
         <Column gap="sm" style={styles.footer}>

@@ -1,5 +1,9 @@
 import { useMemo, useRef, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
+
+// UIKit finishes dismissing a modal some frames after its unmount. Closing its parent modal before
+// then dismisses only the sheet, and leaves the parent on screen without any content to close it.
+const DISMISSAL_DELAY_MS = Platform.OS === 'ios' ? 100 : 0;
 
 /** Controls one Sheet. `open(payload)` makes `payload` available until the sheet has closed. */
 const useSheet = () => {
@@ -26,7 +30,11 @@ const useSheet = () => {
         setState({ isOpen: false });
         closeResolvers.current
           .splice(0)
-          .forEach(resolve => requestAnimationFrame(() => resolve()));
+          .forEach(resolve =>
+            requestAnimationFrame(() =>
+              setTimeout(resolve, DISMISSAL_DELAY_MS),
+            ),
+          );
       },
     }),
     [],

@@ -42,6 +42,28 @@ const findContentType = headers =>
     ([name]) => name.toLowerCase() === 'content-type',
   )?.[1];
 
+const downloadToFile = ({ url, headers, toFile }) =>
+  new Promise((resolve, reject) => {
+    let contentType;
+    FileSystem.downloadFile({
+      fromUrl: url,
+      toFile,
+      headers,
+      cacheable: false,
+      connectionTimeout: DOWNLOAD_TIMEOUT_MS,
+      readTimeout: DOWNLOAD_TIMEOUT_MS,
+      begin: response => {
+        contentType = findContentType(response.headers);
+      },
+      // When iOS could resume an interrupted download, the library's promise never settles.
+      resumable: () =>
+        reject(new Error(`download of url=${url} was interrupted`)),
+    }).promise.then(
+      ({ statusCode }) => resolve({ status: statusCode, contentType }),
+      reject,
+    );
+  });
+
 /**
  * A `path` starts with "documents/" or "cache/". It is relative, because iOS moves the app's
  * container on each update. The system may empty the cache area at any time.
@@ -105,19 +127,6 @@ export default {
   getFreeBytes: async () => (await FileSystem.getFSInfo()).freeSpace,
 
   /** Resolves to `{ status, contentType }`. After a failure, `path` may hold a partial file. */
-  downloadFile: async ({ url, headers, path }) => {
-    let contentType;
-    const { statusCode } = await FileSystem.downloadFile({
-      fromUrl: url,
-      toFile: await prepareDestination(path),
-      headers,
-      cacheable: false,
-      connectionTimeout: DOWNLOAD_TIMEOUT_MS,
-      readTimeout: DOWNLOAD_TIMEOUT_MS,
-      begin: response => {
-        contentType = findContentType(response.headers);
-      },
-    }).promise;
-    return { status: statusCode, contentType };
-  },
+  downloadFile: async ({ url, headers, path }) =>
+    downloadToFile({ url, headers, toFile: await prepareDestination(path) }),
 };

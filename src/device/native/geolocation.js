@@ -25,6 +25,7 @@ const SERVICE_DISABLED_MESSAGES = [
 
 const watchers = new Set();
 let watchId = null;
+let isServiceDisabled = false;
 
 const reportPosition = ({ coords, timestamp, mocked }) => {
   // iOS marks an invalid coordinate with a negative accuracy.
@@ -43,18 +44,20 @@ const reportPosition = ({ coords, timestamp, mocked }) => {
 
 const reportError = error => {
   if (SERVICE_DISABLED_MESSAGES.includes(error.message)) {
+    isServiceDisabled = true;
     watchers.forEach(watcher => watcher.onServiceDisabled());
   }
 };
 
 // All watchers share one watch, because the library gives overlapping watches the same id.
-// It is restarted for a new watcher, because a disabled service is reported only at the start.
 const restartWatch = () => {
+  isServiceDisabled = false;
   Geolocation.clearWatch(watchId);
-  watchId =
-    watchers.size > 0
-      ? Geolocation.watchPosition(reportPosition, reportError, WATCH_OPTIONS)
-      : null;
+  watchId = Geolocation.watchPosition(
+    reportPosition,
+    reportError,
+    WATCH_OPTIONS,
+  );
 };
 
 export default {
@@ -64,10 +67,17 @@ export default {
    */
   watchPosition: watcher => {
     watchers.add(watcher);
-    restartWatch();
+    // Android starts a watch asynchronously, and one that is cleared before then keeps the GPS
+    // on for good. So only a watch that failed to start is restarted.
+    if (watchers.size === 1 || isServiceDisabled) {
+      restartWatch();
+    }
+
     return () => {
       watchers.delete(watcher);
-      restartWatch();
+      if (watchers.size === 0) {
+        Geolocation.clearWatch(watchId);
+      }
     };
   },
 

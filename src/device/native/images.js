@@ -22,22 +22,24 @@ const applyExifOrientation = async (image, path) => {
   return isMirrored ? rotated.mirrorHorizontallyAsync() : rotated;
 };
 
+/** The result is upright, has no metadata, and is at most `maxSide` pixels on its long side. */
+const resizeImage = async (uri, maxSide) => {
+  const path = convertUriToPath(uri);
+  const image = await Images.loadFromFileAsync(path);
+  const { width, height } = limitImageSize(image, maxSide);
+  const resized = await image.resizeAsync(width, height);
+
+  // UIImage applies the EXIF orientation when it draws. Android's BitmapFactory ignores it.
+  return saveJpeg(
+    Platform.OS === 'android'
+      ? await applyExifOrientation(resized, path)
+      : resized,
+  );
+};
+
 /** Each function takes file URIs and resolves to the URI of a new temporary JPEG. */
 export default {
-  /** The result is upright, has no metadata, and is at most `maxSide` pixels on its long side. */
-  resizeImage: async (uri, maxSide) => {
-    const path = convertUriToPath(uri);
-    const image = await Images.loadFromFileAsync(path);
-    const { width, height } = limitImageSize(image, maxSide);
-    const resized = await image.resizeAsync(width, height);
-
-    // UIImage applies the EXIF orientation when it draws. Android's BitmapFactory ignores it.
-    return saveJpeg(
-      Platform.OS === 'android'
-        ? await applyExifOrientation(resized, path)
-        : resized,
-    );
-  },
+  resizeImage,
 
   /** Stretches the transparent image at `overlayUri` over the image at `uri`. */
   overlayImage: async (uri, overlayUri) => {
@@ -59,6 +61,7 @@ export default {
       maxWidth: maxSide,
       maxHeight: maxSide,
     });
-    return isIos ? `file://${path}` : path;
+    // On iOS it also ignores maxWidth and maxHeight for a local file.
+    return isIos ? resizeImage(path, maxSide) : path;
   },
 };

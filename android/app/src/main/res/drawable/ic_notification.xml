@@ -5,7 +5,5 @@
     android:height="24dp"
     android:viewportWidth="24"
     android:viewportHeight="24">
-    <path
-        android:fillColor="#FFFFFFFF"
-        android:pathData="M11,2h2v2h6l3,3l-3,3h-6v10h3v2H8v-2h3v-4H5l-3,-3l3,-3h6z" />
+    <path android:fillColor="#FFFFFF" android:pathData="@string/signpost_path" />
 </vector>
