@@ -7,6 +7,7 @@ import appConfig from './app.json';
 import { resolveApiBaseUrl } from './src/api/baseUrl';
 import device from './src/device/native';
 import { createAppStore } from './src/store/createAppStore';
+import { watchThemeMode } from './src/store/preferencesSlice';
 import { clearNotificationsIfSignedOut } from './src/sync/notifications/localNotifications';
 import { syncInBackground } from './src/sync/triggers';
 
@@ -15,6 +16,7 @@ const apiBaseUrl = resolveApiBaseUrl({
   isDebugBuild: __DEV__,
 });
 const store = createAppStore({ device, apiBaseUrl });
+watchThemeMode(store, device.appearance.setThemeMode);
 
 const Root = () => <App device={device} store={store} />;
 

@@ -1,6 +1,6 @@
 import Svg, { Line } from 'react-native-svg';
 import { useTheme } from '../../theme';
-import { Row } from '../Layout';
+import { Column, Row } from '../Layout';
 import Text from '../Text';
 
 export const TargetLine = props => (
@@ -17,8 +17,10 @@ export const TargetLegend = ({ label }) => (
     <Svg width={23} height={2}>
       <TargetLine x1={0} x2={23} y1={1} y2={1} />
     </Svg>
-    <Text variant="caption" color="textMuted">
-      {label}
-    </Text>
+    <Column fill>
+      <Text variant="caption" color="textMuted">
+        {label}
+      </Text>
+    </Column>
   </Row>
 );

@@ -1,15 +1,14 @@
 import moment from 'moment';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import DateTimeInput from '../../../components/inputs/DateTimeInput';
 import LabelledInput from '../../../components/inputs/LabelledInput';
 import { Row } from '../../../components/Layout';
 import { formatRelativeDay, formatTime } from '../../../i18n/format';
 
-const styles = StyleSheet.create({
-  date: { flexGrow: 100 },
-  time: { flexGrow: 1, minWidth: 108 },
-});
+const MIN_INPUT_WIDTH = 136;
+
+const styles = StyleSheet.create({ date: { flexGrow: 100 } });
 
 const combineDateAndTime = (date, time) =>
   moment(date)
@@ -21,6 +20,9 @@ const combineDateAndTime = (date, time) =>
 const TimestampInput = ({ name, value, error, onChange }) => {
   const { t } = useTranslation();
   const timestamp = new Date(value);
+  const { fontScale } = useWindowDimensions();
+  // Without a flexBasis, Yoga gives a box with a growing child the whole row.
+  const inputStyle = { flexGrow: 1, flexBasis: MIN_INPUT_WIDTH * fontScale };
 
   return (
     <LabelledInput label={t(`tasks.editor.${name}.label`)} error={error}>
@@ -32,7 +34,7 @@ const TimestampInput = ({ name, value, error, onChange }) => {
           text={formatRelativeDay(value)}
           hasError={Boolean(error)}
           onChange={date => onChange(combineDateAndTime(date, timestamp))}
-          style={styles.date}
+          style={[inputStyle, styles.date]}
         />
         <DateTimeInput
           mode="time"
@@ -41,7 +43,7 @@ const TimestampInput = ({ name, value, error, onChange }) => {
           text={formatTime(value)}
           hasError={Boolean(error)}
           onChange={time => onChange(combineDateAndTime(timestamp, time))}
-          style={styles.time}
+          style={inputStyle}
         />
       </Row>
     </LabelledInput>

@@ -70,12 +70,14 @@ const WidgetPreview = ({ definition, title }) => {
   return (
     <Column role="region" aria-label={label} gap="sm">
       <Row justify="space-between">
-        <Text variant="caption" color="textMuted">
-          {formatPair(
-            label,
-            t(`dashboards.periods.${definition.period ?? period}`),
-          )}
-        </Text>
+        <Column fill>
+          <Text variant="caption" color="textMuted">
+            {formatPair(
+              label,
+              t(`dashboards.periods.${definition.period ?? period}`),
+            )}
+          </Text>
+        </Column>
         <ActivityIndicator
           aria-hidden
           animating={query.isFetching}
