@@ -4,7 +4,7 @@ import Card from '../../../components/Card';
 import { Row } from '../../../components/Layout';
 import ListRow from '../../../components/ListRow';
 import Tag from '../../../components/Tag';
-import { formatTimestamp } from '../../../i18n/format';
+import { formatShortTimestamp } from '../../../i18n/format';
 import { ROUTES } from '../../../navigation/routes';
 import { useListReportSchedulesQuery } from '../../../store/endpoints/reports';
 import { useTheme } from '../../../theme';
@@ -34,7 +34,7 @@ const ScheduleCard = ({ schedule, onPress }) => {
               tone="accent"
               icon="repeat"
               label={t('reports.schedules.nextRun', {
-                time: formatTimestamp(schedule.nextRunAt),
+                time: formatShortTimestamp(schedule.nextRunAt),
               })}
             />
           ) : (
