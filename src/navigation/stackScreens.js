@@ -2,7 +2,6 @@ import admin from '../screens/Admin';
 import apiKeys from '../screens/ApiKeys';
 import branding from '../screens/Branding';
 import calendar from '../screens/Calendar';
-import capture from '../screens/Capture';
 import dashboards from '../screens/Dashboards';
 import formEditor from '../screens/FormEditor';
 import formFill from '../screens/FormFill';
@@ -27,7 +26,6 @@ export const STACK_SCREENS = {
   ...apiKeys,
   ...branding,
   ...calendar,
-  ...capture,
   ...dashboards,
   ...formEditor,
   ...formFill,

@@ -6,6 +6,11 @@ from tests.passkeys.authenticator import Authenticator
 from waypost.core.clock import get_now
 
 PLACE_BODY = {"name": "Mill Lane", "lat": 51.45, "lng": -2.6}
+LAYOUT_BODY = {"name": "Short", "columns": [{"key": "field:store"}]}
+
+
+def build_schedule_body(template_id):
+    return {"templateId": template_id, "format": "xlsx", "frequency": "daily", "isActive": False}
 
 
 def build_widget_body(template_id):
@@ -39,15 +44,28 @@ async def create_entities(tenant):
         "start": "2030-01-01T09:00:00Z",
         "end": "2030-01-01T10:00:00Z",
     }
+    report_body = {
+        "templateId": template["id"],
+        "format": "xlsx",
+        "from": "2020-01-01",
+        "to": "2099-01-01",
+    }
 
     return {
         "api_key_id": await create_row(admin, "/api-keys", {"label": "BI", "rights": ["viewAll"]}),
         "export_id": await create_row(admin, "/privacy/exports", {"contact": "sam@example.com"}),
         "group_id": str(tenant.group_ids["Managers"]),
+        "layout_id": await create_row(
+            admin, "/report-layouts", LAYOUT_BODY | {"templateId": template["id"]}
+        ),
         "media_id": media["id"],
         "passkey_id": await create_passkey(admin),
         "photo_id": profile["photoUrl"].rpartition("/")[2],
         "place_id": await create_row(admin, "/places", PLACE_BODY),
+        "report_id": await create_row(admin, "/reports", report_body),
+        "schedule_id": await create_row(
+            admin, "/report-schedules", build_schedule_body(template["id"])
+        ),
         "submission_id": media["submissionId"],
         "task_id": await create_row(admin, "/tasks", task_body),
         "template_id": template["id"],
@@ -67,6 +85,8 @@ def build_request_options(route, ids):
         "PUT /media/{media_id}/content": {"content": b"part", "params": {"offset": 0}},
         "PUT /media/{media_id}/thumbnail": {"content": build_jpeg()},
         "PUT /places/{place_id}": {"json": PLACE_BODY},
+        "PUT /report-layouts/{layout_id}": {"json": LAYOUT_BODY},
+        "PUT /report-schedules/{schedule_id}": {"json": build_schedule_body(ids["template_id"])},
         "PUT /submissions/{submission_id}": {"json": write},
         "PUT /templates/{template_id}": {"json": {"name": "Renamed"}},
     }

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { FormProvider, useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import Card from '../../../components/Card';
-import FormTextInput from '../../../components/people/FormTextInput';
+import FormTextInput from '../../../components/inputs/FormTextInput';
 import QueryContent from '../../../components/states/QueryContent';
 import {
   buildEditableColumns,

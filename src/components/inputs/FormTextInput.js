@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
-import LabelledInput from '../inputs/LabelledInput';
-import TextInput from '../inputs/TextInput';
+import LabelledInput from './LabelledInput';
+import TextInput from './TextInput';
 
 /** A labelled TextInput for the react-hook-form value called `name`. */
 const FormTextInput = ({ control, name, validate, label, hint, ...props }) => {
