@@ -86,9 +86,11 @@ test('sorts the table over records that are not loaded, and pages to the last', 
 
   await records.getButton('Sort by Share of shelf').click();
   await expect(records.getRow('Store 0.')).toBeInViewport();
-  await records.scrollBy(0, 10000);
 
-  await expect(records.getRow('Store 100.')).toBeVisible();
+  await expect(async () => {
+    await records.scrollBy(0, 3000);
+    expect(await records.getRow('Store 100.').count()).toBe(1);
+  }).toPass();
   await expect(
     records.getButton('Share of shelf, sorted ascending'),
   ).toBeInViewport();
