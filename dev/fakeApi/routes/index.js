@@ -5,7 +5,6 @@ import notifications from './notifications';
 import organisation from './organisation';
 import people from './people';
 import places from './places';
-import privacy from './privacy';
 import records from './records';
 import reports from './reports';
 import submissions from './submissions';
@@ -21,7 +20,6 @@ export default {
   ...organisation,
   ...people,
   ...places,
-  ...privacy,
   ...records,
   ...reports,
   ...tasks,

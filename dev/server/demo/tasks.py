@@ -68,6 +68,7 @@ async def create_done_task(
         id=submission_id,
         taskId=task_id,
         createdAt=start.isoformat(),
+        consentedAt=start.isoformat(),
         updatedAt=start.isoformat(),
     )
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { isEmailAddress } from '../../domain/forms/fieldRules/text';
 import { isOptionalPhoneNumber, MAX_NAME_LENGTH } from '../../domain/people';
 import { sanitizeText } from '../../domain/text';
-import FormTextInput from './FormTextInput';
+import FormTextInput from '../inputs/FormTextInput';
 
 export const NameInput = props => {
   const { t } = useTranslation();

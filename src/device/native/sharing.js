@@ -15,6 +15,7 @@ export default {
       url: await files.getUri(path),
       type: contentType,
       failOnCancel: false,
+      showAppsToView: true,
     });
   },
 };
