@@ -26,6 +26,9 @@ const CONTENT_TYPES = {
 export const advanceTime = (delayMs = 0) =>
   jest.advanceTimersByTimeAsync(delayMs);
 
+export const waitForDelay = delayMs =>
+  new Promise(resolve => setTimeout(resolve, delayMs));
+
 /** The app's real store, storage and sync on a fake device and the fake API. */
 export default class TestPhone {
   api = createFakeApi();
@@ -74,11 +77,15 @@ export default class TestPhone {
     await this.dispatch(startApp());
   }
 
-  async signIn({ email }) {
+  async submitSignInCode({ email }) {
     await this.dispatch(requestSignInCode(email));
     await this.dispatch(
       signInWithCode({ email, code: this.api.data.codesByEmail.get(email) }),
     );
+  }
+
+  async signIn(user) {
+    await this.submitSignInCode(user);
     await this.dispatch(syncNow());
   }
 

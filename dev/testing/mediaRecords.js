@@ -3,17 +3,16 @@ import { v4 as generateUuid } from 'uuid';
 import { buildField } from './builders';
 import TestPhone from './TestPhone';
 
-/** A signed-in phone whose template has the fields `store`, `photo` and `video`. */
+export const MEDIA_TEMPLATE = {
+  fields: [
+    buildField('store', 'text', { label: 'Store' }),
+    buildField('photo', 'photo', { label: 'Shelf photos' }),
+    buildField('video', 'video', { label: 'Aisle video' }),
+  ],
+};
+
 export const createMediaPhone = () =>
-  TestPhone.createSignedIn({
-    template: {
-      fields: [
-        buildField('store', 'text', { label: 'Store' }),
-        buildField('photo', 'photo', { label: 'Shelf photos' }),
-        buildField('video', 'video', { label: 'Aisle video' }),
-      ],
-    },
-  });
+  TestPhone.createSignedIn({ template: MEDIA_TEMPLATE });
 
 /** Captures a file of each size in `sizes`. Resolves to the `{ id, values }` of a new record. */
 export const captureMedia = async (

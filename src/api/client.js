@@ -61,7 +61,7 @@ export const fetchIfChanged = async (
     params,
     headers: etag ? { 'If-None-Match': etag } : {},
   });
-  if (response.status === NOT_MODIFIED) {
+  if (etag && response.status === NOT_MODIFIED) {
     return null;
   }
   return {

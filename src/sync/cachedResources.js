@@ -3,6 +3,7 @@ import { fetchDirectory } from '../api/directory';
 import { fetchOwnSubmissions } from '../api/submissions';
 import { fetchTemplates } from '../api/templates';
 import { isRejectedForAccess } from '../domain/queue';
+import { selectRecords } from '../store/queueSlice';
 import { cacheBranding } from './branding';
 import { applyErasures } from './erasures';
 import { NOTIFICATION_RESOURCES } from './notifications/resources';
@@ -48,8 +49,12 @@ export const CACHED_RESOURCES = [
     name: 'submissions',
     fetchEntry: fetchOwnSubmissions,
     cacheDependencies: async (scope, { items }) => {
-      await applyErasures(scope, items);
-      await cacheTemplateVersions(scope, items);
+      const records = selectRecords(scope.getState()).filter(
+        record => record.templateId,
+      );
+      await cacheTemplateVersions(scope, [...items, ...records]).finally(() =>
+        applyErasures(scope, items),
+      );
     },
   },
   { name: 'directory', fetchEntry: fetchDirectory },

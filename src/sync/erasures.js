@@ -11,21 +11,27 @@ export const applyErasures = (scope, submissions) =>
     const erasedIds = new Set(
       submissions.filter(({ erasedAt }) => erasedAt).map(({ id }) => id),
     );
-    const records = selectRecords(state).filter(
-      record =>
-        !record.isErased &&
-        (erasedIds.has(record.id) || record.errorCode === 'submission_erased'),
-    );
+    const isErased = record =>
+      erasedIds.has(record.id) ||
+      record.isErased ||
+      record.errorCode === 'submission_erased';
 
+    // An open form can save the values again, so every refresh checks them.
     return storeRecords(
       scope,
-      records.map(record => ({
-        ...record,
-        isErased: true,
-        values: removePersonalValues(
-          buildLayout(selectTemplateVersion(state, record).fields),
-          record.values,
-        ),
-      })),
+      selectRecords(state)
+        .filter(
+          record => isErased(record) && selectTemplateVersion(state, record),
+        )
+        .flatMap(record => {
+          const { fields } = selectTemplateVersion(state, record);
+          const values = removePersonalValues(
+            buildLayout(fields),
+            record.values,
+          );
+          return JSON.stringify(values) === JSON.stringify(record.values)
+            ? []
+            : [{ ...record, isErased: true, values }];
+        }),
     );
   });

@@ -4,25 +4,53 @@ import { selectCachedSubmission } from '../store/selectors/submissions';
 import { startSubmissionEdit } from './submissionChanges';
 import { refreshNow } from './synchronize';
 
-test('a refresh removes erased values from the cache and from a draft edit', async () => {
-  const phone = await TestPhone.createSignedIn({
+const VALUES = { contact: 'sam@example.com' };
+
+let phone;
+let submission;
+
+beforeEach(async () => {
+  phone = await TestPhone.createSignedIn({
     template: { fields: [buildField('contact', 'email')] },
   });
-  const id = await phone.submitDraft({
-    values: { contact: 'sam@example.com' },
-  });
-  await phone.dispatch(
-    startSubmissionEdit(phone.selectState(selectCachedSubmission, id)),
-  );
+  const id = await phone.submitDraft({ values: VALUES });
+  submission = phone.selectState(selectCachedSubmission, id);
   Object.assign(phone.api.data.submissionsById.get(id), {
     values: {},
     erasedAt: new Date().toISOString(),
   });
+});
+
+const getStoredEntries = () =>
+  phone.device.storage.getEntries(`waypost-user-${phone.user.id}`);
+
+const getStoredText = () => [...getStoredEntries().values()].join();
+
+test('a refresh removes erased values from the cache and from a draft edit', async () => {
+  await phone.dispatch(startSubmissionEdit(submission));
 
   await phone.dispatch(refreshNow());
 
-  const storedTexts = phone.device.storage
-    .getEntries(`waypost-user-${phone.user.id}`)
-    .values();
-  expect([...storedTexts].join()).not.toContain('sam@example.com');
+  expect(getStoredText()).not.toContain(VALUES.contact);
+});
+
+test('a refresh removes erased values that an open form saved again', async () => {
+  await phone.dispatch(startSubmissionEdit(submission));
+  await phone.dispatch(refreshNow());
+  await phone.saveDraft({ id: submission.id, values: VALUES });
+
+  await phone.dispatch(refreshNow());
+
+  expect(getStoredText()).not.toContain(VALUES.contact);
+});
+
+test('a refresh removes erased values whose template version was not cached', async () => {
+  await phone.dispatch(startSubmissionEdit(submission));
+  getStoredEntries().delete(`templateVersion/${submission.templateId}/1`);
+  phone.api.data.templates = [];
+  await phone.restartApp();
+
+  await phone.dispatch(refreshNow());
+
+  expect(getStoredText()).not.toContain(VALUES.contact);
 });

@@ -1,3 +1,4 @@
+import { selectCachedData } from '../store/cachesSlice';
 import {
   selectSessionStatus,
   sessionStatusChanged,
@@ -7,10 +8,13 @@ import { updateCache } from './caches';
 const changeStatus = async (scope, { from, to }) => {
   if (selectSessionStatus(scope.getState()) === from) {
     scope.dispatch(sessionStatusChanged({ status: to }));
-    // Stored, so that an offline restart does not bypass the licence screen.
-    await updateCache(scope, 'licence', () => ({
-      isExpired: to === 'licenceExpired',
-    }));
+  }
+
+  // Stored, so that an offline restart does not bypass the licence screen.
+  const isExpired = to === 'licenceExpired';
+  const storedLicence = selectCachedData(scope.getState(), 'licence');
+  if (Boolean(storedLicence?.isExpired) !== isExpired) {
+    await updateCache(scope, 'licence', () => ({ isExpired }));
   }
 };
 

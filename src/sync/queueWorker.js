@@ -35,6 +35,8 @@ const getIdleRecords = state =>
 /** Jobs run side by side, so a slow or failing record never delays another. */
 const createQueueWorker = scope => {
   const activeJobs = new Set();
+  // A record whose outcome could not be stored stays due, so its backoff is kept in memory.
+  const storageBackoffsByRevisionId = new Map();
   let retryTimer = null;
   scope.signal.addEventListener('abort', () => clearTimeout(retryTimer));
 
@@ -45,20 +47,37 @@ const createQueueWorker = scope => {
     }
   };
 
-  const executeJob = async job => {
-    // Jobs that end together all release their records before the first of them plans new jobs.
-    const storageErrorCode = await captureErrorCode(
-      runJob(scope, job).finally(() =>
-        scope.dispatch(jobFinished(job.records.map(record => record.id))),
+  const addStorageBackoff = ({ revisionId }) => {
+    const { failureCount = 0 } =
+      storageBackoffsByRevisionId.get(revisionId) ?? {};
+    const delay = RETRY_DELAYS_MS[failureCount] ?? RETRY_DELAYS_MS.at(-1);
+    storageBackoffsByRevisionId.set(revisionId, {
+      failureCount: failureCount + 1,
+      nextAttemptAt: Date.now() + delay,
+    });
+  };
+
+  const getDelay = (record, now) =>
+    Math.max(
+      getRetryDelay(record, now),
+      getRetryDelay(
+        storageBackoffsByRevisionId.get(record.revisionId) ?? {},
+        now,
       ),
     );
 
-    // A storage failure leaves the records due, so an immediate restart would loop.
-    if (storageErrorCode) {
-      scheduleRetry(RETRY_DELAYS_MS[0]);
-    } else {
-      startDueJobs();
-    }
+  const executeJob = async job => {
+    // Jobs that end together all release their records before the first of them plans new jobs.
+    await captureErrorCode(runJob(scope, job))
+      .then(storageErrorCode => {
+        if (storageErrorCode) {
+          job.records.forEach(addStorageBackoff);
+        }
+      })
+      .finally(() =>
+        scope.dispatch(jobFinished(job.records.map(record => record.id))),
+      );
+    startDueJobs();
   };
 
   const startDueJobs = () => {
@@ -68,7 +87,7 @@ const createQueueWorker = scope => {
 
     const now = Date.now();
     const records = getIdleRecords(scope.getState());
-    const delays = records.map(record => getRetryDelay(record, now));
+    const delays = records.map(record => getDelay(record, now));
     scheduleRetry(Math.min(...delays.filter(delay => delay > 0)));
 
     const jobs = planJobs(
@@ -87,6 +106,7 @@ const createQueueWorker = scope => {
   };
 
   return async () => {
+    storageBackoffsByRevisionId.clear();
     startDueJobs();
     while (activeJobs.size > 0) {
       await Promise.all(activeJobs);

@@ -8,6 +8,7 @@ import { storeCacheEntry, updateCache } from './caches';
 import { captureErrorCode } from './expectedErrors';
 import { markLicenceActive } from './licence';
 import { pruneMediaCache, selectListedMediaIds } from './media/mediaCache';
+import { processQueue } from './queueWorker';
 import { requeueRecords } from './records';
 
 const refreshResource = async (scope, resource) => {
@@ -62,6 +63,8 @@ const createRefresher = scope => {
       nextRefresh = null;
       const errorCode = await captureErrorCode(refreshResources(scope));
       scope.dispatch(refreshFinished({ errorCode }));
+      // A refresh can requeue failed records or end a licence pause.
+      processQueue(scope);
       return errorCode;
     });
     return nextRefresh;

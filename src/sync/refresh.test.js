@@ -87,3 +87,13 @@ test('removes a version that nothing uses', async () => {
     phone.selectState(selectTemplateVersion, phone.buildInput()),
   ).toBeUndefined();
 });
+
+test('reports a 304 to a request without an ETag as an unexpected response', async () => {
+  await phone.submitDraft();
+  phone.api.interceptRequests('GET /submissions', () => ({
+    status: 304,
+    data: '',
+  }));
+
+  expect(await phone.dispatch(refreshNow())).toBe('unexpected_response');
+});

@@ -11,6 +11,12 @@ import { markLicenceExpired } from './licence';
 import { readUserData, removeCachedUserData } from './userData';
 import { createUserScope } from './userScope';
 
+/** The credentials go last, because they tell the next start whose sign-out a kill interrupted. */
+const removeSessionData = async (device, storage) => {
+  await captureErrorCode(removeCachedUserData(storage));
+  await device.keychain.removeCredentials();
+};
+
 /** `errorCode` tells the sign-in screen why the session ended, if the user did not end it. */
 const endSession = errorCode => async (dispatch, getState, services) => {
   if (selectSessionStatus(getState()) === 'signedOut') {
@@ -21,8 +27,7 @@ const endSession = errorCode => async (dispatch, getState, services) => {
   await services.sessionMutex.runExclusive(async () => {
     const scope = services.userScope;
     await scope.close();
-    await services.device.keychain.removeCredentials();
-    await captureErrorCode(removeCachedUserData(scope.storage));
+    await removeSessionData(services.device, scope.storage);
     dispatch(userDataCleared());
   });
 };
@@ -56,8 +61,13 @@ const readStoredUser = async device => {
   }
   const storage = await openUserStorage(device, credentials.userId);
   const userData = await readUserData(storage);
-  // The iOS keychain outlives a reinstallation, but the database does not.
-  return userData.caches.session ? { ...credentials, storage, userData } : null;
+  if (userData.caches.session) {
+    return { ...credentials, storage, userData };
+  }
+
+  // Either a sign-out was interrupted, or the iOS keychain outlived a reinstallation.
+  await removeSessionData(device, storage);
+  return null;
 };
 
 /** Starts from storage alone, without a request. Does nothing once it has succeeded. */

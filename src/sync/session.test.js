@@ -113,3 +113,32 @@ test('a failed read stops the start instead of showing an empty app', async () =
 
   expect(phone.selectState(selectSessionStatus)).toBe('startFailed');
 });
+
+test('the next start completes a sign-out that a kill interrupted', async () => {
+  const { files, keychain } = phone.device;
+  const cachedPath = `cache/users/${phone.user.id}/media/photo.jpg`;
+  await files.moveFile(files.createTemporaryFile(), cachedPath);
+  jest.spyOn(files, 'removePath').mockReturnValueOnce(new Promise(() => {}));
+  phone.dispatch(signOut());
+  await advanceTime();
+
+  await phone.restartApp();
+
+  expect(await files.getUri(cachedPath)).toBeNull();
+  expect(await keychain.readCredentials()).toBeNull();
+});
+
+test('a renewal that met a full disk is stored by the next refresh', async () => {
+  phone.api.data.organisation.licenceStatus = 'expired';
+  await phone.dispatch(syncNow());
+  await advanceTime();
+  phone.api.data.organisation.licenceStatus = 'active';
+  phone.device.storage.isFull = true;
+  await phone.dispatch(syncNow());
+  phone.device.storage.isFull = false;
+
+  await phone.dispatch(syncNow());
+  await phone.restartApp();
+
+  expect(phone.selectState(selectSessionStatus)).toBe('signedIn');
+});

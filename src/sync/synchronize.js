@@ -6,7 +6,7 @@ import { requeueRecords } from './records';
 import { refreshCaches } from './refresh';
 import { createUserThunk } from './userScope';
 
-/** A refresh can requeue failed records or end a licence pause, so the queue runs after it. */
+/** Also waits for the records that the refresh requeued. */
 const refreshAndResume = async scope => {
   const errorCode = await refreshCaches(scope);
   await processQueue(scope);

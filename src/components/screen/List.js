@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../theme';
@@ -8,6 +9,25 @@ import usePullToRefresh from './usePullToRefresh';
 const getItemId = item => item.id;
 // FlashList would otherwise scroll a row that is added at the top out of view.
 const KEEP_SCROLL_OFFSET = { disabled: true };
+
+/** Drops a layout event for an index that the cell has left. FlashList throws on one after the list shrinks. */
+const ListCell = ({ index, onLayout, ...props }) => {
+  const currentIndexRef = useRef(null);
+  useLayoutEffect(() => {
+    currentIndexRef.current = index;
+    return () => {
+      currentIndexRef.current = null;
+    };
+  }, [index]);
+
+  const handleLayout = event => {
+    if (currentIndexRef.current === index) {
+      onLayout(event);
+    }
+  };
+
+  return <View {...props} onLayout={handleLayout} />;
+};
 
 /** A virtualised list of cards. `renderItem(item, index)` returns one; other props go to FlashList. */
 const List = ({
@@ -38,6 +58,7 @@ const List = ({
       renderItem={({ item, index }) => (
         <View style={itemStyle}>{renderItem(item, index)}</View>
       )}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={
         header ? <View style={itemStyle}>{header}</View> : null
       }

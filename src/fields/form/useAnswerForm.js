@@ -36,6 +36,7 @@ const createAnswerForm = (form, layout) => {
       pendingImports.add(promise);
       return promise.finally(() => pendingImports.delete(promise));
     },
+    hasPendingImports: () => pendingImports.size > 0,
     /** Rejects if a pending import fails. */
     waitForImports: () => Promise.all(pendingImports),
     // react-hook-form also emits its values when an input mounts, which is not a change.

@@ -7,6 +7,7 @@ import { selectUploadableMedia } from '../../store/selectors/media';
 import { storeMediaEntries } from '../media/localMedia';
 import { buildMediaRejection, isFileError } from '../media/mediaErrors';
 import { uploadFile } from '../media/uploadFile';
+import { waitWithTimeout } from '../waitWithTimeout';
 import { runWriteRequest } from './runJob';
 
 const MAX_BATCH_FILE_COUNT = 50;
@@ -137,15 +138,6 @@ const startBatch = (scope, batch, batchIndex) => {
   );
   return { recordUploads, completion: Promise.allSettled(recordUploads) };
 };
-
-const waitWithTimeout = (promise, timeoutMs) =>
-  new Promise(resolve => {
-    const timer = setTimeout(resolve, timeoutMs);
-    promise.then(() => {
-      clearTimeout(timer);
-      resolve();
-    });
-  });
 
 /** Each record has its own job. The first job of a batch starts the uploads of all. */
 export const planUploadJobs = (records, state) =>

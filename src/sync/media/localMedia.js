@@ -64,63 +64,76 @@ export const discardUnsavedMedia = createUserThunk((scope, submissionId) =>
   ),
 );
 
-const requireValidSize = (kind, bytes) => {
+const findSizeError = (kind, bytes) => {
   if (!bytes) {
-    throw new AppError('file_empty', `${kind} has bytes=${bytes}`);
+    return new AppError('file_empty', `${kind} has bytes=${bytes}`);
   }
   if (bytes > MAX_MEDIA_BYTES[kind]) {
-    throw new AppError(
+    return new AppError(
       `${kind}_too_large`,
       `bytes=${bytes} exceeds maxBytes=${MAX_MEDIA_BYTES[kind]}`,
     );
   }
+  return null;
 };
+
+/** Resolves to the new media's `id`, `localPath` and `thumbnailPath`. */
+const moveToMediaDirectory = async (scope, file) => {
+  const { kind, uri, thumbnailUri, contentType, fileName } = file;
+  const item = { mediaId: generateUuid(), contentType, fileName };
+  const directory = getMediaDirectory(scope.userId);
+  const moveFile = async (sourceUri, variant) => {
+    const path = `${directory}/${getMediaFileName({ item, kind, variant })}`;
+    await scope.storage.files.moveFile(sourceUri, path);
+    return path;
+  };
+
+  // The content moves last, so that a failure leaves it at `uri`.
+  const thumbnailPath = thumbnailUri
+    ? await moveFile(thumbnailUri, 'thumbnail')
+    : null;
+  const localPath = await moveFile(uri, 'content');
+  return { id: item.mediaId, localPath, thumbnailPath };
+};
+
+// Holds, by source URI, the files that were moved but have no entry yet.
+const createMovedFileMap = () => new Map();
 
 /**
  * Moves the temporary files `uri` and `thumbnailUri` (an optional JPEG) into the user's media
  * directory. Resolves to `{ mediaId, bytes, contentType }`, the start of an answer's item.
- * Rejects with `<kind>_too_large`, `file_empty` or `storage_write_failed`.
+ * Rejects with `<kind>_too_large` or `file_empty`, or with a storage error, after which
+ * the same `uri` can be stored again.
  */
-export const storeMedia = createUserThunk(
-  async (
-    scope,
-    { submissionId, kind, uri, thumbnailUri, contentType, fileName },
-  ) => {
-    const { files } = scope.storage;
-    const item = { mediaId: generateUuid(), contentType, fileName };
-    const directory = getMediaDirectory(scope.userId);
-    const getPath = variant =>
-      `${directory}/${getMediaFileName({ item, kind, variant })}`;
-    const paths = {
-      localPath: getPath('content'),
-      thumbnailPath: thumbnailUri ? getPath('thumbnail') : null,
-    };
+export const storeMedia = createUserThunk(async (scope, file) => {
+  const { submissionId, kind, uri, contentType } = file;
+  const { files } = scope.storage;
+  const movedFilesByUri = scope.getInstance(createMovedFileMap);
+  if (!movedFilesByUri.has(uri)) {
+    movedFilesByUri.set(uri, await moveToMediaDirectory(scope, file));
+  }
+  const movedFile = movedFilesByUri.get(uri);
 
-    try {
-      await files.moveFile(uri, paths.localPath);
-      if (thumbnailUri) {
-        await files.moveFile(thumbnailUri, paths.thumbnailPath);
-      }
-      const bytes = await files.getSize(paths.localPath);
-      requireValidSize(kind, bytes);
+  const bytes = await files.getSize(movedFile.localPath);
+  const sizeError = findSizeError(kind, bytes);
+  if (sizeError) {
+    movedFilesByUri.delete(uri);
+    await captureErrorCode(removeMediaFiles(scope, [movedFile]));
+    throw sizeError;
+  }
 
-      const media = {
-        id: item.mediaId,
-        submissionId,
-        kind,
-        contentType,
-        bytes,
-        sha256: await files.hashFile(paths.localPath),
-        ...paths,
-        receivedBytes: 0,
-        maxReceivedBytes: 0,
-        uploaded: false,
-      };
-      await scope.runExclusive(() => storeMediaEntries(scope, [media]));
-      return { mediaId: media.id, bytes, contentType };
-    } catch (error) {
-      await captureErrorCode(removeMediaFiles(scope, [paths]));
-      throw error;
-    }
-  },
-);
+  const media = {
+    ...movedFile,
+    submissionId,
+    kind,
+    contentType,
+    bytes,
+    sha256: await files.hashFile(movedFile.localPath),
+    receivedBytes: 0,
+    maxReceivedBytes: 0,
+    uploaded: false,
+  };
+  await scope.runExclusive(() => storeMediaEntries(scope, [media]));
+  movedFilesByUri.delete(uri);
+  return { mediaId: media.id, bytes, contentType };
+});

@@ -40,6 +40,20 @@ describe('unsent media', () => {
     },
   );
 
+  test('a recording can be stored again after a failed write', async () => {
+    const phone = await createMediaPhone();
+    const uri = phone.device.files.createTemporaryFile('video');
+    const storeVideo = () => phone.storeMedia({ kind: 'video', uri });
+    phone.device.storage.isFull = true;
+    await expect(storeVideo()).rejects.toMatchObject({
+      code: 'storage_write_failed',
+    });
+
+    phone.device.storage.isFull = false;
+
+    expect(await storeVideo()).toMatchObject({ bytes: 5 });
+  });
+
   test('is removed with its draft', async () => {
     const phone = await createMediaPhone();
     const id = await phone.saveDraft(await captureMedia(phone));

@@ -5,7 +5,7 @@ import {
   listStoredPaths,
 } from '../../../dev/testing/mediaRecords';
 import { advanceTime } from '../../../dev/testing/TestPhone';
-import { syncNow } from '../synchronize';
+import { sendDueRecords, syncNow } from '../synchronize';
 
 const buildRejectedRecord = code => ({
   status: 'failed',
@@ -55,8 +55,8 @@ test('keeps the record and its file when the type is refused', async () => {
   expect(listStoredPaths(phone, 'documents')).toHaveLength(1);
 });
 
-test('rejects only the record whose declared size is refused', async () => {
-  const phone = await createMediaPhone();
+/** Queues two records that share a declaration, which the server refuses because of the first. */
+const queueRefusedDeclaration = async phone => {
   await phone.setOnline(false);
   const refused = await captureMedia(phone);
   await phone.submitDraft(refused);
@@ -69,14 +69,35 @@ test('rejects only the record whose declared size is refused', async () => {
         })
       : respond(),
   );
-
   await phone.setOnline(true);
+  return { refusedId: refused.id, validId };
+};
+
+test('rejects only the record whose declared size is refused', async () => {
+  const phone = await createMediaPhone();
+  const { refusedId, validId } = await queueRefusedDeclaration(phone);
+
   await phone.dispatch(syncNow());
 
-  expect(phone.getRecord(refused.id)).toMatchObject(
+  expect(phone.getRecord(refusedId)).toMatchObject(
     buildRejectedRecord('media_too_large'),
   );
   expect(phone.api.data.submissionsById.has(validId)).toBe(true);
+});
+
+test('backs off while a full disk cannot store a refusal', async () => {
+  const phone = await createMediaPhone();
+  await queueRefusedDeclaration(phone);
+  phone.device.storage.isFull = true;
+  // Ends a loop without backoff, which would otherwise hang the test.
+  phone.store.subscribe(() => {
+    phone.device.storage.isFull = phone.api.countRequests('POST /media') < 100;
+  });
+
+  phone.dispatch(sendDueRecords());
+  await advanceTime(120000);
+
+  expect(phone.api.countRequests('POST /media')).toBeLessThanOrEqual(6);
 });
 
 test('rejects the field whose local file is missing', async () => {
@@ -132,4 +153,21 @@ test('rejects the field when neither the server nor the phone has its media', as
   expect(phone.getRecord(id)).toMatchObject(
     buildRejectedRecord('media_file_missing'),
   );
+});
+
+test('sends a record whose stored template version is unreadable and no longer published', async () => {
+  const phone = await createMediaPhone();
+  await phone.setOnline(false);
+  const id = await phone.submitDraft(await captureMedia(phone));
+  phone.device.storage
+    .getEntries(`waypost-user-${phone.user.id}`)
+    .set(`templateVersion/${phone.version.templateId}/1`, '{');
+  phone.api.data.templates = [];
+  await phone.setOnline(true);
+
+  await phone.restartApp();
+  await phone.dispatch(syncNow());
+  await advanceTime(3600000);
+
+  expect(phone.api.data.submissionsById.has(id)).toBe(true);
 });

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
+import { Keyboard, StyleSheet } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { Column } from '../../../components/Layout';
 import OfflineBanner from '../../../components/screen/OfflineBanner';
 import Screen from '../../../components/screen/Screen';
 import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
@@ -14,8 +16,14 @@ import useFormPages from '../../../fields/form/useFormPages';
 import useAsyncAction from '../../../hooks/useAsyncAction';
 import { resetToMySubmissions } from '../../../navigation/actions';
 import { selectIsOnline } from '../../../store/connectivitySlice';
+import { sendDueRecords } from '../../../sync/synchronize';
+import { waitWithTimeout } from '../../../sync/waitWithTimeout';
 import useDraftWriter from '../hooks/useDraftWriter';
+import useReloadOnFocus from '../hooks/useReloadOnFocus';
 import useSaveOnLeave from '../hooks/useSaveOnLeave';
+
+// A record that is acknowledged within this time opens under Synced, without passing through Queued.
+const ACKNOWLEDGEMENT_TIMEOUT_MS = 600;
 
 const STATUS_KEYS = {
   saving: 'formFill.saving',
@@ -25,6 +33,7 @@ const STATUS_KEYS = {
 
 const DraftForm = ({ draft, version, isUnchangedCopy }) => {
   const { t } = useTranslation();
+  const dispatch = useDispatch();
   const navigation = useNavigation();
   const isOnline = useSelector(selectIsOnline);
   const answerForm = useAnswerForm(version, draft.values);
@@ -34,10 +43,12 @@ const DraftForm = ({ draft, version, isUnchangedCopy }) => {
   );
   const { writer, saveStatus } = useDraftWriter(draft, answerForm);
   const leaveSheet = useSaveOnLeave({
+    answerForm,
     writer,
     draftId: draft.id,
     isUnchangedCopy,
   });
+  useReloadOnFocus(writer, draft.id);
   const overviewSheet = useSheet();
 
   const [saveAndClose] = useAsyncAction(async () => {
@@ -50,13 +61,20 @@ const DraftForm = ({ draft, version, isUnchangedCopy }) => {
   });
 
   const [submitAndClose, isSubmitting] = useAsyncAction(async () => {
+    Keyboard.dismiss();
     await writer.submitNow();
+    await waitWithTimeout(
+      dispatch(sendDueRecords()),
+      ACKNOWLEDGEMENT_TIMEOUT_MS,
+    );
     showToast(
       isOnline ? t('formFill.submitted') : t('formFill.submittedOffline'),
     );
-    navigation.dispatch(
-      resetToMySubmissions({ tab: 'queued', trackedId: draft.id }),
-    );
+    if (navigation.isFocused()) {
+      navigation.dispatch(
+        resetToMySubmissions({ tab: 'queued', trackedId: draft.id }),
+      );
+    }
   });
 
   return (
@@ -70,14 +88,16 @@ const DraftForm = ({ draft, version, isUnchangedCopy }) => {
       }}
     >
       <OfflineBanner message={t('formFill.offline')} />
-      <FormPage
-        answerForm={answerForm}
-        paging={paging}
-        submissionId={draft.id}
-        taskId={draft.taskId}
-        saveNow={writer.saveNow}
-        rejectionCodes={draft.fieldErrors}
-      />
+      <Column fill style={isSubmitting && styles.locked}>
+        <FormPage
+          answerForm={answerForm}
+          paging={paging}
+          submissionId={draft.id}
+          taskId={draft.taskId}
+          saveNow={writer.saveNow}
+          rejectionCodes={draft.fieldErrors}
+        />
+      </Column>
       <FormActionBar
         paging={paging}
         onSaveDraft={saveAndClose}
@@ -93,5 +113,9 @@ const DraftForm = ({ draft, version, isUnchangedCopy }) => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  locked: { pointerEvents: 'none' },
+});
 
 export default DraftForm;

@@ -3,17 +3,19 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import useSheet from '../../../components/sheets/useSheet';
+import useAsyncAction from '../../../hooks/useAsyncAction';
 import { captureErrorCode } from '../../../sync/expectedErrors';
 import { discardRecord } from '../../../sync/submissionChanges';
 
-/** Keeps the screen open until the latest answers are stored. Returns the sheet that asks if that fails. */
-const useSaveOnLeave = ({ writer, draftId, isUnchangedCopy }) => {
+/** Keeps the screen open until the latest answers and picked files are stored. Returns the sheet that asks if that fails. */
+const useSaveOnLeave = ({ answerForm, writer, draftId, isUnchangedCopy }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const sheet = useSheet();
 
-  const saveAndLeave = async action => {
+  const [saveAndLeave] = useAsyncAction(async action => {
+    await answerForm.waitForImports();
     if (await writer.saveNow()) {
       navigation.dispatch(action);
       return;
@@ -27,14 +29,14 @@ const useSaveOnLeave = ({ writer, draftId, isUnchangedCopy }) => {
         navigation.dispatch(action);
       },
     });
-  };
+  });
 
   const handleBeforeRemove = useEffectEvent(event => {
     const { action } = event.data;
     // Submit and Save draft reset the stack. Every other action is a way of going back.
     const isGoingBack = action.type !== 'RESET';
 
-    if (writer.hasUnsavedChanges()) {
+    if (writer.hasUnsavedChanges() || answerForm.hasPendingImports()) {
       event.preventDefault();
       saveAndLeave(action);
     } else if (isGoingBack && isUnchangedCopy && !writer.hasChanges()) {
