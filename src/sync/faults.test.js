@@ -14,7 +14,7 @@ import { selectRecords } from '../store/queueSlice';
 import { selectSessionStatus } from '../store/sessionSlice';
 import { selectTemplateVersion } from '../store/templateVersionsSlice';
 
-const RUN_COUNT = Number(process.env.FAULT_RUN_COUNT ?? 60);
+const RUN_COUNT = Number(process.env.FAULT_RUN_COUNT ?? 100);
 const SEED = Number(process.env.FAULT_SEED ?? 1);
 const TEST_TIMEOUT_MS = 120000 + RUN_COUNT * 1000;
 // Exceeds the longest retry delay.

@@ -1,5 +1,14 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useTheme as useThemeContext } from '@rneui/themed';
-
-export { makeStyles } from '@rneui/themed';
+import { StyleSheet } from 'react-native';
 
 export const useTheme = () => useThemeContext().theme;
+
+/** Builds the styles once per theme. The library's makeStyles builds them for each component instance. */
+export const makeStyles = buildStyles => {
+  const getStyles = weakMapMemoize(theme =>
+    StyleSheet.create(buildStyles(theme)),
+  );
+  const useStyles = () => getStyles(useTheme());
+  return useStyles;
+};

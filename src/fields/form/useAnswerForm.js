@@ -1,24 +1,31 @@
+import { lruMemoize } from '@reduxjs/toolkit';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { set, useForm } from 'react-hook-form';
 import { evaluateForm } from '../../domain/forms/evaluation';
 import { buildLayout } from '../../domain/forms/layout';
 import { buildInputValues } from './inputValues';
 
-const createResolver = layout => rawValues => {
+/** Memoised by the serialised values, so the resolver and the live evaluation share one result. */
+const createEvaluator = layout =>
+  lruMemoize(serializedValues =>
+    evaluateForm(layout, JSON.parse(serializedValues)),
+  );
+
+const createResolver = evaluateValues => rawValues => {
   const errors = {};
   for (const [path, code] of Object.entries(
-    evaluateForm(layout, rawValues).errors,
+    evaluateValues(JSON.stringify(rawValues)).errors,
   )) {
     set(errors, path, { type: code });
   }
   return { values: rawValues, errors };
 };
 
-const createAnswerForm = (form, layout) => {
+const createAnswerForm = ({ form, layout, evaluateValues }) => {
   const listeners = new Set();
   const pendingImports = new Set();
-  let evaluation = evaluateForm(layout, form.getValues());
   let serializedValues = JSON.stringify(form.getValues());
+  let evaluation = evaluateValues(serializedValues);
 
   return {
     form,
@@ -44,7 +51,7 @@ const createAnswerForm = (form, layout) => {
       const nextSerializedValues = JSON.stringify(rawValues);
       if (nextSerializedValues !== serializedValues) {
         serializedValues = nextSerializedValues;
-        evaluation = evaluateForm(layout, rawValues);
+        evaluation = evaluateValues(serializedValues);
         listeners.forEach(listener => listener());
       }
     },
@@ -54,13 +61,14 @@ const createAnswerForm = (form, layout) => {
 /** A react-hook-form form over a template's fields, with its live evaluation. The result is stable. */
 export const useAnswerForm = ({ fields, consentNotice }, initialValues) => {
   const [layout] = useState(() => buildLayout(fields, consentNotice));
+  const [evaluateValues] = useState(() => createEvaluator(layout));
   const [formOptions] = useState(() => ({
     mode: 'all',
     defaultValues: buildInputValues(layout, initialValues),
-    resolver: createResolver(layout),
+    resolver: createResolver(evaluateValues),
   }));
   const form = useForm(formOptions);
-  const [answerForm] = useState(() => createAnswerForm(form, layout));
+  const [answerForm] = useState(() => createAnswerForm({ form, layout, evaluateValues }));
 
   useEffect(
     () =>

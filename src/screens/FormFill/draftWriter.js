@@ -2,19 +2,27 @@ const AUTOSAVE_DELAY_MS = 400;
 
 /**
  * Schedules the saves of one open form. `writeDraft` and `writeSubmission` store its
- * current values. `onStatusChange(status, error)` reports saving, saved or failed.
+ * current values. The status is empty, saving, saved or failed.
  */
 export const createDraftWriter = ({
   writeDraft,
   writeSubmission,
-  onStatusChange,
+  initialStatus,
+  onError,
 }) => {
+  const listeners = new Set();
+  let status = initialStatus;
   let changeCount = 0;
   let savedChangeCount = 0;
   let isStopped = false;
   let timer = null;
 
   const hasUnsavedChanges = () => !isStopped && savedChangeCount < changeCount;
+
+  const setStatus = nextStatus => {
+    status = nextStatus;
+    listeners.forEach(listener => listener());
+  };
 
   const cancelTimer = () => {
     clearTimeout(timer);
@@ -32,13 +40,14 @@ export const createDraftWriter = ({
     try {
       await writeDraft();
     } catch (error) {
-      onStatusChange('failed', error);
+      setStatus('failed');
+      onError(error);
       return false;
     }
 
     savedChangeCount = savingChangeCount;
     if (savedChangeCount === changeCount) {
-      onStatusChange('saved');
+      setStatus('saved');
     }
     return true;
   };
@@ -46,7 +55,7 @@ export const createDraftWriter = ({
   // Later changes do not restart the timer, so continuous typing is saved too.
   const handleChange = () => {
     changeCount += 1;
-    onStatusChange('saving');
+    setStatus('saving');
     timer ??= setTimeout(saveNow, AUTOSAVE_DELAY_MS);
   };
 
@@ -72,6 +81,11 @@ export const createDraftWriter = ({
     submitNow,
     stopSaving,
     hasUnsavedChanges,
+    getStatus: () => status,
+    subscribe: listener => {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
     hasChanges: () => changeCount > 0,
   };
 };

@@ -171,3 +171,16 @@ test('sends a record whose stored template version is unreadable and no longer p
 
   expect(phone.api.data.submissionsById.has(id)).toBe(true);
 });
+
+test('declares media again when the server deletes it during the upload', async () => {
+  const phone = await createMediaPhone();
+  const removeInterceptor = phone.api.interceptRequests('PUT /media', respondNormally => {
+    removeInterceptor();
+    phone.api.data.mediaById.clear();
+    return respondNormally();
+  });
+
+  const id = await phone.submitDraft(await captureMedia(phone));
+
+  expect(phone.api.data.submissionsById.has(id)).toBe(true);
+});

@@ -80,6 +80,13 @@ const sendPart = async (scope, media, offset) => {
     if (error.code === 'timeout') {
       transport.partBytes = Math.max(partBytes / 2, MIN_PART_BYTES);
     }
+    // The server deleted the unclaimed media after its declaration. The next job declares it again.
+    if (error.code === 'not_found') {
+      throw new ApiError('transient', {
+        code: 'media_missing',
+        message: error.message,
+      });
+    }
     throw error;
   }
 };

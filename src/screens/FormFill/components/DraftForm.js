@@ -4,7 +4,6 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Column } from '../../../components/Layout';
 import OfflineBanner from '../../../components/screen/OfflineBanner';
-import Screen from '../../../components/screen/Screen';
 import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
 import useSheet from '../../../components/sheets/useSheet';
 import { showToast } from '../../../components/Toast';
@@ -21,15 +20,10 @@ import { waitWithTimeout } from '../../../sync/waitWithTimeout';
 import useDraftWriter from '../hooks/useDraftWriter';
 import useReloadOnFocus from '../hooks/useReloadOnFocus';
 import useSaveOnLeave from '../hooks/useSaveOnLeave';
+import SaveStatusScreen from './SaveStatusScreen';
 
 // A record that is acknowledged within this time opens under Synced, without passing through Queued.
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 600;
-
-const STATUS_KEYS = {
-  saving: 'formFill.saving',
-  saved: 'formFill.saved',
-  failed: 'formFill.notSaved',
-};
 
 const DraftForm = ({ draft, version, isUnchangedCopy }) => {
   const { t } = useTranslation();
@@ -41,7 +35,7 @@ const DraftForm = ({ draft, version, isUnchangedCopy }) => {
     answerForm,
     Object.keys(draft.fieldErrors ?? {})[0],
   );
-  const { writer, saveStatus } = useDraftWriter(draft, answerForm);
+  const writer = useDraftWriter(draft, answerForm);
   const leaveSheet = useSaveOnLeave({
     answerForm,
     writer,
@@ -52,7 +46,7 @@ const DraftForm = ({ draft, version, isUnchangedCopy }) => {
   const overviewSheet = useSheet();
 
   const [saveAndClose] = useAsyncAction(async () => {
-    if (saveStatus === 'empty') {
+    if (writer.getStatus() === 'empty') {
       showToast(t('formFill.nothingToSave'), { tone: 'warning' });
     } else if (await writer.saveNow()) {
       showToast(t('formFill.draftSaved'));
@@ -78,9 +72,9 @@ const DraftForm = ({ draft, version, isUnchangedCopy }) => {
   });
 
   return (
-    <Screen
+    <SaveStatusScreen
+      writer={writer}
       title={version.name}
-      subtitle={saveStatus in STATUS_KEYS && t(STATUS_KEYS[saveStatus])}
       action={{
         icon: 'format-list-checks',
         label: t('formFill.overview'),
@@ -110,7 +104,7 @@ const DraftForm = ({ draft, version, isUnchangedCopy }) => {
         paging={paging}
       />
       <ConfirmSheet sheet={leaveSheet} />
-    </Screen>
+    </SaveStatusScreen>
   );
 };
 

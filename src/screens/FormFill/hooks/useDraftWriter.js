@@ -9,8 +9,6 @@ import { createDraftWriter } from '../draftWriter';
 /** Saves the form after each change, on backgrounding, before sign-out and on unmount. */
 const useDraftWriter = (draft, answerForm) => {
   const dispatch = useDispatch();
-  const isStored = draft.status === 'draft';
-  const [saveStatus, setSaveStatus] = useState(isStored ? 'saved' : 'empty');
 
   const [writer] = useState(() => {
     const { id, templateId, templateVersion, taskId } = draft;
@@ -25,12 +23,8 @@ const useDraftWriter = (draft, answerForm) => {
     return createDraftWriter({
       writeDraft: () => dispatch(saveDraft(getInput())),
       writeSubmission: () => dispatch(submitDraft(getInput())),
-      onStatusChange: (status, error) => {
-        setSaveStatus(status);
-        if (error) {
-          showErrorToast(error.code);
-        }
-      },
+      initialStatus: draft.status === 'draft' ? 'saved' : 'empty',
+      onError: error => showErrorToast(error.code),
     });
   });
 
@@ -50,7 +44,7 @@ const useDraftWriter = (draft, answerForm) => {
     };
   }, [answerForm, dispatch, writer]);
 
-  return { writer, saveStatus };
+  return writer;
 };
 
 export default useDraftWriter;
