@@ -1,10 +1,18 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import {
+  useDeferredValue,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
 import List from '../../components/screen/List';
 import Text from '../../components/Text';
 import { useDevice } from '../../device/DeviceContext';
 import { useTheme } from '../../theme';
 import ConsentCard from './ConsentCard';
 import QuestionCard from './QuestionCard';
+
+const DRAW_DISTANCE = 600;
 
 const getItemType = item => item.field?.type ?? item.kind;
 
@@ -14,6 +22,8 @@ const QuestionList = ({ paging, rejectionCodes, renderRowItem }) => {
   const { spacing } = useTheme();
   const listRef = useRef(null);
   const [isLoaded, setIsLoaded] = useState(false);
+  // The questions below the screen render after the visible ones have been painted.
+  const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
   const { page, position, checkedPaths } = paging;
   const hint = page.section.header?.hint;
 
@@ -60,7 +70,7 @@ const QuestionList = ({ paging, rejectionCodes, renderRowItem }) => {
       getItemType={getItemType}
       header={Boolean(hint) && <Text color="textMuted">{hint}</Text>}
       renderScrollComponent={AwareScrollView}
-      drawDistance={600}
+      drawDistance={drawDistance}
       onLoad={() => setIsLoaded(true)}
     />
   );

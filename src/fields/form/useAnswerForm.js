@@ -68,7 +68,9 @@ export const useAnswerForm = ({ fields, consentNotice }, initialValues) => {
     resolver: createResolver(evaluateValues),
   }));
   const form = useForm(formOptions);
-  const [answerForm] = useState(() => createAnswerForm({ form, layout, evaluateValues }));
+  const [answerForm] = useState(() =>
+    createAnswerForm({ form, layout, evaluateValues }),
+  );
 
   useEffect(
     () =>

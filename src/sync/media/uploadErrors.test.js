@@ -174,11 +174,14 @@ test('sends a record whose stored template version is unreadable and no longer p
 
 test('declares media again when the server deletes it during the upload', async () => {
   const phone = await createMediaPhone();
-  const removeInterceptor = phone.api.interceptRequests('PUT /media', respondNormally => {
-    removeInterceptor();
-    phone.api.data.mediaById.clear();
-    return respondNormally();
-  });
+  const removeInterceptor = phone.api.interceptRequests(
+    'PUT /media',
+    respondNormally => {
+      removeInterceptor();
+      phone.api.data.mediaById.clear();
+      return respondNormally();
+    },
+  );
 
   const id = await phone.submitDraft(await captureMedia(phone));
 

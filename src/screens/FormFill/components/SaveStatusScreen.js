@@ -14,7 +14,10 @@ const SaveStatusScreen = ({ writer, ...props }) => {
   const status = useSyncExternalStore(writer.subscribe, writer.getStatus);
 
   return (
-    <Screen subtitle={status in STATUS_KEYS && t(STATUS_KEYS[status])} {...props} />
+    <Screen
+      subtitle={status in STATUS_KEYS && t(STATUS_KEYS[status])}
+      {...props}
+    />
   );
 };
 
