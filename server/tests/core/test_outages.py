@@ -1,10 +1,13 @@
 """The API while PostgreSQL restarts or the file store is unavailable."""
 
+import pytest
 from botocore.exceptions import EndpointConnectionError
-from sqlalchemy import func, select
+from sqlalchemy import func, select, text
+from sqlalchemy.exc import DBAPIError
 
 from tests.media_uploads import build_jpeg, declare_media, put_part
 from waypost.core.database import create_engine
+from waypost.core.errors import convert_unexpected_error
 
 TERMINATION_TIMEOUT_MS = 30_000
 
@@ -23,6 +26,18 @@ async def test_pool_replaces_a_connection_that_the_database_closed(resources):
     await engine.dispose()
 
     assert current_pid != closed_pid
+
+
+@pytest.mark.parametrize(
+    ("condition_name", "expected_status"),
+    [("cannot_connect_now", 503), ("too_many_connections", 503), ("division_by_zero", 500)],
+)
+async def test_database_error_is_503_only_for_an_outage(resources, condition_name, expected_status):
+    async with resources.engine.connect() as connection:
+        with pytest.raises(DBAPIError) as raised:
+            await connection.execute(text(f"DO $$ BEGIN RAISE {condition_name}; END $$"))
+
+    assert convert_unexpected_error(raised.value).status_code == expected_status
 
 
 async def test_upload_returns_503_while_s3_is_unreachable(tenant, resources, monkeypatch):

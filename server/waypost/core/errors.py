@@ -2,7 +2,6 @@
 
 from http import HTTPStatus
 
-from asyncpg import OperatorInterventionError, TooManyConnectionsError
 from botocore.exceptions import ConnectionError as S3ConnectionError
 from botocore.exceptions import HTTPClientError as S3TransportError
 from fastapi import FastAPI, Request
@@ -16,14 +15,9 @@ from waypost.core.schemas import ApiModel
 from waypost.core.text import sanitize_text
 
 MAX_REPORTED_ERRORS = 50
-UNAVAILABILITY_ERRORS = (
-    OSError,
-    PoolTimeoutError,
-    OperatorInterventionError,
-    TooManyConnectionsError,
-    S3ConnectionError,
-    S3TransportError,
-)
+UNAVAILABILITY_ERRORS = (OSError, PoolTimeoutError, S3ConnectionError, S3TransportError)
+# Connection exceptions, insufficient resources, and operator intervention such as a restart.
+UNAVAILABILITY_SQLSTATE_CLASSES = ("08", "53", "57")
 
 
 class ErrorBody(ApiModel):
@@ -54,10 +48,21 @@ class NotFoundError(ApiError):
         super().__init__(404, "not_found", f"no {entity_name} with id={entity_id}")
 
 
+def get_sqlstate(error: BaseException) -> str | None:
+    return getattr(getattr(error, "orig", error), "sqlstate", None)
+
+
+def is_unavailability_error(error: Exception) -> bool:
+    return (
+        isinstance(error, UNAVAILABILITY_ERRORS)
+        or (isinstance(error, DBAPIError) and error.connection_invalidated)
+        or (get_sqlstate(error) or "").startswith(UNAVAILABILITY_SQLSTATE_CLASSES)
+    )
+
+
 def convert_unexpected_error(error: Exception) -> ApiError:
     """503 when a dependency is down, such as PostgreSQL during a restart, and otherwise 500."""
-    is_disconnection = isinstance(error, DBAPIError) and error.connection_invalidated
-    if is_disconnection or isinstance(error, UNAVAILABILITY_ERRORS):
+    if is_unavailability_error(error):
         return ApiError(503, "service_unavailable", "database or file store is unavailable")
     return ApiError(500, "internal_error", "unexpected server error")
 

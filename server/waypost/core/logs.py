@@ -11,7 +11,7 @@ import structlog
 from starlette.datastructures import Headers, MutableHeaders
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
-from waypost.core.errors import convert_unexpected_error
+from waypost.core.errors import convert_unexpected_error, get_sqlstate
 
 REQUEST_ID_HEADER = "x-request-id"
 REQUEST_ID_PATTERN = re.compile(r"[A-Za-z0-9_-]{1,64}")
@@ -52,7 +52,7 @@ def log_error(event: str, error: BaseException, **context: object) -> None:
     logger.error(
         event,
         error_type=type(error).__qualname__,
-        sqlstate=getattr(getattr(error, "orig", error), "sqlstate", None),
+        sqlstate=get_sqlstate(error),
         frames=[f"{frame.filename}:{frame.lineno} {frame.name}" for frame in frames],
         **context,
     )
