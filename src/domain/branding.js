@@ -1,4 +1,5 @@
 import { colord } from 'colord';
+import { getChangedAttributes } from './objects';
 import { sanitizeText } from './text';
 
 export const MAX_ORGANISATION_NAME_LENGTH = 120;
@@ -42,12 +43,5 @@ const buildUpdateBody = draft => ({
 });
 
 /** The changed attributes only, so that a save keeps another admin's changes to the others. */
-export const getBrandingChanges = (savedDraft, draft) => {
-  const savedBody = buildUpdateBody(savedDraft);
-  return Object.fromEntries(
-    Object.entries(buildUpdateBody(draft)).filter(
-      ([name, value]) =>
-        JSON.stringify(value) !== JSON.stringify(savedBody[name]),
-    ),
-  );
-};
+export const getBrandingChanges = (savedDraft, draft) =>
+  getChangedAttributes(buildUpdateBody(savedDraft), buildUpdateBody(draft));

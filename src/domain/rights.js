@@ -1,4 +1,4 @@
-export const ADMIN_RIGHTS = [
+const ADMIN_RIGHTS = [
   'buildForms',
   'manageBranding',
   'manageGroups',

@@ -2,7 +2,7 @@ import { useController } from 'react-hook-form';
 import LabelledInput from './LabelledInput';
 import TextInput from './TextInput';
 
-/** A labelled TextInput for the react-hook-form value called `name`. */
+/** A labelled TextInput for the react-hook-form value called `name`. `control` defaults to FormProvider's. */
 const FormTextInput = ({ control, name, validate, label, hint, ...props }) => {
   const { field, fieldState } = useController({
     control,

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
+import { getChangedAttributes } from '../../domain/objects';
 import useAsyncAction from '../../hooks/useAsyncAction';
 import useDiscardConfirmation from '../../hooks/useDiscardConfirmation';
 import { getErrorMessage } from '../../i18n/errorMessages';
@@ -36,13 +37,8 @@ const useAccessForm = ({ defaultValues, saveValues }) => {
   };
 
   const submitValues = async values => {
-    const changedEntries = Object.entries(values).filter(
-      ([name, value]) =>
-        JSON.stringify(value) !== JSON.stringify(formState.defaultValues[name]),
-    );
-    closeScreen(
-      await saveValues({ values, changes: Object.fromEntries(changedEntries) }),
-    );
+    const changes = getChangedAttributes(formState.defaultValues, values);
+    closeScreen(await saveValues({ values, changes }));
   };
 
   const showError = ({ code, fieldErrors = {} }) => {

@@ -1,3 +1,5 @@
+import { isDeepEqual } from '../objects';
+
 const SETTING_NAMES = [
   'name',
   'consentNotice',
@@ -11,16 +13,6 @@ export const getContent = template => ({
   // The server sorts by `order` and keeps the list's own order among equal values.
   fields: template.fields.map(field => ({ ...field, order: 0 })),
 });
-
-const isObject = value => typeof value === 'object' && value !== null;
-
-/** Compares JSON values, ignoring the order of keys. */
-const isDeepEqual = (first, second) =>
-  isObject(first) && isObject(second) && first !== second
-    ? Object.keys({ ...first, ...second }).every(key =>
-        isDeepEqual(first[key], second[key]),
-      )
-    : first === second;
 
 export const hasSameContent = (first, second) =>
   isDeepEqual(getContent(first), getContent(second));
@@ -66,8 +58,3 @@ export const listContentChanges = (previous, next) => {
   );
   return [...changes, ...changedSettings.map(kind => ({ kind }))];
 };
-
-export const listChangedAttributes = (previousField, field) =>
-  Object.keys(field).filter(
-    name => !isDeepEqual(previousField[name], field[name]),
-  );

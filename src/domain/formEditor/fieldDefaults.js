@@ -65,6 +65,16 @@ export const createOption = (label = '', score = null) => ({
 export const removeScores = options =>
   options.map(option => ({ ...option, score: null }));
 
+export const restoreScores = (options, previousOptions) => {
+  const scoresById = new Map(
+    previousOptions.map(({ id, score }) => [id, score]),
+  );
+  return options.map(option => ({
+    ...option,
+    score: scoresById.get(option.id) ?? null,
+  }));
+};
+
 export const hasScores = field =>
   field.type === 'singleChoice' &&
   field.options.some(option => option.score !== null);

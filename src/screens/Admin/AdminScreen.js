@@ -7,6 +7,7 @@ import OfflineBanner from '../../components/screen/OfflineBanner';
 import Screen from '../../components/screen/Screen';
 import ScrollContent from '../../components/screen/ScrollContent';
 import SectionHeading from '../../components/SectionHeading';
+import SetupChecklist from '../../components/SetupChecklist';
 import ErrorState from '../../components/states/ErrorState';
 import { useMenuLabel } from '../../hooks/useMenu';
 import { selectUser } from '../../store/sessionSlice';
@@ -30,6 +31,7 @@ const AdminScreen = ({ navigation }) => {
       <OfflineBanner message={t('admin.offline')} />
       <ScrollContent>
         <OrganisationCard />
+        <SetupChecklist />
         {sections.map(section => (
           <Fragment key={section.key}>
             <SectionHeading title={t(`admin.sections.${section.key}`)} />

@@ -124,3 +124,16 @@ test('keeps the id of an option that is found and renamed in a list of 2,000', a
     label: 'Quayside',
   });
 });
+
+test('restores the scores with Undo after scoring is switched off', async () => {
+  const options = [{ id: 'pass', label: 'Pass', score: 2 }];
+  await openEditor({
+    fields: [buildField('exits', 'singleChoice', { options })],
+  });
+  await pressElement('exits');
+  await pressElement('Score this question', 'switch');
+
+  await pressElement('Undo');
+
+  expect(screen.getByLabelText('Points for option 1')).toHaveDisplayValue('2');
+});

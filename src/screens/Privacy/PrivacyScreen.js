@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
+import OfflineBanner from '../../components/screen/OfflineBanner';
 import Screen from '../../components/screen/Screen';
 import EmptyState from '../../components/states/EmptyState';
 import { ROUTES } from '../../navigation/routes';
@@ -20,6 +21,7 @@ const PrivacyScreen = ({ navigation }) => {
         onPress: () => navigation.navigate(ROUTES.privacyLog),
       }}
     >
+      <OfflineBanner message={t('privacy.offline')} />
       <ContactSearch onContactChange={setContact} />
       {contact ? (
         <PersonMatches contact={contact} />

@@ -6,7 +6,7 @@ import {
   resendInvitation,
   updateUser,
 } from '../../api/users';
-import { createQueryFn, onlineApi } from '../onlineApi';
+import { createQueryFn, CURSOR_PAGING, onlineApi } from '../onlineApi';
 import { MEMBERSHIP_TAGS } from './groups';
 
 export const {
@@ -21,10 +21,7 @@ export const {
   .injectEndpoints({
     endpoints: builder => ({
       listUsers: builder.infiniteQuery({
-        infiniteQueryOptions: {
-          initialPageParam: null,
-          getNextPageParam: lastPage => lastPage.nextCursor,
-        },
+        infiniteQueryOptions: CURSOR_PAGING,
         queryFn: createQueryFn((api, { queryArg, pageParam }) =>
           listUsers(api, { ...queryArg, cursor: pageParam }),
         ),

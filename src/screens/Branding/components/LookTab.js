@@ -1,13 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import Card from '../../../components/Card';
 import DividedCard from '../../../components/DividedCard';
+import FormTextInput from '../../../components/inputs/FormTextInput';
 import ScrollContent from '../../../components/screen/ScrollContent';
+import { MAX_ORGANISATION_NAME_LENGTH } from '../../../domain/branding';
+import { sanitizeText } from '../../../domain/text';
 import { DEFAULT_BRAND } from '../../../theme/tokens';
 import useDraftBrand from '../hooks/useDraftBrand';
 import BrandPreview from './BrandPreview';
 import ColorField from './ColorField';
 import LogoField from './LogoField';
-import NameField from './NameField';
 import ResetButton from './ResetButton';
 import TimeZoneField from './TimeZoneField';
 
@@ -26,7 +28,17 @@ const LookTab = ({ timeZones }) => {
         <ColorField name="secondaryColor" color={brand.secondaryColor} />
       </DividedCard>
       <Card gap="lg" padding="lg">
-        <NameField />
+        <FormTextInput
+          name="name"
+          label={t('branding.name')}
+          validate={name =>
+            sanitizeText(name) !== '' || t('branding.nameRequired')
+          }
+          maxLength={MAX_ORGANISATION_NAME_LENGTH}
+          autoCapitalize="words"
+          textContentType="organizationName"
+          enterKeyHint="done"
+        />
         <TimeZoneField timeZones={timeZones} />
       </Card>
       <ResetButton

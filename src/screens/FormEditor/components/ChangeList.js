@@ -2,10 +2,8 @@ import { useTranslation } from 'react-i18next';
 import DividedCard from '../../../components/DividedCard';
 import IconBadge from '../../../components/IconBadge';
 import ListRow from '../../../components/ListRow';
-import {
-  listChangedAttributes,
-  listContentChanges,
-} from '../../../domain/formEditor/content';
+import { listContentChanges } from '../../../domain/formEditor/content';
+import { getChangedAttributes } from '../../../domain/objects';
 import { formatPair } from '../../../i18n/format';
 import { formatRetention, getFieldLabel } from '../descriptions';
 
@@ -24,8 +22,8 @@ const describeFieldChange = (t, { kind, field, previousField }) => {
   if (kind !== 'changed') {
     return t(`formEditor.changes.${kind}`);
   }
-  const names = listChangedAttributes(previousField, field).map(name =>
-    t(`formEditor.attributes.${name}`),
+  const names = Object.keys(getChangedAttributes(previousField, field)).map(
+    name => t(`formEditor.attributes.${name}`),
   );
   return t('formEditor.changes.changed', {
     names: [...new Set(names)].reduce(formatPair),

@@ -9,23 +9,21 @@ import { Column, Row } from '../../../components/Layout';
 import Notice from '../../../components/Notice';
 import SectionHeading from '../../../components/SectionHeading';
 import useSheet from '../../../components/sheets/useSheet';
-import { showToast } from '../../../components/Toast';
 import {
   createOption,
   hasScores,
-  removeScores,
 } from '../../../domain/formEditor/fieldDefaults';
-import { insertItems } from '../../../domain/formEditor/fieldList';
 import { MAX_OPTIONS } from '../../../domain/formEditor/limits';
-import { EDITOR_ROUTES, useEditor } from '../EditorContext';
+import { EDITOR_ROUTES } from '../EditorContext';
 import OptionInput, { ScoreHeading } from './OptionInput';
 import PasteOptionsSheet from './PasteOptionsSheet';
+import useOptionActions from './useOptionActions';
 import useVisibleOptions from './useVisibleOptions';
 
 const OptionSettings = ({ field, onChange }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { updateField } = useEditor();
+  const { changeOption, removeOption, clearScores } = useOptionActions(field);
   const pasteSheet = useSheet();
   const [isScoringEnabled, setIsScoringEnabled] = useState(hasScores(field));
   const { options } = field;
@@ -40,36 +38,10 @@ const OptionSettings = ({ field, onChange }) => {
     }
   };
 
-  const changeOption = (option, changes) =>
-    onChange({
-      options: options.map(other =>
-        other === option ? { ...option, ...changes } : other,
-      ),
-    });
-
-  const removeOption = option => {
-    const index = options.indexOf(option);
-    const restoreOption = () =>
-      updateField(
-        field.id,
-        current =>
-          current.options && {
-            options: insertItems(current.options, index, [option]),
-          },
-      );
-
-    onChange({ options: options.filter(other => other !== option) });
-    if (option.label) {
-      showToast(t('formEditor.field.deleted', { name: option.label }), {
-        action: { label: t('common.undo'), onPress: restoreOption },
-      });
-    }
-  };
-
   const changeScoring = isEnabled => {
     setIsScoringEnabled(isEnabled);
     if (!isEnabled) {
-      onChange({ options: removeScores(options) });
+      clearScores();
     }
   };
 

@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import Button from '../../../components/Button';
 import FloatingButton from '../../../components/FloatingButton';
-import List from '../../../components/screen/List';
+import PagedList from '../../../components/screen/PagedList';
 import EmptyState from '../../../components/states/EmptyState';
-import QueryContent from '../../../components/states/QueryContent';
 import { ROUTES } from '../../../navigation/routes';
 import { useListGroupsQuery } from '../../../store/endpoints/groups';
 import { useListUsersInfiniteQuery } from '../../../store/endpoints/users';
@@ -37,52 +35,32 @@ const UserList = ({ searchText, tabKey }) => {
     status: tabKey === 'all' ? undefined : tabKey,
   });
 
-  const loadNextPage = () => {
-    if (query.hasNextPage && !query.isFetching) {
-      query.fetchNextPage();
-    }
-  };
+  const renderUser = user => (
+    <UserCard
+      user={user}
+      groups={groups.filter(group => user.groupIds.includes(group.id))}
+      onPress={() =>
+        navigation.navigate(ROUTES.userEditor, { userId: user.id })
+      }
+    />
+  );
 
   return (
-    <QueryContent query={query}>
-      {({ pages }) => (
-        <>
-          <List
-            hasFloatingButton
-            items={pages.flatMap(page => page.items)}
-            renderItem={user => (
-              <UserCard
-                user={user}
-                groups={groups.filter(group =>
-                  user.groupIds.includes(group.id),
-                )}
-                onPress={() =>
-                  navigation.navigate(ROUTES.userEditor, { userId: user.id })
-                }
-              />
-            )}
-            empty={<UserListEmpty searchText={searchText} tabKey={tabKey} />}
-            footer={
-              query.hasNextPage && (
-                <Button
-                  variant="link"
-                  label={t('people.users.showMore')}
-                  isBusy={query.isFetchingNextPage}
-                  onPress={loadNextPage}
-                />
-              )
-            }
-            onEndReached={loadNextPage}
-            onRefresh={() => query.refetch().unwrap()}
-          />
-          <FloatingButton
-            icon="account-plus-outline"
-            label={t('people.users.invite')}
-            onPress={() => navigation.navigate(ROUTES.userEditor)}
-          />
-        </>
+    <>
+      <PagedList
+        hasFloatingButton
+        query={query}
+        renderItem={renderUser}
+        empty={<UserListEmpty searchText={searchText} tabKey={tabKey} />}
+      />
+      {query.data && (
+        <FloatingButton
+          icon="account-plus-outline"
+          label={t('people.users.invite')}
+          onPress={() => navigation.navigate(ROUTES.userEditor)}
+        />
       )}
-    </QueryContent>
+    </>
   );
 };
 

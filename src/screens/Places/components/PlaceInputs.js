@@ -1,8 +1,7 @@
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import Card from '../../../components/Card';
-import LabelledInput from '../../../components/inputs/LabelledInput';
-import TextInput from '../../../components/inputs/TextInput';
+import FormTextInput from '../../../components/inputs/FormTextInput';
 import MapPin from '../../../components/map/MapPin';
 import MarkerMap from '../../../components/map/MarkerMap';
 import {
@@ -16,28 +15,6 @@ import { formatCoordinates } from '../../../i18n/formatLocation';
 const MAX_NAME_LENGTH = 120;
 const MAX_ADDRESS_LENGTH = 300;
 const TARGET_ACCURACY_METERS = 20;
-
-const PlaceTextInput = ({ control, name, validate, label, hint, ...props }) => {
-  const { field, fieldState } = useController({
-    control,
-    name,
-    rules: { validate },
-  });
-
-  return (
-    <LabelledInput label={label} hint={hint} error={fieldState.error?.message}>
-      <TextInput
-        ref={field.ref}
-        label={label}
-        value={field.value}
-        hasError={fieldState.invalid}
-        onChangeText={field.onChange}
-        onBlur={field.onBlur}
-        {...props}
-      />
-    </LabelledInput>
-  );
-};
 
 const PlaceInputs = ({ form: { control, setValue } }) => {
   const { t } = useTranslation();
@@ -62,7 +39,7 @@ const PlaceInputs = ({ form: { control, setValue } }) => {
   return (
     <>
       <Card gap="lg" padding="lg">
-        <PlaceTextInput
+        <FormTextInput
           control={control}
           name="name"
           validate={text =>
@@ -72,7 +49,7 @@ const PlaceInputs = ({ form: { control, setValue } }) => {
           maxLength={MAX_NAME_LENGTH}
           autoCapitalize="words"
         />
-        <PlaceTextInput
+        <FormTextInput
           control={control}
           name="address"
           label={t('places.address')}
@@ -82,7 +59,7 @@ const PlaceInputs = ({ form: { control, setValue } }) => {
         />
       </Card>
       <Card gap="md" padding="lg">
-        <PlaceTextInput
+        <FormTextInput
           control={control}
           name="positionText"
           validate={validatePosition}

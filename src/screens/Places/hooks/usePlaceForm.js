@@ -43,7 +43,9 @@ const usePlaceForm = place => {
     );
     showToast(t('places.savedToast'));
     allowLeaving();
-    navigation.goBack();
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   };
 
   const showError = ({ code }) => {

@@ -73,7 +73,7 @@ const PersonMatches = ({ contact }) => {
                 message={t('privacy.noMatchesHint')}
               />
             }
-            onRefresh={query.refetch}
+            onRefresh={() => query.refetch().unwrap()}
           />
           {items.length > 0 && (
             <PersonActions contact={contact} submissionCount={items.length} />
