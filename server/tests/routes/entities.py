@@ -6,7 +6,7 @@ from tests.passkeys.authenticator import Authenticator
 from waypost.core.clock import get_now
 
 PLACE_BODY = {"name": "Mill Lane", "lat": 51.45, "lng": -2.6}
-LAYOUT_BODY = {"name": "Short", "columns": [{"key": "field:store"}]}
+LAYOUT_BODY = {"name": "Short", "columns": [{"key": "store"}]}
 
 
 def build_schedule_body(template_id):
