@@ -4,6 +4,9 @@ import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
 
+// One line still fits sizes.control, which floating buttons and toasts are positioned by.
+const MAX_LABEL_FONT_SCALE = 1.5;
+
 const CONTENT_COLORS = {
   primary: 'onPrimary',
   outline: 'accent',
@@ -45,6 +48,7 @@ const Button = ({
         variant={variant === 'link' ? 'label' : 'rowTitle'}
         color={color}
         align="center"
+ maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
         style={styles.label}
       >
         {label}

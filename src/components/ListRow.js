@@ -1,14 +1,16 @@
 import { View } from 'react-native';
+import useIsTextLarge from '../hooks/useIsTextLarge';
 import { makeStyles } from '../theme';
 import Icon from './Icon';
 import IconBadge from './IconBadge';
 import { Column } from './Layout';
+import TaggedRow from './TaggedRow';
 import Text from './Text';
 import Touchable from './Touchable';
 
 /**
- * A badge, a title and a subtitle. `leading` replaces the badge, `children` go under the
- * subtitle, and `trailing` replaces the chevron of a row with `onPress`.
+ * A badge, a title, a subtitle and a `tag`. `leading` replaces the badge, `children` go under the
+ * subtitle, and `trailing` replaces the chevron of a row with `onPress`. Large text takes the badge's width.
  */
 const ListRow = ({
   icon,
@@ -16,6 +18,7 @@ const ListRow = ({
   leading,
   title,
   subtitle,
+  tag,
   trailing,
   onPress,
   style,
@@ -23,8 +26,11 @@ const ListRow = ({
   ...props
 }) => {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const Container = onPress ? Touchable : View;
-  const hasChevron = onPress && trailing === undefined;
+  const hasBadge = icon && !isTextLarge;
+  const hasChevron = onPress && !tag && trailing === undefined;
+  const lineCount = isTextLarge ? 6 : 3;
 
   return (
     <Container
@@ -32,16 +38,18 @@ const ListRow = ({
       style={[styles.row, style]}
       {...props}
     >
-      {leading ?? (icon && <IconBadge icon={icon} tone={tone} />)}
+      {leading ?? (hasBadge && <IconBadge icon={icon} tone={tone} />)}
       <Column fill>
-        <Text variant="rowTitle" numberOfLines={3}>
-          {title}
-        </Text>
-        {Boolean(subtitle) && (
-          <Text variant="caption" color="textMuted" numberOfLines={3}>
-            {subtitle}
+        <TaggedRow tag={tag}>
+          <Text variant="rowTitle" numberOfLines={lineCount}>
+            {title}
           </Text>
-        )}
+          {Boolean(subtitle) && (
+            <Text variant="caption" color="textMuted" numberOfLines={lineCount}>
+              {subtitle}
+            </Text>
+          )}
+        </TaggedRow>
         {children}
       </Column>
       {hasChevron ? <Icon name="chevron-right" color="textMuted" /> : trailing}

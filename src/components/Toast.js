@@ -41,7 +41,7 @@ const ToastBody = ({ message, tone, action }) => {
   return (
     <Row gap="md" role="status" style={styles.toast}>
       <IconBadge icon={ICONS[tone]} tone={tone} size={32} />
-      <Text variant="label" style={styles.message}>
+      <Text variant="label" maxFontSizeMultiplier={1.5} style={styles.message}>
         {message}
       </Text>
       {action && (

@@ -23,7 +23,7 @@ const SubmissionRow = ({ submission, ...props }) => {
       icon="clipboard-text-outline"
       title={title}
       subtitle={title === templateName ? time : formatPair(templateName, time)}
-      trailing={<SubmissionStatusTag submission={submission} />}
+      tag={<SubmissionStatusTag submission={submission} />}
       onPress={() =>
         navigation.navigate(ROUTES.submissionDetail, { submissionId: id })
       }

@@ -24,7 +24,7 @@ const TaskChangeRow = ({ record, ...props }) => {
         t(`tasks.queued.${taskAction}`),
         formatShortTimestamp(updatedAt),
       )}
-      trailing={<SubmissionStatusTag submission={record} />}
+      tag={<SubmissionStatusTag submission={record} />}
       onPress={() => navigation.navigate(ROUTES.taskDetail, { taskId })}
       {...props}
     />

@@ -1,4 +1,4 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import Card from '../../../components/Card';
 import IconBadge from '../../../components/IconBadge';
 import { Column, Row } from '../../../components/Layout';
@@ -6,9 +6,8 @@ import ListRow from '../../../components/ListRow';
 import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
 import { splitList } from '../../../domain/lists';
+import useIsTextLarge from '../../../hooks/useIsTextLarge';
 import { makeStyles } from '../../../theme';
-
-const LARGE_FONT_SCALE = 1.3;
 
 const MenuTile = ({ item, onPress }) => {
   const styles = useStyles();
@@ -32,7 +31,7 @@ const MenuTile = ({ item, onPress }) => {
 /** Three tiles a row. An item that is alone in its row spans it. Without `onSelect`, tiles are static. */
 const MenuGrid = ({ items, onSelect }) => {
   const columnCount =
-    useWindowDimensions().fontScale > LARGE_FONT_SCALE ? 2 : 3;
+    useIsTextLarge() ? 2 : 3;
   const getPressHandler = item => onSelect && (() => onSelect(item));
 
   return (

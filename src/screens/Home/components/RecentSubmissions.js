@@ -39,7 +39,7 @@ const RecentSubmissions = () => {
             <SubmissionRow
               key={submission.id}
               submission={submission}
-              trailing={undefined}
+              tag={null}
             />
           ))}
         </DividedCard>

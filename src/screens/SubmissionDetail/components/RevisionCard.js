@@ -65,7 +65,7 @@ const RevisionCard = ({ revision, previousRevision, fields }) => {
     <DividedCard>
       <ListRow
         subtitle={formatTimestamp(revision.updatedAt)}
-        trailing={
+        tag={
           revision.isCurrent && (
             <Tag
               tone="success"

@@ -64,7 +64,7 @@ const SubmissionSummary = ({ submission, version }) => {
             }
             title={authorName}
             subtitle={formatTimestamp(submission.createdAt)}
-            trailing={<SubmissionStatusTag submission={submission} />}
+            tag={<SubmissionStatusTag submission={submission} />}
           />
           {location && (
             <Column
