@@ -48,7 +48,7 @@ const Button = ({
         variant={variant === 'link' ? 'label' : 'rowTitle'}
         color={color}
         align="center"
- maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
         style={styles.label}
       >
         {label}

@@ -6,10 +6,18 @@ export const MAX_FONT_SCALE = 2;
 const MAX_FONT_SCALES = { figure: 1.4, pageTitle: 1.5, sheetTitle: 1.7 };
 
 /** `variant` is a key of theme.typography, and `color` a key of theme.colors. */
-const Text = ({ variant = 'body', color = 'text', align, style, ...overrides }) => {
+const Text = ({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  ...overrides
+}) => {
   const { typography, colors } = useTheme();
   const props = {
- maxFontSizeMultiplier: MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE, ...overrides };
+    maxFontSizeMultiplier: MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE,
+    ...overrides,
+  };
 
   return (
     <NativeText

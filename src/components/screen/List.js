@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
@@ -37,12 +38,14 @@ const List = ({
   footer,
   empty,
   onRefresh,
+  onEndReached,
   hasFloatingButton,
   ...props
 }) => {
   const { spacing } = useTheme();
   const insets = useSafeAreaInsets();
   const refreshControl = usePullToRefresh(onRefresh);
+  const isFocused = useIsFocused();
   const itemStyle = {
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.md,
@@ -67,6 +70,8 @@ const List = ({
       }
       ListEmptyComponent={empty}
       refreshControl={refreshControl}
+      // The rows of a hidden screen measure 0, so its list would always be at its end.
+      onEndReached={isFocused ? onEndReached : undefined}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
       contentContainerStyle={{

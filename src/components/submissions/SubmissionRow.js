@@ -7,10 +7,11 @@ import SubmissionStatusTag from './SubmissionStatusTag';
 import TaskChangeRow from './TaskChangeRow';
 
 /** A submission or local record, which opens its detail. Other props override ListRow's. */
-const SubmissionRow = ({ submission, ...props }) => {
+const SubmissionRow = ({ submission, showsStatus, ...props }) => {
   const navigation = useNavigation();
+  const tag = showsStatus && <SubmissionStatusTag submission={submission} />;
   if (isTaskStatusChange(submission)) {
-    return <TaskChangeRow record={submission} {...props} />;
+    return <TaskChangeRow record={submission} tag={tag} {...props} />;
   }
 
   const { id, title, templateName, status, createdAt, updatedAt } = submission;
@@ -23,7 +24,7 @@ const SubmissionRow = ({ submission, ...props }) => {
       icon="clipboard-text-outline"
       title={title}
       subtitle={title === templateName ? time : formatPair(templateName, time)}
-      tag={<SubmissionStatusTag submission={submission} />}
+      tag={tag}
       onPress={() =>
         navigation.navigate(ROUTES.submissionDetail, { submissionId: id })
       }

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { formatPair, formatShortTimestamp } from '../../i18n/format';
 import { ROUTES } from '../../navigation/routes';
 import ListRow from '../ListRow';
-import SubmissionStatusTag from './SubmissionStatusTag';
 
 const ICONS = {
   complete: 'check-circle-outline',
@@ -24,7 +23,6 @@ const TaskChangeRow = ({ record, ...props }) => {
         t(`tasks.queued.${taskAction}`),
         formatShortTimestamp(updatedAt),
       )}
-      tag={<SubmissionStatusTag submission={record} />}
       onPress={() => navigation.navigate(ROUTES.taskDetail, { taskId })}
       {...props}
     />

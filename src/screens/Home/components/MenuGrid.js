@@ -30,8 +30,7 @@ const MenuTile = ({ item, onPress }) => {
 
 /** Three tiles a row. An item that is alone in its row spans it. Without `onSelect`, tiles are static. */
 const MenuGrid = ({ items, onSelect }) => {
-  const columnCount =
-    useIsTextLarge() ? 2 : 3;
+  const columnCount = useIsTextLarge() ? 2 : 3;
   const getPressHandler = item => onSelect && (() => onSelect(item));
 
   return (

@@ -36,11 +36,7 @@ const RecentSubmissions = () => {
         />
         <DividedCard>
           {submissions.map(submission => (
-            <SubmissionRow
-              key={submission.id}
-              submission={submission}
-              tag={null}
-            />
+            <SubmissionRow key={submission.id} submission={submission} />
           ))}
         </DividedCard>
       </View>

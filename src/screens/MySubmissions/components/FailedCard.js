@@ -26,7 +26,7 @@ const FailedCard = ({ record }) => {
 
   return (
     <DividedCard>
-      <SubmissionRow submission={record} />
+      <SubmissionRow submission={record} showsStatus />
       <Row gap="md" style={styles.reason}>
         <Column fill style={styles.message}>
           <Text variant="caption" color="textMuted">

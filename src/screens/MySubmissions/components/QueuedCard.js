@@ -75,7 +75,7 @@ const QueuedCard = ({ record }) => {
 
   return (
     <Card>
-      <SubmissionRow submission={record} />
+      <SubmissionRow submission={record} showsStatus />
       {isUploading && <UploadProgress mediaList={mediaList} />}
       {!isUploading && references.length > 0 && (
         <ThumbnailRow references={references} />

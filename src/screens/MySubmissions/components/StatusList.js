@@ -20,7 +20,7 @@ import QueueSummary from './QueueSummary';
 
 const SyncedCard = ({ record }) => (
   <Card>
-    <SubmissionRow submission={record} />
+    <SubmissionRow submission={record} showsStatus />
   </Card>
 );
 
