@@ -61,7 +61,11 @@ const useStyles = makeStyles(({ colors, sizes, spacing }) => ({
     borderColor: colors.brandBorder,
     backgroundColor: colors.brand,
   },
-  row: { minHeight: sizes.header, paddingHorizontal: spacing.sm },
+  row: {
+    minHeight: sizes.header,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
   spacer: { width: sizes.touchTarget },
 }));
 

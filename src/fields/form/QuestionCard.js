@@ -5,6 +5,7 @@ import Card from '../../components/Card';
 import InputError from '../../components/inputs/InputError';
 import { Column, Row } from '../../components/Layout';
 import Tag from '../../components/Tag';
+import TaggedRow from '../../components/TaggedRow';
 import Text from '../../components/Text';
 import { getAnswerErrorMessage } from '../answerErrorMessages';
 import { useFormContext } from '../FormContext';
@@ -30,10 +31,19 @@ const QuestionCard = ({ field, path, isChecked, rejectionCode }) => {
     }
   };
 
+  const tags = (Badge || field.isPersonal) && (
+    <Row gap="sm">
+      {Badge && <Badge field={field} value={value} />}
+      {field.isPersonal && (
+        <Tag icon="lock-outline" label={t('fields.personal')} />
+      )}
+    </Row>
+  );
+
   return (
     <Card role="group" testID={`question-${path}`} gap="sm" padding="lg">
-      <Row gap="sm" align="flex-start">
-        <Column fill gap="xs">
+      <TaggedRow tag={tags} align="flex-start">
+        <Column gap="xs">
           <Text variant="label">
             {field.label}
             {field.required && (
@@ -53,11 +63,7 @@ const QuestionCard = ({ field, path, isChecked, rejectionCode }) => {
             </Text>
           )}
         </Column>
-        {Badge && <Badge field={field} value={value} />}
-        {field.isPersonal && (
-          <Tag icon="lock-outline" label={t('fields.personal')} />
-        )}
-      </Row>
+      </TaggedRow>
       <Input
         field={field}
         path={path}

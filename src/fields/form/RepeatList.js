@@ -1,12 +1,15 @@
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
+import Card from '../../components/Card';
+import IconBadge from '../../components/IconBadge';
 import IconButton from '../../components/IconButton';
 import InputError from '../../components/inputs/InputError';
 import { Column } from '../../components/Layout';
 import SectionHeading from '../../components/SectionHeading';
 import ConfirmSheet from '../../components/sheets/ConfirmSheet';
 import useSheet from '../../components/sheets/useSheet';
+import Text from '../../components/Text';
 import { MAX_ROWS } from '../../domain/forms/fieldRules/section';
 import { getAnswerErrorMessage } from '../answerErrorMessages';
 import { useFormContext } from '../FormContext';
@@ -56,6 +59,14 @@ const RepeatList = ({ paging, rejectionCodes }) => {
 
   const renderAddButton = ({ rowCount, path }) => (
     <Column gap="sm">
+      {rowCount === 0 && (
+        <Card gap="sm" padding="xl" align="center">
+          <IconBadge icon="playlist-plus" size={56} />
+          <Text color="textMuted" align="center">
+            {t('formFill.noRows')}
+          </Text>
+        </Card>
+      )}
       <Button
         variant="outline"
         icon="plus"

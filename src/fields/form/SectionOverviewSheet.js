@@ -2,9 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import ListRow from '../../components/ListRow';
 import Sheet from '../../components/sheets/Sheet';
+import Text from '../../components/Text';
 import { countAnswers } from '../../domain/forms/summary';
 import { makeStyles } from '../../theme';
-import { listInvalidPaths } from './pages';
+import { findResumePath, listInvalidPaths, listPageQuestions } from './pages';
 
 const describePage = ({ t, page, evaluation, checkedPaths }) => {
   const invalidPaths = listInvalidPaths(page, evaluation.errors);
@@ -19,9 +20,7 @@ const describePage = ({ t, page, evaluation, checkedPaths }) => {
     };
   }
 
-  const counts = countAnswers(
-    evaluation.questions.filter(({ section }) => section === page.section),
-  );
+  const counts = countAnswers(listPageQuestions(page, evaluation));
   const subtitle = t('formFill.answeredCount', counts);
   if (counts.answeredCount === 0) {
     return {
@@ -42,12 +41,17 @@ const SectionList = ({ sheet, answerForm, paging }) => {
 
   return (
     <View>
+      {paging.pages.length > 1 && (
+        <Text color="textMuted" style={styles.total}>
+          {t('formFill.totalAnsweredCount', countAnswers(evaluation.questions))}
+        </Text>
+      )}
       {paging.pages.map((page, index) => (
         <ListRow
           key={page.sectionIndex}
           title={page.section.header?.label ?? t('formFill.firstSection')}
           onPress={() => {
-            paging.goToPage(index);
+            paging.goToPage(index, findResumePath(page, evaluation));
             sheet.close();
           }}
           style={[styles.row, index === paging.pageIndex && styles.currentRow]}
@@ -80,6 +84,7 @@ const useStyles = makeStyles(({ colors, radii, spacing }) => ({
     borderRadius: radii.card,
     borderColor: colors.surface,
   },
+  total: { marginBottom: spacing.md },
   currentRow: { borderColor: colors.accent },
 }));
 

@@ -1,4 +1,6 @@
 import { CONSENT_PATH } from '../../domain/forms/consent';
+import { isAnswered } from '../../domain/forms/layout';
+import { countAnswers } from '../../domain/forms/summary';
 
 /**
  * A page is one visible section. Its list items have a `kind`: question, consent, rowHeader or addRow.
@@ -66,6 +68,25 @@ export const getStructureKey = evaluation =>
     '|',
     ...evaluation.hiddenPaths,
   ].join();
+
+export const listPageQuestions = (page, evaluation) =>
+  evaluation.questions.filter(({ section }) => section === page.section);
+
+export const isPageStarted = (page, evaluation) =>
+  countAnswers(listPageQuestions(page, evaluation)).answeredCount > 0;
+
+/** The path of a started page's first invalid answer, else of its first unanswered question. */
+export const findResumePath = (page, evaluation) => {
+  if (!isPageStarted(page, evaluation)) {
+    return undefined;
+  }
+  return (
+    listInvalidPaths(page, evaluation.errors)[0] ??
+    listPageQuestions(page, evaluation).find(
+      question => question.field.type !== 'calculated' && !isAnswered(question),
+    )?.path
+  );
+};
 
 export const listInvalidPaths = (page, errors) =>
   page.items.map(item => item.path).filter(path => errors[path]);

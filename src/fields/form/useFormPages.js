@@ -2,7 +2,13 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { showToast } from '../../components/Toast';
-import { buildPages, getStructureKey, listInvalidPaths } from './pages';
+import {
+  buildPages,
+  findResumePath,
+  getStructureKey,
+  isPageStarted,
+  listInvalidPaths,
+} from './pages';
 import { useEvaluation } from './useAnswerForm';
 
 const findPosition = (pages, path) => {
@@ -14,8 +20,21 @@ const findPosition = (pages, path) => {
     : { sectionIndex: 0 };
 };
 
-/** Moves between a form's pages and to its errors. It starts at `initialPath`, if given. */
-const useFormPages = (answerForm, initialPath) => {
+const findResumePosition = (pages, evaluation) => {
+  const page = pages.slice(1).findLast(item => isPageStarted(item, evaluation));
+  return page
+    ? {
+        sectionIndex: page.sectionIndex,
+        targetPath: findResumePath(page, evaluation),
+      }
+    : { sectionIndex: 0 };
+};
+
+/**
+ * Moves between a form's pages and to its errors. It starts at `initialPath`, if given,
+ * else with `shouldResume` on the last page that has an answer.
+ */
+const useFormPages = (answerForm, { initialPath, shouldResume } = {}) => {
   const { t } = useTranslation();
   const structureKey = useEvaluation(answerForm, getStructureKey);
   const pages = useMemo(
@@ -24,7 +43,9 @@ const useFormPages = (answerForm, initialPath) => {
     [answerForm, structureKey],
   );
   const [position, setPosition] = useState(() =>
-    findPosition(pages, initialPath),
+    shouldResume && !initialPath
+      ? findResumePosition(pages, answerForm.getEvaluation())
+      : findPosition(pages, initialPath),
   );
   // Errors of untouched inputs stay hidden until Next or Submit has checked them.
   const [checkedPaths, setCheckedPaths] = useState(() => new Set());
@@ -34,9 +55,10 @@ const useFormPages = (answerForm, initialPath) => {
     pages.findLastIndex(page => page.sectionIndex <= position.sectionIndex),
   );
 
-  const goToPage = index => {
+  /** Opens the page at its top, or at the question with `targetPath`. */
+  const goToPage = (index, targetPath) => {
     Keyboard.dismiss();
-    setPosition({ sectionIndex: pages[index].sectionIndex });
+    setPosition({ sectionIndex: pages[index].sectionIndex, targetPath });
   };
 
   /** Returns whether `checkedPages` are valid. If not, shows their errors and goes to the first. */

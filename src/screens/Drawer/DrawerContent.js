@@ -3,24 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
-import Avatar from '../../components/Avatar';
 import Divider from '../../components/Divider';
 import { Column } from '../../components/Layout';
-import ListRow from '../../components/ListRow';
 import OrganisationLogo from '../../components/OrganisationLogo';
 import Text from '../../components/Text';
 import { useMenuItems } from '../../hooks/useMenu';
 import { ROUTES } from '../../navigation/routes';
 import { selectUnsentCount } from '../../store/queueSlice';
-import { selectOrganisation, selectUser } from '../../store/sessionSlice';
+import { selectOrganisation } from '../../store/sessionSlice';
 import { makeStyles } from '../../theme';
 import DrawerItem from './DrawerItem';
+import DrawerUser from './DrawerUser';
 
 const DrawerContent = ({ navigation }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const user = useSelector(selectUser);
   const organisation = useSelector(selectOrganisation);
   const unsentCount = useSelector(selectUnsentCount);
   const menuItems = useMenuItems();
@@ -83,11 +81,7 @@ const DrawerContent = ({ navigation }) => {
         <Column padding="sm">{fixedItems.map(renderItem)}</Column>
       </ScrollView>
       <Divider />
-      <ListRow
-        leading={<Avatar userId={user.id} name={user.displayName} />}
-        title={user.displayName}
-        subtitle={user.email}
-      />
+      <DrawerUser />
     </View>
   );
 };

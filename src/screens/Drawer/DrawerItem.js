@@ -36,6 +36,7 @@ const useStyles = makeStyles(({ colors, radii, sizes, spacing }) => ({
     gap: spacing.lg,
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
     borderRadius: radii.input,
   },
   active: { backgroundColor: colors.accentTint },

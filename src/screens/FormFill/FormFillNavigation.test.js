@@ -81,3 +81,18 @@ test('shows the Queued tab without waiting for a slow server', async () => {
 
   expect(querySelectedTab(/Queued/)).toBeOnTheScreen();
 });
+
+test('opens a draft on the last section that has an answer', async () => {
+  await openForm([
+    buildField('store', 'text', { label: 'Store' }),
+    buildField('order', 'section', { label: 'Order' }),
+    buildField('notes', 'text', { label: 'Notes' }),
+  ]);
+  await pressElement('Next');
+  await enterText('Notes', 'Two cases');
+  await pressElement('Save draft');
+
+  await pressElement(/^Two cases/);
+
+  expect(screen.getByText('Section 2 of 2')).toBeOnTheScreen();
+});

@@ -31,10 +31,10 @@ const DraftForm = ({ draft, version, isUnchangedCopy }) => {
   const navigation = useNavigation();
   const isOnline = useSelector(selectIsOnline);
   const answerForm = useAnswerForm(version, draft.values);
-  const paging = useFormPages(
-    answerForm,
-    Object.keys(draft.fieldErrors ?? {})[0],
-  );
+  const paging = useFormPages(answerForm, {
+    initialPath: Object.keys(draft.fieldErrors ?? {})[0],
+    shouldResume: !draft.baseRevisionId,
+  });
   const writer = useDraftWriter(draft, answerForm);
   const leaveSheet = useSaveOnLeave({
     answerForm,

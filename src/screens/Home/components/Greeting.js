@@ -22,7 +22,9 @@ const Greeting = () => {
 
   return (
     <View style={styles.greeting}>
-      <Text color="onBrandMuted">{formatLongDay(now)}</Text>
+      <Text color="onBrandMuted" maxFontSizeMultiplier={1.5}>
+        {formatLongDay(now)}
+      </Text>
       <Text
         variant="pageTitle"
         color="onBrand"

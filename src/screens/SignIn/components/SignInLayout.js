@@ -72,7 +72,11 @@ const SignInLayout = ({ children }) => {
             >
               {title}
             </Text>
-            <Text variant="input" color="onBrandMuted">
+            <Text
+              variant="input"
+              color="onBrandMuted"
+              maxFontSizeMultiplier={1.3}
+            >
               {t('signIn.tagline')}
             </Text>
           </Column>

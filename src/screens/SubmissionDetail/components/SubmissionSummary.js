@@ -23,6 +23,9 @@ import {
 import { selectUser } from '../../../store/sessionSlice';
 import { makeStyles } from '../../../theme';
 
+const isAwaitingUpload = ({ status, operation, isOutcomeUnknown }) =>
+  status === 'queued' && operation !== 'deleteSubmission' && !isOutcomeUnknown;
+
 const SubmissionSummary = ({ submission, version }) => {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -41,6 +44,12 @@ const SubmissionSummary = ({ submission, version }) => {
     <Column gap="md">
       {submission.status === 'failed' && (
         <Notice tone="error" message={getFailureMessage(submission)} />
+      )}
+      {isAwaitingUpload(submission) && (
+        <Notice
+          icon="cloud-upload-outline"
+          message={t('submission.queuedHint')}
+        />
       )}
       {submission.isOutcomeUnknown && (
         <Notice message={getErrorMessage('outcome_unknown')} />
