@@ -204,3 +204,27 @@ test('a date and time entered in Auckland read the same in Los Angeles', async (
   await expect(detail.getAnswer('day')).toContainText('1 Mar 2027');
   await expect(detail.getAnswer('arrival')).toContainText('06:00');
 });
+
+test('the overview opens a started section at its first unanswered question', async ({
+  phone,
+  tenant,
+}) => {
+  const fields = Array.from({ length: 20 }, (_, index) => ({
+    id: `check${index}`,
+    type: 'yesNo',
+    label: `Check ${index}`,
+  }));
+  const form = await openForm({ phone, tenant }, [
+    ...fields,
+    { id: 'end', type: 'section', label: 'Summary' },
+    { id: 'notes', type: 'text', label: 'Notes' },
+  ]);
+  for (const { id } of fields.slice(0, 8)) {
+    await form.chooseOption(id, 'Yes');
+  }
+  await form.goToNextSection();
+
+  await form.goToSection('Details');
+
+  await expect(form.getQuestion('check8')).toBeInViewport();
+});

@@ -21,3 +21,33 @@ test('sign-in', async ({ phone, tenant, captureScreen }) => {
   await signIn.enterCode(code);
   await captureScreen('sign-in-licence');
 });
+
+test('licence expired after sign-in', async ({
+  phone,
+  tenant,
+  captureScreen,
+}) => {
+  await tenant.publishTemplate();
+  const home = await phone.signIn(tenant.fieldUser);
+  const form = await home.startForm('Store visit');
+  await phone.goOffline();
+  await form.fillAnswers({ Store: 'Quayside Market' });
+  await form.submitForm();
+
+  await tenant.setLicence('expired');
+  await phone.goOnline();
+  await home.getText('Your organisation has no active licence').waitFor();
+  await captureScreen('licence-expired');
+});
+
+test('start with unreadable storage', async ({ phone, captureScreen }) => {
+  await phone.page.addInitScript(() => {
+    window.indexedDB.open = () => {
+      throw new Error('simulated I/O error');
+    };
+  });
+
+  await phone.page.reload();
+  await new SignInPage(phone.page).getButton('Try again').waitFor();
+  await captureScreen('start-failed');
+});
