@@ -47,3 +47,12 @@ def test_set_licence_changes_the_status(runner):
     runner.invoke(cli, f"set-licence --organisation-id {org_id} --status expired")
 
     assert f"{org_id}\texpired" in runner.invoke(cli, "list-organisations").output
+
+
+def test_set_licence_renews_an_expired_licence(runner):
+    org_id = create_organisation(runner).output.strip()
+    runner.invoke(cli, f"set-licence --organisation-id {org_id} --status expired")
+
+    runner.invoke(cli, f"set-licence --organisation-id {org_id} --licence-ends 2041-12-31")
+
+    assert f"{org_id}\tactive\t2041-12-31" in runner.invoke(cli, "list-organisations").output

@@ -510,13 +510,6 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
-        "ix_submissions_data_views",
-        "submissions",
-        ["template_id", "created_at"],
-        unique=False,
-        postgresql_include=["org_id", "author_id", "deleted_at", "lat", "lng"],
-    )
-    op.create_index(
         op.f("ix_submissions_org_id_created_at_id"),
         "submissions",
         ["org_id", "created_at", "id"],
@@ -556,6 +549,7 @@ def upgrade() -> None:
         "submissions",
         ["template_id", "created_at", "id"],
         unique=False,
+        postgresql_include=["org_id", "author_id", "deleted_at", "lat", "lng"],
     )
     op.create_table(
         "submission_changes",
@@ -596,7 +590,11 @@ def downgrade() -> None:
         op.f("ix_submission_changes_org_id_sequence_number"), table_name="submission_changes"
     )
     op.drop_table("submission_changes")
-    op.drop_index(op.f("ix_submissions_template_id_created_at_id"), table_name="submissions")
+    op.drop_index(
+        op.f("ix_submissions_template_id_created_at_id"),
+        table_name="submissions",
+        postgresql_include=["org_id", "author_id", "deleted_at", "lat", "lng"],
+    )
     op.drop_index(
         "ix_submissions_search_trigrams",
         table_name="submissions",
@@ -616,11 +614,6 @@ def downgrade() -> None:
         postgresql_where=sa.text("has_personal_values"),
     )
     op.drop_index(op.f("ix_submissions_org_id_created_at_id"), table_name="submissions")
-    op.drop_index(
-        "ix_submissions_data_views",
-        table_name="submissions",
-        postgresql_include=["org_id", "author_id", "deleted_at", "lat", "lng"],
-    )
     op.drop_index(op.f("ix_submissions_author_id_created_at_id"), table_name="submissions")
     op.drop_table("submissions")
     op.drop_index(op.f("ix_report_schedules_next_run_at"), table_name="report_schedules")

@@ -13,6 +13,7 @@ async def template(tenant):
         build_field("portrait", "photo", isPersonal=True),
         build_field("guests", "section", isRepeating=True),
         build_field("guest", "email"),
+        build_field("diet", "text", isPersonal=True),
     ]
     return await tenant.publish_template(fields, retentionDays=30)
 
@@ -34,3 +35,14 @@ async def write(tenant, template):
 async def guest_list(tenant, template):
     rows = [{"rowId": name, "values": {"guest": f"{name}@example.com"}} for name in ("sam", "rita")]
     return await create_submission(tenant.manager, template, {"guests": rows})
+
+
+@pytest.fixture
+async def booking(tenant, template):
+    """A submission about sam@example.com, with another person's row and a row without a contact."""
+    rows = [
+        {"rowId": "rita", "values": {"guest": "rita@example.com"}},
+        {"rowId": "own", "values": {"diet": "Vegan"}},
+    ]
+    values = {"email": "sam@example.com", "guests": rows}
+    return await create_submission(tenant.manager, template, values)

@@ -1,8 +1,15 @@
+import asyncio
 from datetime import timedelta
+from uuid import uuid4
+
+from sqlalchemy import text
 
 from tests.builders import build_edit, create_submission
 from waypost.core.clock import get_now
+from waypost.core.paging import encode_cursor
 from waypost.privacy.retention import erase_expired_personal_values
+from waypost.submissions import media_router, writing
+from waypost.submissions.revisions import lock_submission
 
 
 async def erase_contact(tenant):
@@ -13,6 +20,16 @@ async def erase_contact(tenant):
 
 async def get_values(tenant, write):
     return (await tenant.admin.get(f"/submissions/{write['id']}")).json()["values"]
+
+
+async def wait_until_blocking(session):
+    """Return once another transaction waits for a lock that `session` holds."""
+    statement = text(
+        "SELECT 1 FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
+    )
+    async with asyncio.timeout(30):
+        while not await session.scalar(statement):
+            pass
 
 
 async def test_erasure_keeps_only_the_other_answers(tenant, write):
@@ -46,6 +63,59 @@ async def test_erasure_keeps_the_rows_of_other_people(tenant, guest_list):
     assert [row["values"] for row in rows] == [{}, {"guest": "rita@example.com"}]
 
 
+async def test_top_level_erasure_keeps_only_rows_with_another_contact(tenant, booking):
+    await erase_contact(tenant)
+
+    rows = (await get_values(tenant, booking))["guests"]
+    assert [row["values"] for row in rows] == [{"guest": "rita@example.com"}, {}]
+
+
+async def test_erasure_covers_a_row_of_a_revision_without_the_contact(tenant, write):
+    values = {"guests": [{"rowId": "own", "values": {"diet": "Vegan"}}]}
+    await tenant.manager.post("/submissions", json=build_edit(write, values))
+
+    await erase_contact(tenant)
+
+    assert await get_values(tenant, write) == {"guests": [{"rowId": "own", "values": {}}]}
+
+
+async def test_erasure_covers_an_edit_in_progress(monkeypatch, tenant, write):
+    erasures = []
+
+    async def lock_after_erasure_starts(session, **arguments):
+        erasures.append(asyncio.create_task(erase_contact(tenant)))
+        await wait_until_blocking(session)
+        return await lock_submission(session, **arguments)
+
+    monkeypatch.setattr(writing, "lock_submission", lock_after_erasure_starts)
+    values = write["values"] | {"guests": [{"rowId": "own", "values": {"diet": "Vegan"}}]}
+
+    response = await tenant.manager.post("/submissions", json=build_edit(write, values))
+    await asyncio.gather(*erasures)
+
+    assert response.status_code == 200
+    expected = {"store": "Mill Lane", "guests": [{"rowId": "own", "values": {}}]}
+    assert await get_values(tenant, write) == expected
+
+
+async def test_erasure_deletes_a_thumbnail_in_progress(monkeypatch, resources, tenant, write):
+    media_id = write["values"]["portrait"][0]["mediaId"]
+    block_media_deletion = media_router.block_media_deletion
+    erasures = []
+
+    async def block_then_start_erasure(session, **arguments):
+        await block_media_deletion(session, **arguments)
+        erasures.append(asyncio.create_task(erase_contact(tenant)))
+        await wait_until_blocking(session)
+
+    monkeypatch.setattr(media_router, "block_media_deletion", block_then_start_erasure)
+
+    (await tenant.manager.get(f"/media/{media_id}/thumbnail")).raise_for_status()
+    await asyncio.gather(*erasures)
+
+    assert not list(resources.file_store.root.rglob(media_id))
+
+
 async def test_later_edit_does_not_restore_erased_values(tenant, write):
     await erase_contact(tenant)
 
@@ -66,6 +136,14 @@ async def test_erasure_is_logged_without_the_contact(tenant, write):
         "submissionCount": 1,
     }
     assert entry.items() >= expected.items()
+
+
+async def test_log_refuses_a_cursor_in_year_one(tenant):
+    cursor = encode_cursor(("0001-01-01T00:00:00+14:00", uuid4()))
+
+    response = await tenant.admin.get("/privacy/log", params={"cursor": cursor})
+
+    assert response.json()["code"] == "invalid_cursor"
 
 
 async def test_retention_erases_expired_values(resources, tenant, template):

@@ -1,7 +1,10 @@
 from io import BytesIO
 from zipfile import ZipFile
 
+import pytest
 from openpyxl import load_workbook
+
+from tests.builders import create_submission
 
 BODY = {"contact": "sam@example.com"}
 
@@ -13,7 +16,7 @@ async def download_export(client):
 
 
 def read_answers(archive):
-    sheet = load_workbook(BytesIO(archive.read("answers.xlsx"))).active
+    sheet = load_workbook(BytesIO(archive.read("answers.xlsx")), data_only=True).active
     return [row[-1] for row in sheet.iter_rows(min_row=2, values_only=True)]
 
 
@@ -33,6 +36,21 @@ async def test_export_omits_the_rows_of_other_people(tenant, guest_list):
     archive = await download_export(tenant.admin)
 
     assert read_answers(archive) == ["sam@example.com"]
+
+
+async def test_top_level_export_omits_rows_with_another_contact(tenant, booking):
+    archive = await download_export(tenant.admin)
+
+    assert read_answers(archive) == ["sam@example.com", "Vegan"]
+
+
+@pytest.mark.parametrize("text", ["=1+1", "#N/A", "00123", "<r>a & b</r>"])
+async def test_export_keeps_an_answer_as_text(tenant, template, text):
+    await create_submission(tenant.manager, template, {"store": text, "email": BODY["contact"]})
+
+    archive = await download_export(tenant.admin)
+
+    assert read_answers(archive)[0] == text
 
 
 async def test_export_requires_view_personal_data(tenant):

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.builders import build_edit
+from tests.builders import build_edit, create_submission
 
 
 async def find_ids(client, contact):
@@ -20,6 +20,12 @@ async def test_contact_matches_however_it_is_typed(tenant, write, contact):
 )
 async def test_similar_contact_does_not_match(tenant, write, contact):
     assert await find_ids(tenant.admin, contact) == []
+
+
+async def test_address_matches_in_another_case_beyond_ascii(tenant, template):
+    write = await create_submission(tenant.manager, template, {"email": "Émile@example.com"})
+
+    assert await find_ids(tenant.admin, "émile@example.com") == [write["id"]]
 
 
 async def test_contact_in_an_earlier_revision_matches(tenant, write):

@@ -89,8 +89,8 @@ async def test_erasure_keeps_a_report_without_personal_values(tenant, template, 
 async def test_erasure_during_rendering_discards_the_file_and_restarts_the_job(
     tenant, template, resources, write, monkeypatch
 ):
-    async def render_then_erase(settings, request):
-        result = await render_in_process(settings, request)
+    async def render_then_erase(settings, request, output):
+        result = await render_in_process(settings, request, output)
         await commit_erasure(resources, write)
         return result
 

@@ -1,3 +1,4 @@
+import tempfile
 from datetime import date, time
 from io import BytesIO
 
@@ -119,3 +120,21 @@ async def test_continues_a_full_sheet_on_another(tenant, template, monkeypatch):
 
     sheets = [[row["Share"].value for row in read_cells(content, index)] for index in range(2)]
     assert sheets == [[0, 1], [2]]
+
+
+async def test_rendering_keeps_answers_in_no_named_file(monkeypatch, tmp_path, tenant, template):
+    await create_submission(tenant.manager, template, {"email": "sam@example.com"})
+    save_workbook = xlsx_writer.save_workbook
+    directory_listings = []
+
+    def list_files_then_save(*arguments):
+        directory_listings.append(list(tmp_path.iterdir()))
+        save_workbook(*arguments)
+
+    monkeypatch.setattr(tempfile, "tempdir", str(tmp_path))
+    monkeypatch.setattr(queue, "render_in_process", render_process.serve_request)
+    monkeypatch.setattr(xlsx_writer, "save_workbook", list_files_then_save)
+
+    await generate_file(tenant, template)
+
+    assert directory_listings == [[]]

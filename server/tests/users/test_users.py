@@ -149,3 +149,21 @@ async def test_route_requires_an_admin_of_the_same_organisation(tenant, other_te
 
     assert (await tenant.manager.request(method, url, json={})).status_code == 403
     assert (await other_tenant.admin.request(method, url, json={})).status_code == 404
+
+
+@pytest.mark.parametrize(
+    ("name", "query"),
+    [
+        ("Łukasz", "lukasz"),
+        ("Søren", "soren"),
+        ("Weiß", "weiss"),
+        ("O'Neill", "o’neill"),
+        ("Ольга", "ольга"),
+    ],
+)
+async def test_user_search_folds_letters_as_submission_search_does(tenant, name, query):
+    await tenant.field_user.patch("/profile", json={"displayName": name})
+
+    response = await tenant.admin.get("/users", params={"q": query})
+
+    assert [user["displayName"] for user in response.json()["items"]] == [name]

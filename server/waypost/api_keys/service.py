@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypost.api_keys.schemas import ApiKeyCreate, ApiKeyCreated, ApiKeyRead
 from waypost.auth.tokens import API_KEY_PREFIX, hash_token
-from waypost.core.errors import NotFoundError
+from waypost.core.lookups import get_organisation_row
 from waypost.users.models import ApiKey, User
 from waypost.users.rights import Principal
 
@@ -79,7 +79,5 @@ async def list_api_keys(session: AsyncSession, *, org_id: UUID) -> list[ApiKeyRe
 
 
 async def revoke_api_key(session: AsyncSession, *, org_id: UUID, api_key_id: UUID) -> None:
-    api_key = await session.get(ApiKey, api_key_id)
-    if api_key is None or api_key.org_id != org_id:
-        raise NotFoundError("API key", api_key_id)
+    api_key = await get_organisation_row(session, ApiKey, org_id=org_id, row_id=api_key_id)
     api_key.revoked = True

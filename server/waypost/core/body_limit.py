@@ -7,6 +7,7 @@ from starlette.datastructures import Headers
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from waypost.core.errors import ApiError
+from waypost.core.schemas import describe_binary_content
 
 MAX_JSON_BYTES = 5 * 1024 * 1024
 LIMIT_SCOPE_KEY = "waypost.max_body_bytes"
@@ -15,7 +16,7 @@ LIMIT_SCOPE_KEY = "waypost.max_body_bytes"
 BINARY_BODY = {
     "requestBody": {
         "required": True,
-        "content": {"application/octet-stream": {"schema": {"type": "string", "format": "binary"}}},
+        **describe_binary_content("application/octet-stream"),
     }
 }
 

@@ -1,6 +1,6 @@
 """Base classes and shared types of the API's request and response bodies."""
 
-from typing import Annotated
+from typing import Annotated, Any
 
 from pydantic import BaseModel, BeforeValidator, ConfigDict, StringConstraints
 from pydantic.alias_generators import to_camel
@@ -18,6 +18,12 @@ Sanitized = BeforeValidator(sanitize_input)
 Name = Annotated[str, StringConstraints(min_length=1, max_length=120), Sanitized]
 ShortText = Annotated[str, StringConstraints(max_length=300), Sanitized]
 LongText = Annotated[str, StringConstraints(max_length=4000), Sanitized]
+
+
+def describe_binary_content(*content_types: str) -> dict[str, Any]:
+    """Return the OpenAPI description of a request or response whose body is a file."""
+    schema = {"type": "string", "format": "binary"}
+    return {"content": {content_type: {"schema": schema} for content_type in content_types}}
 
 
 class ApiModel(BaseModel):

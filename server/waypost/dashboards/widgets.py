@@ -6,11 +6,12 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from waypost.core.errors import ApiError, NotFoundError
+from waypost.core.errors import ApiError
+from waypost.core.locks import acquire_lock
+from waypost.core.lookups import get_organisation_row
 from waypost.dashboards.models import Widget
 from waypost.dashboards.schemas import MAX_WIDGET_COUNT, WidgetWrite
 from waypost.dashboards.validation import validate_definition
-from waypost.organisations.models import Organisation
 
 
 async def list_widgets(session: AsyncSession, *, org_id: UUID) -> Sequence[Widget]:
@@ -19,17 +20,12 @@ async def list_widgets(session: AsyncSession, *, org_id: UUID) -> Sequence[Widge
 
 
 async def get_widget(session: AsyncSession, *, org_id: UUID, widget_id: UUID) -> Widget:
-    widget = await session.get(Widget, widget_id)
-    if widget is None or widget.org_id != org_id:
-        raise NotFoundError("widget", widget_id)
-    return widget
+    return await get_organisation_row(session, Widget, org_id=org_id, row_id=widget_id)
 
 
 async def lock_dashboard(session: AsyncSession, *, org_id: UUID) -> None:
     """Serialise the changes to one organisation's widgets."""
-    await session.execute(
-        select(Organisation.id).where(Organisation.id == org_id).with_for_update(key_share=True)
-    )
+    await acquire_lock(session, f"dashboard/{org_id}")
 
 
 async def create_widget(session: AsyncSession, *, org_id: UUID, body: WidgetWrite) -> Widget:

@@ -4,21 +4,13 @@ from typing import Self
 from uuid import UUID
 
 from pydantic import Field, model_validator
-from sqlalchemy import ColumnElement, Index
+from sqlalchemy import ColumnElement
 
 from waypost.core.geography import Latitude, Longitude
 from waypost.core.schemas import ApiModel
 from waypost.submissions.filters import SubmissionFilters, build_conditions
 from waypost.submissions.visibility import submissions
 from waypost.users.rights import Principal
-
-# Counts and clusters read every matching row. This index spares them the rows' answers.
-Index(
-    "ix_submissions_data_views",
-    submissions.c.template_id,
-    submissions.c.created_at,
-    postgresql_include=["org_id", "author_id", "deleted_at", "lat", "lng"],
-)
 
 
 class Bounds(ApiModel):

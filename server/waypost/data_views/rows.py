@@ -6,14 +6,13 @@ from pydantic import FiniteFloat, StringConstraints, TypeAdapter
 from sqlalchemy import ColumnElement, Text, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from waypost.core.paging import Page, decode_cursor, encode_cursor
+from waypost.core.paging import CreationKey, Page, decode_cursor, encode_cursor
 from waypost.data_views.filters import build_view_conditions
 from waypost.data_views.schemas import RowQuery
 from waypost.data_views.sort_keys import build_sort_key
 from waypost.submissions.reading import (
     NEWEST_FIRST,
     SELECT_SUBMISSIONS,
-    CreationKey,
     build_submission_reads,
     creation_order,
     list_by_creation,

@@ -7,10 +7,10 @@ from contextlib import asynccontextmanager, contextmanager, suppress
 from typing import Any
 from uuid import UUID
 
-import structlog
 from sqlalchemy import NullPool
 from sqlalchemy.ext.asyncio import create_async_engine
 
+from waypost.core.logs import log_error
 from waypost.core.settings import DatabaseSettings
 from waypost.notifications.service import REFRESH_CHANNEL
 
@@ -19,8 +19,6 @@ RECONNECT_DELAY_SECONDS = 1
 # A failover can drop the connection without closing it. Only a query detects that.
 PROBE_INTERVAL_SECONDS = 30
 PROBE_TIMEOUT_SECONDS = 10
-
-logger = structlog.get_logger()
 
 
 class RefreshListener:
@@ -60,7 +58,7 @@ class RefreshListener:
             driver_connection.add_termination_listener(lambda _: disconnected.set())
             await driver_connection.add_listener(REFRESH_CHANNEL, self.handle_notify)
 
-            # PostgreSQL does not keep the events that were raised while nobody listened.
+            # PostgreSQL discards a NOTIFY for a connection that is not listening.
             for user_id in self.events_by_user_id:
                 self.signal_user(user_id)
 
@@ -75,7 +73,7 @@ class RefreshListener:
             try:
                 await self.listen_until_disconnected()
             except Exception as error:
-                logger.warning("listener_connection_failed", error=repr(error))
+                log_error("listener_connection_failed", error)
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
 

@@ -1,17 +1,11 @@
-from datetime import UTC, datetime
-from typing import Annotated
+from datetime import datetime
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field
+from pydantic import Field
 
-from waypost.core.paging import Page
+from waypost.core.paging import Instant, Page
 from waypost.core.schemas import ApiModel
 from waypost.notifications.models import NotificationKind
-
-# An instant near year 1 or 9999 overflows when the driver converts it to UTC.
-Instant = Annotated[
-    AwareDatetime, Field(ge=datetime(1970, 1, 1, tzinfo=UTC), le=datetime(3000, 1, 1, tzinfo=UTC))
-]
 
 
 class NotificationDetails(ApiModel):

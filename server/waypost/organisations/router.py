@@ -7,6 +7,7 @@ from waypost.auth.dependencies import CurrentPrincipal, require_right
 from waypost.core.body_limit import BINARY_BODY, stream_body
 from waypost.core.errors import NotFoundError
 from waypost.core.resources import AppResources, DatabaseSession
+from waypost.core.schemas import describe_binary_content
 from waypost.organisations import logos, service
 from waypost.organisations.menu import MenuItem, build_default_menu
 from waypost.organisations.models import Organisation
@@ -87,7 +88,7 @@ async def get_logo(png: CurrentLogoPng) -> Logo:
 @router.get(
     "/logo/content",
     response_class=Response,
-    responses={200: {"content": {"image/png": {"schema": {"type": "string", "format": "binary"}}}}},
+    responses={200: describe_binary_content("image/png")},
 )
 async def get_logo_content(png: CurrentLogoPng) -> Response:
     return Response(png, media_type="image/png")

@@ -3,22 +3,20 @@ from uuid import UUID, uuid4
 from sqlalchemy import exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from waypost.core.errors import ApiError, NotFoundError
+from waypost.core.errors import ApiError
+from waypost.core.locks import acquire_lock
+from waypost.core.lookups import get_organisation_row
 from waypost.places.models import Place
 from waypost.places.schemas import PlaceWrite
 
 
 async def lock_places(session: AsyncSession, *, org_id: UUID) -> None:
     """Serialise the writes to an organisation's places until the transaction ends."""
-    lock_key = func.hashtextextended(f"places/{org_id}", 0)
-    await session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    await acquire_lock(session, f"places/{org_id}")
 
 
 async def get_place(session: AsyncSession, *, org_id: UUID, place_id: UUID) -> Place:
-    place = await session.scalar(select(Place).where(Place.org_id == org_id, Place.id == place_id))
-    if place is None:
-        raise NotFoundError("place", place_id)
-    return place
+    return await get_organisation_row(session, Place, org_id=org_id, row_id=place_id)
 
 
 async def require_unique_place(

@@ -22,7 +22,8 @@ class EmailContact:
     text: str
 
     def build_prefilter(self, answers_text: ColumnElement[str]) -> ColumnElement[bool]:
-        return answers_text.icontains(self.text, autoescape=True)
+        # The database's default collation may ignore case for ASCII letters only.
+        return answers_text.collate("und-x-icu").icontains(self.text, autoescape=True)
 
     def matches_answer(self, answer: str) -> bool:
         return answer.lower() == self.text.lower()
@@ -53,6 +54,7 @@ class PhoneContact:
 
 
 Contact = EmailContact | PhoneContact
+CONTACT_FIELD_TYPES = {EmailContact.field_type, PhoneContact.field_type}
 
 
 def parse_contact(text: str) -> Contact:

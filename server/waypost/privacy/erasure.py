@@ -1,8 +1,9 @@
 """Erases personal values from submissions, their revisions, their media and stored reports."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import any_, bindparam, select
+from sqlalchemy import any_, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm.attributes import flag_modified
 
@@ -10,6 +11,7 @@ from waypost.core.clock import get_now
 from waypost.core.file_store import FileStore
 from waypost.forms.media_items import iterate_media_items
 from waypost.media.deletion import delete_media
+from waypost.media.models import Media
 from waypost.notifications.service import publish_refresh
 from waypost.privacy.models import PrivacyLogEntry
 from waypost.privacy.personal_answers import (
@@ -22,6 +24,12 @@ from waypost.reports.removal import remove_reports_with_submissions
 from waypost.submissions.changes import record_change
 from waypost.submissions.models import Submission, SubmissionRevision
 
+SELECT_MEDIA_IDS = select(func.unnest(Submission.media_ids)).where(
+    Submission.id == any_(bindparam("ids"))
+)
+LOCK_MEDIA = (
+    select(Media.id).where(Media.id.in_(SELECT_MEDIA_IDS)).order_by(Media.id).with_for_update()
+)
 LOCK_SUBMISSIONS = (
     select(Submission)
     .where(Submission.id == any_(bindparam("ids")))
@@ -29,6 +37,12 @@ LOCK_SUBMISSIONS = (
     .with_for_update(key_share=True)
     .execution_options(populate_existing=True)
 )
+
+
+async def lock_submissions(session: AsyncSession, ids: list[UUID]) -> Sequence[Submission]:
+    """Locks media before submissions, as a write does. The opposite order would deadlock."""
+    await session.execute(LOCK_MEDIA, {"ids": ids})
+    return (await session.scalars(LOCK_SUBMISSIONS, {"ids": ids})).all()
 
 
 async def erase_submission(
@@ -65,7 +79,7 @@ async def apply_erasure(
 ) -> None:
     """Erase what `entry` lists."""
     row_ids_by_id = {UUID(key): row_ids for key, row_ids in entry.row_ids_by_submission_id.items()}
-    submissions = (await session.scalars(LOCK_SUBMISSIONS, {"ids": list(row_ids_by_id)})).all()
+    submissions = await lock_submissions(session, list(row_ids_by_id))
 
     media_ids: set[UUID] = set()
     for submission in submissions:

@@ -10,9 +10,11 @@ from uuid import UUID
 from zipfile import ZipFile
 from zoneinfo import ZoneInfo
 
+from openpyxl import Workbook
+from openpyxl.styles import Font
+from openpyxl.utils import get_column_letter
 from sqlalchemy import any_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from xlsxwriter import Workbook
 
 from waypost.core.file_store import FileStore
 from waypost.forms.layout import Answer, FormLayout, Values
@@ -38,16 +40,20 @@ def list_exported_answers(layout: FormLayout, values: Values, row_ids: RowIds) -
 
 
 def build_spreadsheet(rows: list[list[str]]) -> bytes:
+    workbook = Workbook()
+    sheet = workbook.worksheets[0]
+    sheet.title = "Answers"
+    sheet.freeze_panes = "A2"
+    for row_number, row in enumerate([HEADER, *rows], start=1):
+        for column_number, text in enumerate(row, start=1):
+            # openpyxl infers a formula from a leading "=".
+            sheet.cell(row_number, column_number, text).data_type = "s"
+    for column_number in range(1, len(HEADER) + 1):
+        sheet.cell(1, column_number).font = Font(name="Calibri", size=11, bold=True)
+        sheet.column_dimensions[get_column_letter(column_number)].width = COLUMN_WIDTH
+
     output = BytesIO()
-    options = {"in_memory": True, "strings_to_formulas": False, "strings_to_urls": False}
-    with Workbook(output, options) as workbook:
-        sheet = workbook.add_worksheet("Answers")
-        sheet.set_column(0, len(HEADER) - 1, COLUMN_WIDTH)
-        sheet.freeze_panes(1, 0)
-        sheet.write_row(0, 0, HEADER, workbook.add_format({"bold": True}))
-        for row_index, row in enumerate(rows, start=1):
-            for column_index, text in enumerate(row):
-                sheet.write_string(row_index, column_index, text)
+    workbook.save(output)
     return output.getvalue()
 
 

@@ -3,11 +3,10 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from pydantic import AwareDatetime, TypeAdapter
-from sqlalchemy import select, tuple_
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from waypost.core.paging import Page, decode_cursor, encode_cursor
+from waypost.core.paging import Page, fetch_page_by_creation
 from waypost.privacy.contacts import Contact
 from waypost.privacy.matching import PersonMatch
 from waypost.privacy.models import PrivacyLogEntry
@@ -16,7 +15,6 @@ from waypost.users.models import User
 from waypost.users.rights import Principal
 
 PAGE_SIZE = 50
-SORT_KEY = TypeAdapter(tuple[AwareDatetime, UUID])
 
 
 async def create_log_entry(
@@ -44,23 +42,19 @@ async def list_log_entries(
     session: AsyncSession, *, org_id: UUID, cursor: str | None
 ) -> Page[PrivacyLogEntryRead]:
     statement = (
-        select(PrivacyLogEntry, User.display_name)
+        select(
+            PrivacyLogEntry.id,
+            PrivacyLogEntry.action,
+            PrivacyLogEntry.subject,
+            PrivacyLogEntry.submission_count,
+            PrivacyLogEntry.created_at,
+            User.display_name.label("actor_name"),
+        )
         .outerjoin(User, User.id == PrivacyLogEntry.actor_id)
         .where(PrivacyLogEntry.org_id == org_id)
-        .order_by(PrivacyLogEntry.created_at.desc(), PrivacyLogEntry.id.desc())
-        .limit(PAGE_SIZE + 1)
     )
-    if cursor:
-        sort_key = decode_cursor(cursor, SORT_KEY)
-        statement = statement.where(
-            tuple_(PrivacyLogEntry.created_at, PrivacyLogEntry.id) < sort_key
-        )
-
-    rows = (await session.execute(statement)).all()
-    items = [
-        PrivacyLogEntryRead.model_validate(entry).model_copy(update={"actor_name": actor_name})
-        for entry, actor_name in rows[:PAGE_SIZE]
-    ]
-    if len(rows) <= PAGE_SIZE:
-        return Page(items=items)
-    return Page(items=items, next_cursor=encode_cursor((items[-1].created_at, items[-1].id)))
+    rows, next_cursor = await fetch_page_by_creation(
+        session, statement, limit=PAGE_SIZE, cursor=cursor
+    )
+    items = [PrivacyLogEntryRead.model_validate(row) for row in rows]
+    return Page(items=items, next_cursor=next_cursor)

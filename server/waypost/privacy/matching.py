@@ -8,7 +8,7 @@ from sqlalchemy.dialects.postgresql import JSONPATH
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypost.forms.layout import FormLayout, Values
-from waypost.privacy.contacts import Contact
+from waypost.privacy.contacts import CONTACT_FIELD_TYPES, Contact
 from waypost.privacy.personal_answers import list_personal_answers, load_version
 from waypost.privacy.schemas import PersonMatchRead
 from waypost.submissions.models import Submission, SubmissionRevision
@@ -19,7 +19,7 @@ from waypost.templates.version_cache import ParsedVersion, load_versions
 @dataclass(frozen=True)
 class PersonMatch:
     summary: PersonMatchRead
-    row_ids: list[str] | None
+    row_ids: list[str | None]
 
 
 def build_json_path(layout: FormLayout, field_id: str) -> str:
@@ -48,7 +48,7 @@ async def list_contact_paths(
 async def load_candidates(
     session: AsyncSession, *, org_id: UUID, contact: Contact
 ) -> dict[Submission, list[Values]]:
-    """Return the values of each revision that may contain `contact`, newest submission first."""
+    """Return all revisions of each submission that may contain `contact`, newest first."""
     paths = await list_contact_paths(session, org_id=org_id, field_type=contact.field_type)
     if not paths:
         return {}
@@ -58,11 +58,17 @@ async def load_candidates(
         answers = func.jsonb_path_query_array(SubmissionRevision.answers, cast(path, JSONPATH))
         may_match = contact.build_prefilter(cast(answers, Text))
         conditions.append((Submission.template_id == template_id) & may_match)
+    candidate_ids = (
+        select(Submission.id)
+        .join(SubmissionRevision)
+        .where(Submission.org_id == org_id, or_(*conditions))
+        .correlate(None)
+    )
     rows = await session.execute(
         select(Submission, SubmissionRevision.answers)
         .join(SubmissionRevision)
-        .where(Submission.org_id == org_id, or_(*conditions))
-        .order_by(Submission.created_at.desc())
+        .where(Submission.id.in_(candidate_ids))
+        .order_by(Submission.created_at.desc(), SubmissionRevision.received_at.desc())
     )
 
     candidates: dict[Submission, list[Values]] = {}
@@ -71,20 +77,32 @@ async def load_candidates(
     return candidates
 
 
+def find_row_ids(layout: FormLayout, revisions: list[Values], contact: Contact) -> list[str | None]:
+    """A row with a contact describes that person. A row without one belongs to the top level."""
+    answers = [answer for values in revisions for answer in layout.iterate_answers(values)]
+    contact_answers = [
+        answer
+        for answer in answers
+        if answer.field.is_personal and answer.field.type in CONTACT_FIELD_TYPES
+    ]
+    row_ids = {
+        answer.row_id
+        for answer in contact_answers
+        if answer.field.type == contact.field_type and contact.matches_answer(answer.value)
+    }
+    if None in row_ids:
+        contact_row_ids = {answer.row_id for answer in contact_answers}
+        row_ids |= {answer.row_id for answer in answers} - contact_row_ids
+    return list(row_ids)
+
+
 def match_submission(
     submission: Submission, revisions: list[Values], *, version: ParsedVersion, contact: Contact
 ) -> PersonMatch | None:
-    """A contact in a row concerns that row only, because other rows describe other people."""
-    matching_row_ids = {
-        answer.row_id
-        for values in revisions
-        for answer in list_personal_answers(version.layout, values, None)
-        if answer.field.type == contact.field_type and contact.matches_answer(answer.value)
-    }
-    if not matching_row_ids:
+    row_ids = find_row_ids(version.layout, revisions, contact)
+    if not row_ids:
         return None
 
-    row_ids = None if None in matching_row_ids else sorted(filter(None, matching_row_ids))
     labels = [
         answer.field.label
         for values in revisions

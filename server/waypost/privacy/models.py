@@ -24,6 +24,6 @@ class PrivacyLogEntry(Base):
     # The masked contact, or the template's name for a retention run.
     subject: Mapped[str]
     submission_count: Mapped[int]
-    # Maps each submission id to its matching row ids, or to None for the whole submission.
+    # Maps each submission id to its RowIds.
     row_ids_by_submission_id: Mapped[dict[str, Any]]
     created_at: Mapped[datetime] = mapped_column(default=get_now)

@@ -8,8 +8,9 @@ from waypost.forms.layout import Answer, FormLayout, Values
 from waypost.submissions.models import Submission, SubmissionRevision
 from waypost.templates.version_cache import ParsedVersion, load_versions
 
-# The rows of repeating sections that concern one person. None stands for the whole submission.
-RowIds = Collection[str] | None
+# The row ids that concern one person, where a row id of None is the top level of the submission.
+# None instead of a collection selects every answer.
+RowIds = Collection[str | None] | None
 
 
 def list_personal_answers(layout: FormLayout, values: Values, row_ids: RowIds) -> list[Answer]:

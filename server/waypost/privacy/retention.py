@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from waypost.core.clock import get_now
+from waypost.core.locks import acquire_lock
 from waypost.core.resources import Resources
 from waypost.privacy.erasure import apply_erasure
 from waypost.privacy.models import PrivacyLogEntry
@@ -20,6 +21,7 @@ async def erase_expired_batch(
 ) -> int:
     """Return the number of submissions that were erased."""
     async with resources.session_factory.begin() as session:
+        await acquire_lock(session, f"retention/{template_id}")
         submission_ids = await session.scalars(
             select(Submission.id)
             .where(
@@ -28,7 +30,6 @@ async def erase_expired_batch(
                 Submission.created_at < get_now() - timedelta(days=retention_days),
             )
             .limit(BATCH_SIZE)
-            .with_for_update(key_share=True, skip_locked=True)
         )
         targets = dict.fromkeys(map(str, submission_ids))
         if not targets:

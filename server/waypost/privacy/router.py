@@ -2,7 +2,6 @@
 
 from collections.abc import Iterator
 from datetime import timedelta
-from functools import partial
 from tempfile import TemporaryFile
 from typing import IO, Annotated
 from uuid import UUID
@@ -16,9 +15,11 @@ from waypost.core.clock import get_now
 from waypost.core.errors import NotFoundError
 from waypost.core.paging import Page
 from waypost.core.resources import AppResources, DatabaseSession
+from waypost.core.schemas import describe_binary_content
+from waypost.media.responses import iterate_chunks
 from waypost.privacy import log
 from waypost.privacy.contacts import parse_contact
-from waypost.privacy.erasure import apply_erasure
+from waypost.privacy.erasure import apply_erasure, lock_submissions
 from waypost.privacy.export import write_export
 from waypost.privacy.matching import find_matches
 from waypost.privacy.models import PrivacyLogEntry
@@ -26,7 +27,6 @@ from waypost.privacy.schemas import PersonMatchRead, PersonQuery, PrivacyAction,
 from waypost.users.rights import Principal, Right
 
 EXPORT_LIFETIME = timedelta(hours=1)
-CHUNK_BYTES = 256 * 1024
 
 PrivacyAdmin = Annotated[Principal, Depends(require_right(Right.ERASE_PERSONAL_DATA))]
 
@@ -71,6 +71,9 @@ async def erase_person(
     body: PersonQuery, session: DatabaseSession, resources: AppResources, principal: PrivacyAdmin
 ) -> PrivacyLogEntryRead:
     """Permanently erases the person's values. Their submissions can no longer be edited."""
+    matches = await find_person_submissions(body, session, principal)
+    # log_request matches again under the lock, which covers rows that a concurrent edit added.
+    await lock_submissions(session, [match.id for match in matches.items])
     entry = await log_request(session, principal, "erasure", body)
     await apply_erasure(session, file_store=resources.file_store, entry=entry)
     return PrivacyLogEntryRead.model_validate(entry)
@@ -86,9 +89,7 @@ async def create_person_export(
 @router.get(
     "/exports/{export_id}/file",
     response_class=StreamingResponse,
-    responses={
-        200: {"content": {"application/zip": {"schema": {"type": "string", "format": "binary"}}}}
-    },
+    responses={200: describe_binary_content("application/zip")},
 )
 async def get_person_export_file(
     export_id: UUID,
@@ -109,10 +110,9 @@ async def get_person_export_file(
     await write_export(
         session, output, entry=entry, file_store=resources.file_store, time_zone=principal.time_zone
     )
+    byte_count = output.tell()
     output.seek(0)
-    return StreamingResponse(
-        iter(partial(output.read, CHUNK_BYTES), b""), media_type="application/zip"
-    )
+    return StreamingResponse(iterate_chunks(output, byte_count), media_type="application/zip")
 
 
 @router.get("/log")

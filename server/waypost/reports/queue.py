@@ -3,8 +3,9 @@
 import asyncio
 from dataclasses import replace
 from datetime import timedelta
-from pathlib import Path
-from tempfile import TemporaryDirectory
+from io import SEEK_END
+from tempfile import TemporaryFile
+from typing import IO
 from uuid import uuid4
 
 from sqlalchemy import select
@@ -66,9 +67,7 @@ async def lock_leased_job(session: AsyncSession, claim: ReportJob) -> ReportJob:
     return job
 
 
-async def build_render_request(
-    resources: Resources, claim: ReportJob, output_path: Path
-) -> RenderRequest:
+async def build_render_request(resources: Resources, claim: ReportJob) -> RenderRequest:
     """Uses the requester's current rights. Raises ApiError if the job can no longer run."""
     async with resources.session_factory.begin() as session:
         principal = await get_principal(session, user_id=claim.requested_by)
@@ -84,14 +83,13 @@ async def build_render_request(
         format=ReportFormat(claim.format),
         layout_columns=claim.layout_columns,
         subtitle=format_day_range(claim.first_day, claim.last_day),
-        output_path=output_path,
     )
 
 
 async def render_under_lease(
-    resources: Resources, claim: ReportJob, request: RenderRequest
+    resources: Resources, claim: ReportJob, request: RenderRequest, output: IO[bytes]
 ) -> RenderResult:
-    rendering = asyncio.create_task(render_in_process(resources.settings, request))
+    rendering = asyncio.create_task(render_in_process(resources.settings, request, output))
     try:
         async with asyncio.timeout(RENDER_TIMEOUT_SECONDS):
             while not rendering.done():
@@ -105,21 +103,24 @@ async def render_under_lease(
         await asyncio.wait([rendering])
 
 
-def store_file(file_store: FileStore, key: str, path: Path) -> int:
-    with path.open("rb") as source:
-        file_store.write_file(key, source)
-    return path.stat().st_size
+def store_file(file_store: FileStore, key: str, source: IO[bytes]) -> int:
+    byte_count = source.seek(0, SEEK_END)
+    source.seek(0)
+    file_store.write_file(key, source)
+    return byte_count
 
 
 async def complete_job(
-    resources: Resources, claim: ReportJob, request: RenderRequest, result: RenderResult
+    resources: Resources,
+    claim: ReportJob,
+    request: RenderRequest,
+    result: RenderResult,
+    output: IO[bytes],
 ) -> None:
     """Stores the file under the row lock, so an erasure either prevents or deletes it."""
     async with resources.session_factory.begin() as session:
         job = await lock_leased_job(session, claim)
-        job.bytes = await asyncio.to_thread(
-            store_file, resources.file_store, job.file_key, request.output_path
-        )
+        job.bytes = await asyncio.to_thread(store_file, resources.file_store, job.file_key, output)
         job.submission_count = result.submission_count
         job.required_rights = sorted(result.required_rights)
         job.mark_finished()
@@ -150,10 +151,10 @@ async def record_failure(resources: Resources, claim: ReportJob, error: Exceptio
 
 async def run_job(resources: Resources, claim: ReportJob) -> None:
     try:
-        with TemporaryDirectory(prefix="waypost-report-") as output_directory:
-            request = await build_render_request(resources, claim, Path(output_directory, "report"))
-            result = await render_under_lease(resources, claim, request)
-            await complete_job(resources, claim, request, result)
+        request = await build_render_request(resources, claim)
+        with TemporaryFile() as output:
+            result = await render_under_lease(resources, claim, request, output)
+            await complete_job(resources, claim, request, result, output)
     except LeaseLostError:
         return
     except Exception as error:

@@ -6,11 +6,12 @@ from datetime import timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypost.core.clock import get_now
 from waypost.core.file_store import FileStore
+from waypost.core.locks import acquire_lock
 from waypost.core.resources import Resources
 from waypost.notifications.service import publish_refresh
 from waypost.reports.models import ReportJob, ReportStatus
@@ -21,8 +22,8 @@ REPORT_LIFETIME = timedelta(days=90)
 DELETION_BATCH_SIZE = 200
 
 
-def build_erasure_lock_key(template_id: UUID) -> ColumnElement[int]:
-    return func.hashtextextended(f"report-erasure:{template_id}", 0)
+def build_erasure_lock_name(template_id: UUID) -> str:
+    return f"report-erasure/{template_id}"
 
 
 async def wait_for_erasures(session: AsyncSession, *, template_id: UUID) -> None:
@@ -31,7 +32,7 @@ async def wait_for_erasures(session: AsyncSession, *, template_id: UUID) -> None
     An uncommitted erasure that did not see the claim cannot restart the job, and its values
     are still readable. It holds this lock in shared mode until it commits.
     """
-    await session.execute(select(func.pg_advisory_xact_lock(build_erasure_lock_key(template_id))))
+    await acquire_lock(session, build_erasure_lock_name(template_id))
 
 
 def may_hold_personal_values(job: ReportJob, submission: Submission) -> bool:
@@ -54,8 +55,7 @@ async def remove_reports_with_submissions(
     """
     template_ids = sorted({submission.template_id for submission in submissions})
     for template_id in template_ids:
-        lock_key = build_erasure_lock_key(template_id)
-        await session.execute(select(func.pg_advisory_xact_lock_shared(lock_key)))
+        await acquire_lock(session, build_erasure_lock_name(template_id), is_shared=True)
 
     jobs = await session.scalars(
         select(ReportJob)
@@ -66,7 +66,7 @@ async def remove_reports_with_submissions(
     for job in jobs.all():
         if not any(may_hold_personal_values(job, submission) for submission in submissions):
             continue
-        # A job in any status has a file if its worker died between storing it and committing.
+        # A job in any status has a file if its worker crashed between the write and the commit.
         await asyncio.to_thread(file_store.delete_file, job.file_key)
         if job.status == ReportStatus.READY:
             job.mark_finished("report_erased")

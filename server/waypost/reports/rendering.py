@@ -1,9 +1,8 @@
-"""Renders one report to a local file. It is CPU-bound, so it runs in render_process."""
+"""Renders one report to a file object. It is CPU-bound, so it runs in render_process."""
 
 from collections.abc import AsyncIterator
 from dataclasses import dataclass
-from pathlib import Path
-from typing import Any
+from typing import IO, Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -37,7 +36,6 @@ class RenderRequest:
     format: ReportFormat
     layout_columns: list[dict[str, Any]]
     subtitle: str
-    output_path: Path
 
 
 class RenderResult(BaseModel):
@@ -47,6 +45,7 @@ class RenderResult(BaseModel):
 
 async def render_report(
     request: RenderRequest,
+    output: IO[bytes],
     *,
     session_factory: async_sessionmaker[AsyncSession],
     file_store: FileStore,
@@ -76,7 +75,7 @@ async def render_report(
 
     if request.format == ReportFormat.XLSX:
         await write_xlsx(
-            request.output_path,
+            output,
             tables=build_tables(template, columns),
             batches=read_batches(),
             header_color=branding.primary_color,
@@ -88,6 +87,5 @@ async def render_report(
     loader = PictureLoader(file_store, principal.org_id, time_zone, size.media_count)
     blocks = iterate_report_blocks(template, request.layout_columns, submissions, loader)
     document = Document(branding, template.name, request.subtitle, build_footer(time_zone), blocks)
-    with request.output_path.open("wb") as output:
-        DOCUMENT_WRITERS[request.format](output, document)
+    DOCUMENT_WRITERS[request.format](output, document)
     return result

@@ -6,6 +6,7 @@ from fastapi import APIRouter, Query, Response
 from waypost.auth.dependencies import CurrentPrincipal
 from waypost.core.paging import Page
 from waypost.core.resources import AppResources, DatabaseSession
+from waypost.core.schemas import describe_binary_content
 from waypost.reports import downloads, service
 from waypost.reports.dependencies import ReportRunner
 from waypost.reports.layout_router import router as layout_router
@@ -19,9 +20,8 @@ router.include_router(schedule_router)
 
 
 def describe_file_response(*extensions: str) -> dict[str, Any]:
-    schema = {"schema": {"type": "string", "format": "binary"}}
-    content = {downloads.CONTENT_TYPES[extension]: schema for extension in extensions}
-    return {"response_class": Response, "responses": {200: {"content": content}}}
+    content_types = [downloads.CONTENT_TYPES[extension] for extension in extensions]
+    return {"response_class": Response, "responses": {200: describe_binary_content(*content_types)}}
 
 
 @router.post("/reports", status_code=201)

@@ -2,18 +2,17 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select, tuple_
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypost.core.clock import get_now
 from waypost.core.errors import ApiError, NotFoundError
-from waypost.core.paging import Page, decode_cursor, encode_cursor
+from waypost.core.paging import Page, fetch_page_by_creation
 from waypost.reports.layouts import get_optional_layout
 from waypost.reports.limits import require_renderable_size
 from waypost.reports.models import ReportJob, ReportStatus
 from waypost.reports.schemas import ReportCreate, ReportListQuery, ReportRead
 from waypost.reports.source import load_published_template
-from waypost.submissions.reading import SORT_KEY
 from waypost.users.rights import Principal
 
 MAX_UNFINISHED_JOBS = 10
@@ -83,7 +82,7 @@ async def get_job(
 
 
 async def retry_job(session: AsyncSession, *, principal: Principal, report_id: UUID) -> ReportJob:
-    """Leaves a job that has not failed unchanged, so a repeated request is harmless."""
+    """Leaves a job that has not failed unchanged, so the operation is idempotent."""
     job = await get_job(session, principal=principal, report_id=report_id, for_update=True)
     if job.status == ReportStatus.FAILED:
         await require_renderable_size(session, principal=principal, job=job)
@@ -96,18 +95,11 @@ async def retry_job(session: AsyncSession, *, principal: Principal, report_id: U
 async def list_jobs(
     session: AsyncSession, *, principal: Principal, query: ReportListQuery
 ) -> Page[ReportRead]:
-    statement = (
-        select(ReportJob)
-        .where(ReportJob.requested_by == principal.user_id)
-        .order_by(ReportJob.created_at.desc(), ReportJob.id.desc())
-        .limit(query.limit + 1)
+    statement = select(ReportJob, ReportJob.created_at, ReportJob.id).where(
+        ReportJob.requested_by == principal.user_id
     )
-    if query.cursor:
-        sort_key = decode_cursor(query.cursor, SORT_KEY)
-        statement = statement.where(tuple_(ReportJob.created_at, ReportJob.id) < sort_key)
-
-    jobs = (await session.scalars(statement)).all()
-    items = [build_report_read(job, principal) for job in jobs[: query.limit]]
-    if len(jobs) <= query.limit:
-        return Page(items=items)
-    return Page(items=items, next_cursor=encode_cursor((items[-1].created_at, items[-1].id)))
+    rows, next_cursor = await fetch_page_by_creation(
+        session, statement, limit=query.limit, cursor=query.cursor
+    )
+    items = [build_report_read(row.ReportJob, principal) for row in rows]
+    return Page(items=items, next_cursor=next_cursor)

@@ -19,7 +19,7 @@ def find_matching_terms(text: str, terms: Iterable[Term]) -> list[Term]:
 
 
 def find_match_indexes(text: str, terms: Sequence[Term]) -> set[int]:
-    """Return indexes into `text`. Normalizing changes lengths: "ß" is "ss", and a mark vanishes."""
+    """Return indexes into `text`. Normalizing changes lengths: it expands "ß" and removes marks."""
     parts = [normalize_for_search(character) for character in text]
     normalized_text = "".join(parts)
     source_indexes = [index for index, part in enumerate(parts) for _ in part] + [len(text)]

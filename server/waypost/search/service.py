@@ -2,7 +2,7 @@ from collections.abc import Sequence
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from waypost.core.paging import Page, decode_cursor
+from waypost.core.paging import CREATION_CURSOR, Page, decode_cursor
 from waypost.forms.layout import FormLayout
 from waypost.search.highlights import build_excerpts, build_segments, find_matching_terms
 from waypost.search.matching import build_match_alternatives, find_matching_ids
@@ -10,7 +10,6 @@ from waypost.search.schemas import SearchHit, SearchQuery
 from waypost.search.terms import Term, parse_terms
 from waypost.submissions.filters import build_conditions
 from waypost.submissions.reading import (
-    SORT_KEY,
     Paging,
     creation_order,
     force_custom_plans,
@@ -42,7 +41,7 @@ async def search_submissions(
 
     conditions = build_conditions(principal, query)
     if query.cursor:
-        conditions.append(creation_order < decode_cursor(query.cursor, SORT_KEY))
+        conditions.append(creation_order < decode_cursor(query.cursor, CREATION_CURSOR))
 
     await force_custom_plans(session)
     alternatives = await build_match_alternatives(session, org_id=principal.org_id, terms=terms)

@@ -30,3 +30,9 @@ async def get_readable_media(
     ):
         raise NotFoundError("media", media_id)
     return media
+
+
+async def block_media_deletion(session: AsyncSession, *, media_id: UUID) -> None:
+    """Wait for an erasure in progress, and make a later one wait for this transaction."""
+    statement = select(Media.id).where(Media.id == media_id)
+    await session.execute(statement.with_for_update(read=True, key_share=True))

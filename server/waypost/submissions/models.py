@@ -22,7 +22,14 @@ class Submission(Base):
         ),
         Index(None, "org_id", "created_at", "id"),
         Index(None, "author_id", "created_at", "id"),
-        Index(None, "template_id", "created_at", "id"),
+        # The included columns let the data views' counts and clusters use an index-only scan.
+        Index(
+            None,
+            "template_id",
+            "created_at",
+            "id",
+            postgresql_include=["org_id", "author_id", "deleted_at", "lat", "lng"],
+        ),
         Index(
             "ix_submissions_retention",
             "template_id",

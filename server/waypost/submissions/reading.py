@@ -1,16 +1,15 @@
 """Reads submissions and their history."""
 
 from collections.abc import Sequence
-from datetime import UTC, datetime
-from typing import Annotated, Any
+from typing import Any
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field, TypeAdapter
+from pydantic import Field
 from sqlalchemy import ColumnElement, Row, select, text, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypost.core.errors import NotFoundError
-from waypost.core.paging import Page, decode_cursor, encode_cursor
+from waypost.core.paging import Page, fetch_page_by_creation
 from waypost.core.schemas import ApiModel
 from waypost.submissions.filters import SubmissionFilters, build_conditions
 from waypost.submissions.models import SubmissionRevision
@@ -26,15 +25,7 @@ from waypost.users.rights import Principal
 
 users = User.__table__
 
-# The driver cannot convert a timestamp at either end of datetime's range to UTC.
-CursorTime = Annotated[
-    AwareDatetime, Field(gt=datetime(2, 1, 1, tzinfo=UTC), lt=datetime(9999, 1, 1, tzinfo=UTC))
-]
-CreationKey = tuple[CursorTime, UUID]
-
-SORT_KEY = TypeAdapter(CreationKey)
 creation_order = tuple_(submissions.c.created_at, submissions.c.id)
-OLDEST_FIRST = (submissions.c.created_at.asc(), submissions.c.id.asc())
 NEWEST_FIRST = (submissions.c.created_at.desc(), submissions.c.id.desc())
 SELECT_SUBMISSIONS = select(
     *(column for column in submissions.c if column.name != "search_text"),
@@ -95,18 +86,15 @@ async def list_by_creation(
     paging: Paging,
 ) -> Page[SubmissionRead]:
     """`conditions` must select only submissions that `principal` may see."""
-    order = NEWEST_FIRST if paging.is_descending else OLDEST_FIRST
-    statement = SELECT_SUBMISSIONS.where(*conditions).order_by(*order).limit(paging.limit + 1)
-    if paging.cursor:
-        key = decode_cursor(paging.cursor, SORT_KEY)
-        follows_cursor = creation_order < key if paging.is_descending else creation_order > key
-        statement = statement.where(follows_cursor)
-
-    rows = (await session.execute(statement)).all()
-    items = await build_submission_reads(session, principal=principal, rows=rows[: paging.limit])
-    if len(rows) <= paging.limit:
-        return Page(items=items)
-    return Page(items=items, next_cursor=encode_cursor((items[-1].created_at, items[-1].id)))
+    rows, next_cursor = await fetch_page_by_creation(
+        session,
+        SELECT_SUBMISSIONS.where(*conditions),
+        limit=paging.limit,
+        cursor=paging.cursor,
+        is_descending=paging.is_descending,
+    )
+    items = await build_submission_reads(session, principal=principal, rows=rows)
+    return Page(items=items, next_cursor=next_cursor)
 
 
 async def list_submissions(

@@ -84,7 +84,7 @@ async def find_publishing_errors(
 
 
 async def publish_template(session: AsyncSession, *, template: Template) -> None:
-    """Publishing an unchanged template creates no version, so a repeated request is harmless."""
+    """Publishing an unchanged template creates no version, so the operation is idempotent."""
     fields = FIELD_LIST.validate_python(template.fields)
     if not fields:
         raise ApiError(422, "template_empty", f"template_id={template.id} has no fields")

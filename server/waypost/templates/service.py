@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import defer
 
 from waypost.core.errors import NotFoundError
+from waypost.core.lookups import get_organisation_row
 from waypost.templates.access import is_in_allowed_groups
 from waypost.templates.models import Template, TemplateVersion
 from waypost.templates.schemas import TemplateSummary
@@ -44,10 +45,7 @@ async def list_templates(session: AsyncSession, *, principal: Principal) -> list
 
 
 async def get_template(session: AsyncSession, *, org_id: UUID, template_id: UUID) -> Template:
-    template = await session.get(Template, template_id)
-    if template is None or template.org_id != org_id:
-        raise NotFoundError("template", template_id)
-    return template
+    return await get_organisation_row(session, Template, org_id=org_id, row_id=template_id)
 
 
 async def get_template_version(

@@ -7,7 +7,8 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypost.core.clock import get_now
-from waypost.core.errors import ApiError, NotFoundError
+from waypost.core.errors import ApiError
+from waypost.core.lookups import get_organisation_row
 from waypost.templates.models import Template
 from waypost.users.guards import (
     guard_access_change,
@@ -36,10 +37,7 @@ async def list_group_reads(session: AsyncSession, *, org_id: UUID) -> list[Group
 
 
 async def get_group(session: AsyncSession, *, org_id: UUID, group_id: UUID) -> Group:
-    group = await session.get(Group, group_id)
-    if group is None or group.org_id != org_id:
-        raise NotFoundError("group", group_id)
-    return group
+    return await get_organisation_row(session, Group, org_id=org_id, row_id=group_id)
 
 
 async def build_group_detail(session: AsyncSession, *, group: Group) -> GroupDetail:

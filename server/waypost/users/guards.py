@@ -15,7 +15,7 @@ from waypost.users.rights import Principal, Right
 
 @asynccontextmanager
 async def guard_access_change(session: AsyncSession, *, org_id: UUID) -> AsyncIterator[None]:
-    """Serialise an organisation's changes, and refuse one that leaves nobody with manageGroups."""
+    """Serialise an organisation's changes, and refuse one that leaves no user with manageGroups."""
     await session.execute(
         select(Organisation.id).where(Organisation.id == org_id).with_for_update(key_share=True)
     )

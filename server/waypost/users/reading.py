@@ -10,10 +10,13 @@ from waypost.auth.models import AccessToken
 from waypost.core.errors import NotFoundError
 from waypost.core.paging import Page, decode_cursor, encode_cursor
 from waypost.core.schemas import ShortText
+from waypost.forms.search_text import IGNORED_MARKS, REPLACEMENTS
 from waypost.users.models import ApiKey, User
 from waypost.users.schemas import UserDetail, UserListItem, UserListQuery
 
 SORT_KEY = TypeAdapter(tuple[ShortText, UUID])
+# Unlike str.casefold, PostgreSQL's lower() keeps these letters.
+CASE_FOLDINGS = {ord(letter): letter.casefold() for letter in "ßς"}
 STATUS_FILTERS = {
     "active": User.active & User.last_signed_in_at.is_not(None),
     "invited": User.active & User.last_signed_in_at.is_(None),
@@ -26,9 +29,13 @@ def build_member_filter(org_id: UUID) -> ColumnElement[bool]:
 
 
 def fold_text(text: ColumnElement[str]) -> ColumnElement[str]:
-    """Remove case and accents."""
-    decomposed = func.normalize(text, literal_column("NFD"))
-    return func.lower(func.regexp_replace(decomposed, "[\u0300-\u036f]", "", "g"), type_=Text)
+    """The SQL counterpart of normalize_for_search: remove case and accents."""
+    decomposed = func.normalize(text, literal_column("NFKD"))
+    unmarked = func.regexp_replace(decomposed, IGNORED_MARKS.pattern, "", "g", type_=Text)
+    folded = func.lower(unmarked.collate("und-x-icu"), type_=Text)
+    for code_point, replacement in (REPLACEMENTS | CASE_FOLDINGS).items():
+        folded = func.replace(folded, chr(code_point), replacement, type_=Text)
+    return folded
 
 
 async def list_users(

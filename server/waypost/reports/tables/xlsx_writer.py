@@ -7,9 +7,10 @@ files and inserted while that workbook is copied to the output.
 import re
 import shutil
 from collections.abc import AsyncIterator, Sequence
+from contextlib import ExitStack
 from io import BytesIO
-from pathlib import Path
-from typing import Any
+from tempfile import TemporaryFile
+from typing import IO, Any
 from zipfile import ZIP_DEFLATED, ZipFile
 
 from openpyxl import Workbook
@@ -61,11 +62,10 @@ def build_sheet_name(existing_names: Sequence[str], table_name: str) -> str:
 
 
 class SheetWriter:
-    def __init__(self, workbook: Workbook, table: Table, directory: Path) -> None:
+    def __init__(self, workbook: Workbook, table: Table, rows_file: IO[bytes]) -> None:
         self.table = table
         self.sheet = workbook.create_sheet(build_sheet_name(workbook.sheetnames, table.name))
-        self.rows_path = directory / f"rows-{len(workbook.sheetnames)}.xml"
-        self.rows_path.touch()
+        self.rows_file = rows_file
         self.row_count = 1
         self.byte_count = 0
         self.sample_rows: list[list[Any]] = []
@@ -89,8 +89,7 @@ class SheetWriter:
         if self.byte_count and (row_count > MAX_SHEET_ROWS or byte_count > MAX_SHEET_BYTES):
             return False
 
-        with self.rows_path.open("ab") as output:
-            output.write(xml)
+        self.rows_file.write(xml)
         self.row_count, self.byte_count = row_count, byte_count
         self.sample_rows = self.sample_rows or rows[:WIDTH_SAMPLE_ROW_COUNT]
         return True
@@ -119,13 +118,14 @@ class SheetWriter:
     def write_part(self, archive: ZipFile, name: str, header_xml: bytes) -> None:
         xml = DIMENSION_PATTERN.sub(self.sheet.auto_filter.ref.encode(), header_xml, count=1)
         rows_end = xml.index(ROWS_END_TAG)
-        with archive.open(name, "w") as part, self.rows_path.open("rb") as rows:
+        self.rows_file.seek(0)
+        with archive.open(name, "w") as part:
             part.write(xml[:rows_end])
-            shutil.copyfileobj(rows, part)
+            shutil.copyfileobj(self.rows_file, part)
             part.write(xml[rows_end:])
 
 
-def save_workbook(path: Path, workbook: Workbook, writers: Sequence[SheetWriter]) -> None:
+def save_workbook(output: IO[bytes], workbook: Workbook, writers: Sequence[SheetWriter]) -> None:
     header_workbook = BytesIO()
     workbook.properties.creator = "Waypost"
     workbook.save(header_workbook)
@@ -133,7 +133,7 @@ def save_workbook(path: Path, workbook: Workbook, writers: Sequence[SheetWriter]
 
     with (
         ZipFile(header_workbook) as source,
-        ZipFile(path, "w", ZIP_DEFLATED, compresslevel=COMPRESSION_LEVEL) as archive,
+        ZipFile(output, "w", ZIP_DEFLATED, compresslevel=COMPRESSION_LEVEL) as archive,
     ):
         for name in source.namelist():
             if name in writers_by_name:
@@ -143,7 +143,7 @@ def save_workbook(path: Path, workbook: Workbook, writers: Sequence[SheetWriter]
 
 
 async def write_xlsx(
-    path: Path,
+    output: IO[bytes],
     *,
     tables: Sequence[Table],
     batches: AsyncIterator[list[ReportSubmission]],
@@ -152,15 +152,20 @@ async def write_xlsx(
     """A table that does not fit on one sheet continues on another."""
     workbook = Workbook()
     workbook.remove(workbook.worksheets[0])
-    writers_by_table = {table: [SheetWriter(workbook, table, path.parent)] for table in tables}
 
-    async for batch in batches:
-        for table, table_writers in writers_by_table.items():
-            rows = list(table.iterate_rows(batch))
-            while not table_writers[-1].append_rows(rows):
-                table_writers.append(SheetWriter(workbook, table, path.parent))
+    with ExitStack() as rows_files:
 
-    writers = [writer for group in writers_by_table.values() for writer in group]
-    for writer in writers:
-        writer.write_header(header_color)
-    save_workbook(path, workbook, writers)
+        def create_writer(table: Table) -> SheetWriter:
+            return SheetWriter(workbook, table, rows_files.enter_context(TemporaryFile()))
+
+        writers_by_table = {table: [create_writer(table)] for table in tables}
+        async for batch in batches:
+            for table, table_writers in writers_by_table.items():
+                rows = list(table.iterate_rows(batch))
+                while not table_writers[-1].append_rows(rows):
+                    table_writers.append(create_writer(table))
+
+        writers = [writer for group in writers_by_table.values() for writer in group]
+        for writer in writers:
+            writer.write_header(header_color)
+        save_workbook(output, workbook, writers)
