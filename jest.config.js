@@ -32,6 +32,8 @@ const sharedConfig = {
     '@shopify/flash-list/jestSetup',
   ],
   setupFilesAfterEnv: ['<rootDir>/dev/testing/setup.js'],
+  // Jest adds this to the preset's transforms, which omit the extension that d3 uses.
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     `node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
   ],

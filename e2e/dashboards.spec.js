@@ -184,3 +184,24 @@ test('a chart can be read as a table', async ({ phone, tenant }) => {
     'Low2',
   ]);
 });
+
+test('"View records" lists the submissions that a widget counts', async ({
+  phone,
+  tenant,
+}) => {
+  const { dashboard, template } = await openDashboard({
+    phone,
+    tenant,
+    widgets: [COUNT_WIDGET],
+  });
+  const { id } = await tenant.createSubmission(tenant.admin, template, {
+    share: 60,
+  });
+  await requestApi('DELETE', `/submissions/${id}`, tenant.admin);
+
+  await dashboard.getRow(/^Visits /).click();
+  await dashboard.chooseInSheet('View records');
+
+  await expect(dashboard.getText('5 records')).toBeVisible();
+  await expect(dashboard.getButton('Dates, 7 days')).toBeVisible();
+});

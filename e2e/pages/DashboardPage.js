@@ -1,7 +1,5 @@
+import { dragSortableItem } from '../support/sortableList';
 import BasePage from './BasePage';
-
-// The list needs a few frames to measure its items, to pick one up and to make room for it.
-const DRAG_DELAY_MS = 400;
 
 export default class DashboardPage extends BasePage {
   static async open(home) {
@@ -39,20 +37,8 @@ export default class DashboardPage extends BasePage {
     await chart.click({ position: { x: x * width, y: y * height } });
   }
 
-  async dragWidgetOnto(title, targetTitle) {
-    const getHandle = name => this.getButton(`Reorder ${name}`);
-    await getHandle(title).waitFor();
-    await this.page.waitForTimeout(DRAG_DELAY_MS);
-    await getHandle(title).hover();
-    const target = await getHandle(targetTitle).boundingBox();
-
-    await this.page.mouse.down();
-    await this.page.waitForTimeout(DRAG_DELAY_MS);
-    await this.page.mouse.move(target.x + target.width / 2, target.y, {
-      steps: 30,
-    });
-    await this.page.waitForTimeout(DRAG_DELAY_MS);
-    await this.page.mouse.up();
+  dragWidgetOnto(title, targetTitle) {
+    return dragSortableItem(this.page, title, targetTitle);
   }
 
   async scrollBy(distance) {

@@ -21,7 +21,7 @@ const CALENDAR_PERIODS = {
 };
 export const REPORT_PERIODS = Object.keys(CALENDAR_PERIODS);
 
-export const getPeriodRange = (period, today = getDay()) => {
+export const getPeriodRange = (period, today) => {
   const { unit, offset } = CALENDAR_PERIODS[period];
   const day = addToDay(today, offset, unit);
   const calendarUnit = unit === 'week' ? 'isoWeek' : unit;

@@ -40,28 +40,3 @@ export const formatPreciseNumber = value =>
 
 /** "62%" for 0.62. */
 export const formatShare = share => SHARE_FORMAT.format(share);
-
-/** Returns a formatter of `YYYY-MM-DD` strings, which JavaScript parses as UTC. */
-const createDayFormatter = options => {
-  const format = new Intl.DateTimeFormat(undefined, {
-    ...options,
-    timeZone: 'UTC',
-  });
-  return day => format.format(new Date(day));
-};
-
-export const formatWeekday = createDayFormatter({ weekday: 'short' });
-export const formatDayAndMonth = createDayFormatter({
-  day: 'numeric',
-  month: 'short',
-});
-export const formatWeekdayAndDay = createDayFormatter({
-  weekday: 'short',
-  day: 'numeric',
-  month: 'short',
-});
-export const formatMonth = createDayFormatter({ month: 'short' });
-export const formatMonthAndYear = createDayFormatter({
-  month: 'long',
-  year: 'numeric',
-});

@@ -1,4 +1,5 @@
 import { addToDay } from '../domain/days';
+import { formatDate } from './format';
 import i18next from './index';
 
 const MONDAY = '2024-01-01';
@@ -12,10 +13,12 @@ const createDayFormatter = options => {
   return day => format.format(new Date(day));
 };
 
-const formatDayAndMonth = createDayFormatter({
+export const formatDayAndMonth = createDayFormatter({
   day: 'numeric',
   month: 'short',
 });
+
+export const formatShortMonth = createDayFormatter({ month: 'short' });
 
 export const formatMonth = createDayFormatter({
   month: 'long',
@@ -23,6 +26,12 @@ export const formatMonth = createDayFormatter({
 });
 
 export const formatWeekday = createDayFormatter({ weekday: 'short' });
+
+export const formatWeekdayAndDay = createDayFormatter({
+  weekday: 'short',
+  day: 'numeric',
+  month: 'short',
+});
 
 export const formatDayNumber = day => String(new Date(day).getUTCDate());
 
@@ -33,5 +42,9 @@ export const formatIsoWeekday = weekday =>
 export const formatRange = (start, end) =>
   i18next.t('calendar.range', { start, end });
 
-export const formatDayRange = days =>
-  formatRange(formatDayAndMonth(days[0]), formatDayAndMonth(days.at(-1)));
+export const formatDayRange = ({ from, to }, formatDay = formatDate) =>
+  from === to ? formatDay(from) : formatRange(formatDay(from), formatDay(to));
+
+/** "4 Jan – 10 Jan". */
+export const formatWeek = days =>
+  formatDayRange({ from: days[0], to: days.at(-1) }, formatDayAndMonth);

@@ -1,16 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import FloatingButton from '../../components/FloatingButton';
+import { Column } from '../../components/Layout';
 import OfflineBanner from '../../components/screen/OfflineBanner';
 import Screen from '../../components/screen/Screen';
 import OptionSheet from '../../components/sheets/OptionSheet';
+import { RetryNotice } from '../../components/states/RetryNotice';
 import { TabBar } from '../../components/Tabs';
 import { getDay } from '../../domain/days';
 import useHasRight from '../../hooks/useHasRight';
 import { useMenuLabel } from '../../hooks/useMenu';
 import { formatMonth } from '../../i18n/formatDays';
 import { ROUTES } from '../../navigation/routes';
-import LoadFailureNotice from './components/LoadFailureNotice';
 import MonthView from './components/MonthView';
 import TimelineView from './components/TimelineView';
 import WeekStrip from './components/WeekStrip';
@@ -66,7 +67,14 @@ const CalendarScreen = ({ navigation }) => {
         onChange={setView}
       />
       <OfflineBanner message={t('calendar.offline')} />
-      <LoadFailureNotice query={query} />
+      {query.isError && (
+        <Column padding="sm">
+          <RetryNotice
+            message={t('calendar.loadFailed')}
+            onRetry={query.refetch}
+          />
+        </Column>
+      )}
       {view === 'month' ? (
         <MonthView {...viewProps} />
       ) : (

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import Button from '../../components/Button';
-import Notice from '../../components/Notice';
 import OfflineBanner from '../../components/screen/OfflineBanner';
 import Screen from '../../components/screen/Screen';
 import EmptyState from '../../components/states/EmptyState';
 import ErrorState from '../../components/states/ErrorState';
+import { RetryNotice } from '../../components/states/RetryNotice';
 import Skeleton from '../../components/states/Skeleton';
 import useHasRight from '../../hooks/useHasRight';
 import { useMenuLabel } from '../../hooks/useMenu';
@@ -52,16 +51,10 @@ const Dashboard = ({ title, navigation }) => {
           errorCode &&
           errorCode !== 'offline' &&
           isOnline && (
-            <Notice
-              tone="warning"
+            <RetryNotice
               message={t('dashboards.refreshFailed', { time })}
-            >
-              <Button
-                variant="link"
-                label={t('common.retry')}
-                onPress={refreshValues}
-              />
-            </Notice>
+              onRetry={refreshValues}
+            />
           )
         }
         empty={

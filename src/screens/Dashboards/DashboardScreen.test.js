@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { throwNetworkError } from '../../../dev/fakeApi';
 import { buildWidget } from '../../../dev/fakeApi/routes/dashboards';
 import { buildField } from '../../../dev/testing/builders';
@@ -50,6 +50,26 @@ test.each([
     });
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  },
+);
+
+test.each(['bar', 'line', 'pie'])(
+  'draws a %s chart with a text alternative',
+  async chart => {
+    const points = [
+      { key: 'ana', kind: 'category', label: 'Ana', value: 3 },
+      { key: 'tom', kind: 'category', label: 'Tom', value: 1 },
+    ];
+    await openDashboard({
+      widgets: [buildWidget({ chart, groupBy: 'author', values: { points } })],
+    });
+    const surface = screen.getByLabelText(
+      /chart of Store visits.*Ana: 3.*Tom: 1/,
+    );
+
+    fireEvent(surface, 'layout', { nativeEvent: { layout: { width: 320 } } });
+
+    expect(surface).not.toBeEmptyElement();
   },
 );
 

@@ -1,27 +1,16 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
 import OfflineBanner from '../../components/screen/OfflineBanner';
 import Screen from '../../components/screen/Screen';
 import CachedContent from '../../components/states/CachedContent';
 import EmptyState from '../../components/states/EmptyState';
 import Skeleton from '../../components/states/Skeleton';
-import { selectTemplates } from '../../store/selectors/templates';
-import { refreshNow } from '../../sync/synchronize';
+import usePublishedTemplates from '../../hooks/usePublishedTemplates';
 import WidgetForm from './components/editor/WidgetForm';
 
 const EditorContent = ({ widget }) => {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
-  const templates = useSelector(selectTemplates).filter(
-    template => template.version > 0,
-  );
-
-  // A template may have been published since the last refresh.
-  useEffect(() => {
-    dispatch(refreshNow());
-  }, [dispatch]);
+  const templates = usePublishedTemplates();
 
   if (widget && !templates.some(({ id }) => id === widget.templateId)) {
     return <Skeleton />;

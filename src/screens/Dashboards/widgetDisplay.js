@@ -1,14 +1,14 @@
 import { MAX_TITLE_LENGTH, SCORE_FIELD_ID } from '../../domain/widgets';
 import i18next from '../../i18n';
+import { formatFigure, formatPreciseNumber } from '../../i18n/chartFormat';
 import {
   formatDayAndMonth,
-  formatFigure,
+  formatDayRange,
   formatMonth,
-  formatMonthAndYear,
-  formatPreciseNumber,
+  formatShortMonth,
   formatWeekday,
   formatWeekdayAndDay,
-} from '../../i18n/chartFormat';
+} from '../../i18n/formatDays';
 
 export const CHART_ICONS = {
   number: 'numeric',
@@ -19,8 +19,7 @@ export const CHART_ICONS = {
 
 const DAYS_PER_WEEK = 7;
 
-export const getUnitSuffix = unit =>
-  ['', '%'].includes(unit) ? unit : ` ${unit}`;
+const getUnitSuffix = unit => (['', '%'].includes(unit) ? unit : ` ${unit}`);
 
 export const formatValue = (value, unit) =>
   value === null
@@ -32,14 +31,6 @@ export const formatTarget = ({ targetDirection }, { target, unit }) =>
     target: formatFigure(target) + getUnitSuffix(unit),
   });
 
-export const formatDayRange = ({ from, to }, formatDay = formatDayAndMonth) =>
-  from === to
-    ? formatDay(from)
-    : i18next.t('dashboards.dayRange', {
-        from: formatDay(from),
-        to: formatDay(to),
-      });
-
 const buildLabels = (point, { groupBy, pointCount }) => {
   if (point.kind !== 'interval') {
     const label = point.label ?? i18next.t(`dashboards.points.${point.kind}`);
@@ -47,13 +38,13 @@ const buildLabels = (point, { groupBy, pointCount }) => {
   }
   if (groupBy === 'month') {
     return {
-      label: formatMonthAndYear(point.from),
-      axisLabel: formatMonth(point.from),
+      label: formatMonth(point.from),
+      axisLabel: formatShortMonth(point.from),
     };
   }
   if (groupBy === 'week') {
     return {
-      label: formatDayRange(point),
+      label: formatDayRange(point, formatDayAndMonth),
       axisLabel: formatDayAndMonth(point.from),
     };
   }

@@ -7,13 +7,13 @@ import Screen from '../../components/screen/Screen';
 import CachedContent from '../../components/states/CachedContent';
 import EmptyState from '../../components/states/EmptyState';
 import { TabBar } from '../../components/Tabs';
+import formatRecordCount from '../../i18n/formatRecordCount';
 import CalendarView from './components/CalendarView';
 import FilterBar from './components/filters/FilterBar';
 import ListView from './components/ListView';
 import MapView from './components/map/MapView';
 import NoRecordsState from './components/NoRecordsState';
 import TableView from './components/table/TableView';
-import formatRecordCount from './formatRecordCount';
 import useFilters from './hooks/useFilters';
 import { useRowCount } from './hooks/viewQueries';
 

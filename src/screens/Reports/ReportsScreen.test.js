@@ -32,6 +32,19 @@ test('shows a report as ready without a push event', async () => {
   expect(screen.getByText('Ready')).toBeOnTheScreen();
 });
 
+test('resolves "Today" in the organisation’s time zone', async () => {
+  jest.setSystemTime(new Date('2027-06-30T23:30:00Z'));
+  const phone = await renderReports();
+  await pressElement('New report');
+  await pressElement('Today', 'radio');
+
+  await pressElement('Create report');
+
+  expect(phone.api.data.reports).toMatchObject([
+    { from: '2027-07-01', to: '2027-07-01' },
+  ]);
+});
+
 test('refuses a request while offline', async () => {
   const phone = await renderReports();
   await pressElement('New report');

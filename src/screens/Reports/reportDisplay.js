@@ -1,7 +1,6 @@
 import i18next from 'i18next';
-import { formatDate, formatNumber } from '../../i18n/format';
 import { formatBytes } from '../../i18n/formatBytes';
-import { formatRange } from '../../i18n/formatDays';
+import formatRecordCount from '../../i18n/formatRecordCount';
 
 export const FORMAT_ICONS = {
   pdf: 'file-pdf-box',
@@ -14,17 +13,6 @@ export const joinDetails = (first, second) =>
     ? i18next.t('reports.details', { first, second })
     : first || second;
 
-export const formatReportRange = ({ from, to }) =>
-  from === to
-    ? formatDate(from)
-    : formatRange(formatDate(from), formatDate(to));
-
 /** "44 records · 1.2 MB". */
 export const formatReportContent = ({ submissionCount, bytes }) =>
-  joinDetails(
-    i18next.t('reports.files.recordCount', {
-      count: submissionCount,
-      formattedCount: formatNumber(submissionCount),
-    }),
-    formatBytes(bytes),
-  );
+  joinDetails(formatRecordCount(submissionCount), formatBytes(bytes));

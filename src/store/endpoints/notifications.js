@@ -1,5 +1,5 @@
 import { listNotifications } from '../../api/notifications';
-import { createQueryFn, onlineApi } from '../onlineApi';
+import { createQueryFn, CURSOR_PAGING, onlineApi } from '../onlineApi';
 
 export const { useListOlderNotificationsInfiniteQuery } = onlineApi
   .enhanceEndpoints({ addTagTypes: ['Notification'] })
@@ -7,10 +7,7 @@ export const { useListOlderNotificationsInfiniteQuery } = onlineApi
     endpoints: builder => ({
       /** The pages after the cached one, whose `nextCursor` is the argument. */
       listOlderNotifications: builder.infiniteQuery({
-        infiniteQueryOptions: {
-          initialPageParam: null,
-          getNextPageParam: page => page.nextCursor,
-        },
+        infiniteQueryOptions: CURSOR_PAGING,
         queryFn: createQueryFn((api, { queryArg, pageParam }) =>
           listNotifications(api, { cursor: pageParam ?? queryArg }),
         ),

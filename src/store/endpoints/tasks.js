@@ -8,7 +8,7 @@ import {
   listTaskPage,
   updateTask,
 } from '../../api/tasks';
-import { createQueryFn, onlineApi } from '../onlineApi';
+import { createQueryFn, CURSOR_PAGING, onlineApi } from '../onlineApi';
 
 const TAGS = ['Task'];
 const PAGE_SIZE = 50;
@@ -69,10 +69,7 @@ export const {
             cursor: pageParam,
           }),
         ),
-        infiniteQueryOptions: {
-          initialPageParam: '',
-          getNextPageParam: page => page.nextCursor,
-        },
+        infiniteQueryOptions: CURSOR_PAGING,
         providesTags: TAGS,
       }),
       changeTaskStatus: defineMutation(changeTaskStatus),

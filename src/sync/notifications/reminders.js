@@ -67,6 +67,7 @@ export const scheduleTaskReminders = (scope, tasks) =>
     }
   });
 
-export const rescheduleReminders = createUserThunk(scope =>
-  scheduleTaskReminders(scope, selectOwnTasks(scope.getState())),
-);
+export const updateTaskReminders = scope =>
+  scheduleTaskReminders(scope, selectOwnTasks(scope.getState()));
+
+export const rescheduleReminders = createUserThunk(updateTaskReminders);

@@ -1,5 +1,5 @@
 import { fetchOwnTasks } from '../../api/tasks';
-import { updateTaskReminders } from './taskCache';
+import { updateTaskReminders } from '../notifications/reminders';
 
 /** @type {import('../cachedResources').CachedResource[]} */
 export const TASK_RESOURCES = [

@@ -1,9 +1,9 @@
 import { v4 as generateUuid } from 'uuid';
 import { transitionRecord } from '../../domain/queue';
+import { updateTaskReminders } from '../notifications/reminders';
 import { processQueue } from '../queueWorker';
 import { storeRecords } from '../records';
 import { createUserThunk } from '../userScope';
-import { updateTaskReminders } from './taskCache';
 
 /** `taskAction` is start or complete. It replaces the task's earlier unsent change. */
 export const queueTaskStatusChange = createUserThunk(

@@ -1,10 +1,5 @@
 import { invalidateTaskQueries } from '../../store/endpoints/tasks';
-import { selectOwnTasks } from '../../store/selectors/tasks';
 import { updateCache } from '../caches';
-import { scheduleTaskReminders } from '../notifications/reminders';
-
-export const updateTaskReminders = scope =>
-  scheduleTaskReminders(scope, selectOwnTasks(scope.getState()));
 
 /** Replaces the cached copy of the task with `id`, or removes it when `task` is null. */
 export const replaceCachedTask = async (scope, id, task) => {

@@ -8,7 +8,7 @@ import SwipeArea from '../../../components/SwipeArea';
 import Tag from '../../../components/Tag';
 import { addToDay, listDays } from '../../../domain/days';
 import { formatRelativeDay } from '../../../i18n/format';
-import { formatDayRange } from '../../../i18n/formatDays';
+import { formatWeek } from '../../../i18n/formatDays';
 import { formatParts } from '../../../i18n/formatTasks';
 import { makeStyles } from '../../../theme';
 import TaskListSheet from './TaskListSheet';
@@ -43,7 +43,7 @@ const TimelineView = ({
                   taskCount > 0 &&
                     t('calendar.taskCount', { count: taskCount }),
                 ])
-              : formatDayRange(days)
+              : formatWeek(days)
           }
           unit={unit}
           selectedDay={selectedDay}

@@ -7,7 +7,7 @@ import { addToDay, getDay, listDays } from '../../../domain/days';
 import { formatLongDay, formatPair } from '../../../i18n/format';
 import {
   formatDayNumber,
-  formatDayRange,
+  formatWeek,
   formatWeekday,
 } from '../../../i18n/formatDays';
 import { makeStyles } from '../../../theme';
@@ -57,7 +57,7 @@ const WeekStrip = ({ selectedDay, tasksByDay, onSelectDay }) => {
     <View style={styles.backdrop}>
       <SwipeArea
         role="radiogroup"
-        aria-label={formatDayRange(days)}
+        aria-label={formatWeek(days)}
         onStep={step => onSelectDay(addToDay(selectedDay, step, 'week'))}
         style={styles.strip}
       >

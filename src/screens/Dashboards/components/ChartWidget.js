@@ -1,4 +1,3 @@
-import { lazy, Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
 import Card from '../../../components/Card';
 import { hasValue } from '../../../components/charts/chartPoints';
@@ -8,10 +7,8 @@ import Tag from '../../../components/Tag';
 import Text from '../../../components/Text';
 import { makeStyles } from '../../../theme';
 import { CHART_ICONS } from '../widgetDisplay';
+import WidgetChart from './WidgetChart';
 import WidgetPlaceholder from './WidgetPlaceholder';
-
-// The d3 packages load with the first chart. Most users never open one.
-const WidgetChart = lazy(() => import('./WidgetChart'));
 
 /** Axes can show a row of zeros, but a pie cannot. */
 const canDrawChart = ({ chart }, { points }) =>
@@ -37,9 +34,7 @@ const ChartWidget = ({ widget, values, onOpenActions, style }) => {
         )}
       </Row>
       {canDrawChart(widget, values) ? (
-        <Suspense>
-          <WidgetChart widget={widget} values={values} />
-        </Suspense>
+        <WidgetChart widget={widget} values={values} />
       ) : (
         <WidgetPlaceholder
           icon={

@@ -3,13 +3,9 @@ import Divider from '../../../components/Divider';
 import { Column, Row } from '../../../components/Layout';
 import Sheet, { SheetList } from '../../../components/sheets/Sheet';
 import Text from '../../../components/Text';
-import { formatDate } from '../../../i18n/format';
+import { formatDayRange } from '../../../i18n/formatDays';
 import { makeStyles } from '../../../theme';
-import {
-  buildChartPoints,
-  formatDayRange,
-  formatValue,
-} from '../widgetDisplay';
+import { buildChartPoints, formatValue } from '../widgetDisplay';
 
 const listRows = (widget, values) =>
   widget.chart === 'number'
@@ -28,7 +24,7 @@ const ValueTable = ({ widget, values }) => {
 
   return (
     <>
-      <Text color="textMuted">{formatDayRange(values, formatDate)}</Text>
+      <Text color="textMuted">{formatDayRange(values)}</Text>
       <SheetList
         role="list"
         data={rows}

@@ -38,6 +38,8 @@ const WidgetActionSheets = ({ sheet, canEdit, canReorder, onDeleted }) => {
           templateId: widget.templateId,
           from: values.from,
           to: values.to,
+          // A widget does not count deleted submissions.
+          status: 'synced',
         }),
     },
     values?.isAvailable && {

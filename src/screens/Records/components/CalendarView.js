@@ -6,19 +6,19 @@ import MonthCalendar from '../../../components/MonthCalendar';
 import PagedList from '../../../components/screen/PagedList';
 import SectionHeading from '../../../components/SectionHeading';
 import QueryContent from '../../../components/states/QueryContent';
+import { QueryRetryNotice } from '../../../components/states/RetryNotice';
 import Text from '../../../components/Text';
 import {
   clampDay,
   intersectDayRange,
 } from '../../../domain/dataViews/dayRanges';
 import { listDays } from '../../../domain/days';
+import useOrganisationToday from '../../../hooks/useOrganisationToday';
 import { formatLongDay } from '../../../i18n/format';
+import formatRecordCount from '../../../i18n/formatRecordCount';
 import { selectOrganisation } from '../../../store/sessionSlice';
-import formatRecordCount from '../formatRecordCount';
-import useOrganisationToday from '../hooks/useOrganisationToday';
 import { linkRefetch, useDayCounts, useRows } from '../hooks/viewQueries';
 import { DRAW_DISTANCE, renderRecordCard } from './ListView';
-import RetryNotice from './RetryNotice';
 
 const NO_ROWS = { pages: [] };
 
@@ -43,7 +43,7 @@ const CalendarHeader = ({ day, dayCounts, onSelectDay }) => {
 
   return (
     <Column gap="md">
-      <RetryNotice query={dayCounts} />
+      <QueryRetryNotice query={dayCounts} />
       <MonthCalendar
         selectedDay={day}
         countsByDay={countsByDay}

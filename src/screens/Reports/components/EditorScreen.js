@@ -1,30 +1,15 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
 import OfflineBanner from '../../../components/screen/OfflineBanner';
 import Screen from '../../../components/screen/Screen';
 import CachedContent from '../../../components/states/CachedContent';
 import EmptyState from '../../../components/states/EmptyState';
-import { selectTemplates } from '../../../store/selectors/templates';
-import { refreshNow } from '../../../sync/synchronize';
+import usePublishedTemplates from '../../../hooks/usePublishedTemplates';
 
-/** Renders `children(templates)` with the templates that have been published, archived ones last. */
+/** Renders `children(templates)` once a template has been published. */
 const EditorScreen = ({ title, children }) => {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
-  const publishedTemplates = useSelector(selectTemplates).filter(
-    ({ version }) => version > 0,
-  );
-  const templates = [
-    ...publishedTemplates.filter(({ status }) => status !== 'archived'),
-    ...publishedTemplates.filter(({ status }) => status === 'archived'),
-  ];
-
-  // A template may have been published since the last refresh.
-  useEffect(() => {
-    dispatch(refreshNow());
-  }, [dispatch]);
+  const templates = usePublishedTemplates();
 
   return (
     <Screen title={title}>

@@ -13,6 +13,7 @@ import {
   REPORT_PERIODS,
   setRangeEnd,
 } from '../../../domain/reports';
+import useOrganisationToday from '../../../hooks/useOrganisationToday';
 import { formatDate } from '../../../i18n/format';
 import { useTheme } from '../../../theme';
 
@@ -23,6 +24,7 @@ const styles = StyleSheet.create({
 const RangeInput = () => {
   const { t } = useTranslation();
   const { spacing } = useTheme();
+  const today = useOrganisationToday();
   const { value: range, onChange } = useController({ name: 'range' }).field;
 
   return (
@@ -34,7 +36,7 @@ const RangeInput = () => {
         style={{ columnGap: spacing.sm }}
       >
         {REPORT_PERIODS.map(period => {
-          const periodRange = getPeriodRange(period);
+          const periodRange = getPeriodRange(period, today);
           const isSelected = shallowEqual(range, periodRange);
           return (
             <Chip

@@ -7,12 +7,12 @@ import ListRow from '../../../components/ListRow';
 import Tag from '../../../components/Tag';
 import Text from '../../../components/Text';
 import { isReportUnfinished } from '../../../domain/reports';
+import { formatDayRange } from '../../../i18n/formatDays';
 import { makeStyles, useTheme } from '../../../theme';
 import useReportSharing from '../hooks/useReportSharing';
 import {
   FORMAT_ICONS,
   formatReportContent,
-  formatReportRange,
   joinDetails,
 } from '../reportDisplay';
 import ReportStateTag from './ReportStateTag';
@@ -43,7 +43,7 @@ const ReportCard = ({ report, onPress }) => {
         <ListRow
           icon={FORMAT_ICONS[report.format]}
           title={report.templateName}
-          subtitle={formatReportRange(report)}
+          subtitle={formatDayRange(report)}
           trailing={null}
           onPress={onPress}
           style={styles.row}

@@ -3,12 +3,13 @@ import DividedCard from '../../../components/DividedCard';
 import { Column, Row } from '../../../components/Layout';
 import Text from '../../../components/Text';
 import { formatTimestamp } from '../../../i18n/format';
-import { formatReportContent, formatReportRange } from '../reportDisplay';
+import { formatDayRange } from '../../../i18n/formatDays';
+import { formatReportContent } from '../reportDisplay';
 
 const ReportFacts = ({ report }) => {
   const { t } = useTranslation();
   const facts = [
-    [t('reports.request.dates'), formatReportRange(report)],
+    [t('reports.request.dates'), formatDayRange(report)],
     [t('reports.request.format'), t(`reports.formats.${report.format}`)],
     [t('reports.request.layout'), report.layoutName],
     [t('reports.files.content'), report.fileUrl && formatReportContent(report)],

@@ -1,32 +1,9 @@
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import ChoiceButtons from '../../../components/inputs/ChoiceButtons';
-import LabelledInput from '../../../components/inputs/LabelledInput';
-import { Select } from '../../../components/inputs/Select';
+import FormChoiceInput from '../../../components/inputs/FormChoiceInput';
 import { REPORT_FORMATS, REPORT_FREQUENCIES } from '../../../domain/reports';
 import { useListReportLayoutsQuery } from '../../../store/endpoints/reports';
-
-const OptionInput = ({
-  name,
-  label,
-  hint,
-  options,
-  onChange,
-  Input = Select,
-}) => {
-  const { field } = useController({ name, rules: { onChange } });
-
-  return (
-    <LabelledInput label={label} hint={hint}>
-      <Input
-        label={label}
-        options={options}
-        value={field.value}
-        onChange={value => value !== field.value && field.onChange(value)}
-      />
-    </LabelledInput>
-  );
-};
 
 export const TemplateInput = ({ templates, onChange }) => {
   const { t } = useTranslation();
@@ -37,11 +14,11 @@ export const TemplateInput = ({ templates, onChange }) => {
   }));
 
   return (
-    <OptionInput
+    <FormChoiceInput
       name="templateId"
       label={t('reports.request.template')}
       options={options}
-      onChange={onChange}
+      rules={{ onChange }}
     />
   );
 };
@@ -51,7 +28,7 @@ export const FormatInput = () => {
   const format = useWatch({ name: 'format' });
 
   return (
-    <OptionInput
+    <FormChoiceInput
       name="format"
       label={t('reports.request.format')}
       hint={t(`reports.formatHints.${format}`)}
@@ -69,7 +46,7 @@ export const FrequencyInput = () => {
   const frequency = useWatch({ name: 'frequency' });
 
   return (
-    <OptionInput
+    <FormChoiceInput
       name="frequency"
       label={t('reports.schedules.frequency')}
       hint={t(`reports.frequencyHints.${frequency}`)}
@@ -95,7 +72,7 @@ export const LayoutInput = () => {
     return null;
   }
   return (
-    <OptionInput
+    <FormChoiceInput
       name="layoutId"
       label={t('reports.request.layout')}
       options={[

@@ -11,6 +11,7 @@ import useSheet from '../../../components/sheets/useSheet';
 import { showErrorToast, showToast } from '../../../components/Toast';
 import { getPeriodRange, isSizeRefusal } from '../../../domain/reports';
 import useAsyncAction from '../../../hooks/useAsyncAction';
+import useOrganisationToday from '../../../hooks/useOrganisationToday';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import { selectIsOnline } from '../../../store/connectivitySlice';
 import { useCreateReportMutation } from '../../../store/endpoints/reports';
@@ -22,12 +23,13 @@ const RequestForm = ({ templates }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useSelector(selectIsOnline);
+  const today = useOrganisationToday();
   const [createReport] = useCreateReportMutation();
   const refusalSheet = useSheet();
   const form = useForm({
     defaultValues: {
       templateId: templates[0].id,
-      range: getPeriodRange('thisMonth'),
+      range: getPeriodRange('thisMonth', today),
       format: 'pdf',
       layoutId: null,
     },

@@ -15,8 +15,14 @@ const EMPTY_ICONS = {
   cancelled: 'calendar-remove-outline',
 };
 
-/** Other props go to List. */
-const TaskList = ({ tab, tasks, showsAssignees, ...props }) => {
+/** Other props go to `ListComponent`, which is List or PagedList. */
+const TaskList = ({
+  tab,
+  tasks,
+  showsAssignees,
+  ListComponent = List,
+  ...props
+}) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canPlan = useHasRight('planTasks');
@@ -38,7 +44,7 @@ const TaskList = ({ tab, tasks, showsAssignees, ...props }) => {
     );
 
   return (
-    <List
+    <ListComponent
       items={buildListItems(tab, tasks, now)}
       renderItem={renderItem}
       getItemType={item => item.type}

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import QueryContent from '../../../components/states/QueryContent';
+import PagedList from '../../../components/screen/PagedList';
 import { useListTaskPagesInfiniteQuery } from '../../../store/endpoints/tasks';
 import { selectTasksWithLocalWork } from '../../../store/selectors/tasks';
 import { TAB_QUERIES } from '../taskListItems';
@@ -18,17 +18,13 @@ const TeamTaskList = ({ tab }) => {
   );
 
   return (
-    <QueryContent query={query}>
-      {() => (
-        <TaskList
-          tab={tab}
-          tasks={tasks}
-          showsAssignees
-          onRefresh={() => query.refetch().unwrap()}
-          onEndReached={() => query.hasNextPage && query.fetchNextPage()}
-        />
-      )}
-    </QueryContent>
+    <TaskList
+      ListComponent={PagedList}
+      query={query}
+      tab={tab}
+      tasks={tasks}
+      showsAssignees
+    />
   );
 };
 

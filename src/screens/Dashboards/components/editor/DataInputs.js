@@ -1,6 +1,7 @@
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import ChoiceButtons from '../../../../components/inputs/ChoiceButtons';
+import FormChoiceInput from '../../../../components/inputs/FormChoiceInput';
 import {
   hasScore,
   listGroupings,
@@ -8,7 +9,6 @@ import {
   listOptionFields,
   SCORE_FIELD_ID,
 } from '../../../../domain/widgets';
-import ChoiceInput from './ChoiceInput';
 
 const convertToOption = ({ id, label }) => ({ id, label });
 
@@ -23,7 +23,7 @@ const QuestionInput = ({ name, label, options }) => {
   };
 
   return (
-    <ChoiceInput
+    <FormChoiceInput
       name={name}
       label={label}
       options={isListed ? options : [...options, earlierOption]}
@@ -59,7 +59,7 @@ const MetricInputs = ({ fields }) => {
 
   return (
     <>
-      <ChoiceInput
+      <FormChoiceInput
         name="metric"
         Input={ChoiceButtons}
         label={t('dashboards.editor.metric')}
@@ -88,7 +88,7 @@ const GroupingInputs = ({ fields }) => {
 
   return (
     <>
-      <ChoiceInput
+      <FormChoiceInput
         name="groupBy"
         label={t('dashboards.editor.groupBy')}
         options={groupings.map(id => ({
@@ -117,7 +117,7 @@ export const TemplateInput = ({ templates }) => {
   };
 
   return (
-    <ChoiceInput
+    <FormChoiceInput
       name="templateId"
       label={t('dashboards.editor.template')}
       options={templates.map(({ id, name }) => ({ id, label: name }))}

@@ -1,41 +1,21 @@
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import ChoiceButtons from '../../../../components/inputs/ChoiceButtons';
-import LabelledInput from '../../../../components/inputs/LabelledInput';
-import TextInput from '../../../../components/inputs/TextInput';
+import FormChoiceInput from '../../../../components/inputs/FormChoiceInput';
+import FormTextInput from '../../../../components/inputs/FormTextInput';
 import {
   MAX_TITLE_LENGTH,
   needsTargetRate,
   parseTarget,
   PERIODS,
 } from '../../../../domain/widgets';
-import ChoiceInput from './ChoiceInput';
 
 const TARGET_DAYS = [1, 7, 30];
 const TARGET_DIRECTIONS = ['atLeast', 'atMost'];
 // The iOS number pads have no minus key.
 const TARGET_KEYBOARD_TYPE =
   Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
-
-const BoundTextInput = ({ name, label, hint, rules, ...props }) => {
-  const { field, fieldState } = useController({ name, rules });
-
-  return (
-    <LabelledInput label={label} hint={hint} error={fieldState.error?.message}>
-      <TextInput
-        ref={field.ref}
-        label={label}
-        value={field.value}
-        hasError={fieldState.invalid}
-        enterKeyHint="done"
-        onChangeText={field.onChange}
-        onBlur={field.onBlur}
-        {...props}
-      />
-    </LabelledInput>
-  );
-};
 
 const TargetInputs = () => {
   const { t } = useTranslation();
@@ -49,7 +29,7 @@ const TargetInputs = () => {
 
   return (
     <>
-      <BoundTextInput
+      <FormTextInput
         name="target"
         label={t('dashboards.editor.target')}
         placeholder={t('dashboards.editor.optional')}
@@ -58,10 +38,11 @@ const TargetInputs = () => {
           t(`dashboards.editor.targetHints.${input.groupBy}`)
         }
         keyboardType={TARGET_KEYBOARD_TYPE}
-        rules={{ validate: validateTarget }}
+        enterKeyHint="done"
+        validate={validateTarget}
       />
       {hasTarget && (
-        <ChoiceInput
+        <FormChoiceInput
           name="targetDirection"
           Input={ChoiceButtons}
           label={t('dashboards.editor.targetDirection')}
@@ -72,7 +53,7 @@ const TargetInputs = () => {
         />
       )}
       {hasTarget && needsTargetRate(input) && (
-        <ChoiceInput
+        <FormChoiceInput
           name="targetDays"
           label={t('dashboards.editor.targetDays')}
           hint={t('dashboards.editor.targetDaysHint')}
@@ -92,13 +73,14 @@ const DisplayInputs = ({ suggestedTitle }) => {
 
   return (
     <>
-      <BoundTextInput
+      <FormTextInput
         name="title"
         label={t('dashboards.editor.title')}
         placeholder={suggestedTitle}
         maxLength={MAX_TITLE_LENGTH}
+        enterKeyHint="done"
       />
-      <ChoiceInput
+      <FormChoiceInput
         name="period"
         label={t('dashboards.editor.period')}
         options={[

@@ -12,9 +12,9 @@ import {
   listRangePresets,
 } from '../../../../domain/dataViews/dayRanges';
 import { getDay } from '../../../../domain/days';
+import useOrganisationToday from '../../../../hooks/useOrganisationToday';
 import { formatDate } from '../../../../i18n/format';
-import { formatRange } from '../../../../i18n/formatDays';
-import useOrganisationToday from '../../hooks/useOrganisationToday';
+import { formatDayRange } from '../../../../i18n/formatDays';
 import FilterChip from './FilterChip';
 
 const formatCustomRange = ({ from, to }, t) => {
@@ -24,9 +24,7 @@ const formatCustomRange = ({ from, to }, t) => {
   if (!from) {
     return t('records.dates.until', { date: formatDate(to) });
   }
-  return from === to
-    ? formatDate(from)
-    : formatRange(formatDate(from), formatDate(to));
+  return formatDayRange({ from, to });
 };
 
 const DayInput = ({ label, day, onChange }) => (

@@ -5,6 +5,7 @@ import Card from '../../../../components/Card';
 import Divider from '../../../../components/Divider';
 import IconButton from '../../../../components/IconButton';
 import { Column, Row } from '../../../../components/Layout';
+import { QueryRetryNotice } from '../../../../components/states/RetryNotice';
 import Skeleton from '../../../../components/states/Skeleton';
 import Text from '../../../../components/Text';
 import { formatNumber } from '../../../../i18n/format';
@@ -12,7 +13,6 @@ import { makeStyles } from '../../../../theme';
 import { FLOATING_SHADOW } from '../../../../theme/tokens';
 import { useRows } from '../../hooks/viewQueries';
 import RecordRow from '../RecordRow';
-import RetryNotice from '../RetryNotice';
 
 /** The newest submission of a tapped pin, and a link to the others. */
 const ClusterCard = ({
@@ -55,7 +55,7 @@ const ClusterCard = ({
       <Divider />
       {submission && <RecordRow submission={submission} />}
       {!rows.currentData && rows.isFetching && <Skeleton rowCount={1} />}
-      <RetryNotice query={rows} />
+      <QueryRetryNotice query={rows} />
     </Card>
   );
 };

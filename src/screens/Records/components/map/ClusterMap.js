@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import IconButton from '../../../../components/IconButton';
 import { Column } from '../../../../components/Layout';
 import MarkerMap from '../../../../components/map/MarkerMap';
+import { QueryRetryNotice } from '../../../../components/states/RetryNotice';
 import Tag from '../../../../components/Tag';
 import {
   expandRegion,
@@ -15,11 +16,10 @@ import {
   panToPosition,
 } from '../../../../domain/dataViews/clusters';
 import { formatNumber } from '../../../../i18n/format';
+import formatRecordCount from '../../../../i18n/formatRecordCount';
 import { makeStyles } from '../../../../theme';
 import { FLOATING_SHADOW } from '../../../../theme/tokens';
-import formatRecordCount from '../../formatRecordCount';
 import { useClusters } from '../../hooks/viewQueries';
-import RetryNotice from '../RetryNotice';
 import ClusterCard from './ClusterCard';
 import ClusterPin from './ClusterPin';
 
@@ -107,7 +107,7 @@ const ClusterMap = ({ filters, overviewRegion, unmappedCount, onListArea }) => {
         style={styles.overviewButton}
       />
       <View style={[styles.overlay, { marginBottom: insets.bottom }]}>
-        <RetryNotice query={query} />
+        <QueryRetryNotice query={query} />
         {selectedCluster && (
           <ClusterCard
             cluster={selectedCluster}

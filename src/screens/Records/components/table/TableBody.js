@@ -4,9 +4,9 @@ import { ActivityIndicator, Animated, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import usePullToRefresh from '../../../../components/screen/usePullToRefresh';
 import QueryContent from '../../../../components/states/QueryContent';
+import { QueryRetryNotice } from '../../../../components/states/RetryNotice';
 import { makeStyles, useTheme } from '../../../../theme';
 import { DRAW_DISTANCE } from '../ListView';
-import RetryNotice from '../RetryNotice';
 import TableRow from './TableRow';
 
 const TableBody = ({ query, submissions, layoutsByVersion, grid, empty }) => {
@@ -47,7 +47,9 @@ const TableBody = ({ query, submissions, layoutsByVersion, grid, empty }) => {
                 color={colors.accent}
               />
             )}
-            <RetryNotice query={{ ...query, refetch: query.fetchNextPage }} />
+            <QueryRetryNotice
+              query={{ ...query, refetch: query.fetchNextPage }}
+            />
           </Animated.View>
         ) : null
       }

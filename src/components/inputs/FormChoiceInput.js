@@ -1,9 +1,16 @@
 import { useController } from 'react-hook-form';
-import LabelledInput from '../../../../components/inputs/LabelledInput';
-import { Select } from '../../../../components/inputs/Select';
+import LabelledInput from './LabelledInput';
+import { Select } from './Select';
 
 /** Binds `Input`, which is Select or ChoiceButtons, to the form's value called `name`. */
-const ChoiceInput = ({ name, label, hint, options, rules, Input = Select }) => {
+const FormChoiceInput = ({
+  name,
+  label,
+  hint,
+  options,
+  rules,
+  Input = Select,
+}) => {
   const { field, fieldState } = useController({ name, rules });
 
   return (
@@ -19,4 +26,4 @@ const ChoiceInput = ({ name, label, hint, options, rules, Input = Select }) => {
   );
 };
 
-export default ChoiceInput;
+export default FormChoiceInput;

@@ -1,5 +1,5 @@
-import i18next from '../../i18n';
-import { formatNumber } from '../../i18n/format';
+import { formatNumber } from './format';
+import i18next from './index';
 
 const formatRecordCount = count =>
   i18next.t('records.count', { count, number: formatNumber(count) });
