@@ -1,3 +1,4 @@
+import moment from 'moment';
 import DashboardPage from './pages/DashboardPage';
 import { requestApi } from './support/api';
 import { expect, test } from './support/fixtures';
@@ -204,4 +205,28 @@ test('"View records" lists the submissions that a widget counts', async ({
 
   await expect(dashboard.getText('5 records')).toBeVisible();
   await expect(dashboard.getButton('Dates, 7 days')).toBeVisible();
+});
+
+test('a report from a widget’s records has its template and period', async ({
+  phone,
+  tenant,
+}) => {
+  await tenant.publishTemplate({ name: 'Delivery check' });
+  const { dashboard, template } = await openDashboard({
+    phone,
+    tenant,
+    widgets: [COUNT_WIDGET],
+  });
+  await dashboard.getButton('Visits 5').click();
+  await dashboard.chooseInSheet('View records');
+
+  await dashboard.getButton('New report').click();
+  await dashboard.getButton('Create report').click();
+
+  await expect(dashboard.getText('5 records')).toBeVisible();
+  const {
+    items: [report],
+  } = await requestApi('GET', '/reports', tenant.manager);
+  expect(report.templateId).toBe(template.id);
+  expect(moment(report.to).diff(report.from, 'days')).toBe(6);
 });

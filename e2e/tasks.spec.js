@@ -250,3 +250,25 @@ test('an open task says so when the manager deletes it', async ({
   await expect(detail.getText('This task is no longer here')).toBeVisible();
   await expect(calendar.getText('Nothing planned')).toBeVisible();
 });
+
+test('a long press on a free slot plans a task at that time', async ({
+  openPhone,
+  tenant,
+}) => {
+  const calendar = await openManagerCalendar({ openPhone, tenant });
+  await calendar.openView('Week');
+  await calendar.getText('Nothing planned').waitFor();
+
+  const editor = await calendar.longPressTimeline({
+    x: 2.5 * DAY_WIDTH,
+    y: 11 * HOUR_HEIGHT,
+  });
+  await editor.getInput('Title').fill(TITLE);
+  await editor.assignUser('Ana Silva');
+  await editor.getButton('Create task').click();
+
+  await expect(calendar.getBlock(TITLE)).toBeVisible();
+  expect(await listTasks(tenant)).toMatchObject([
+    buildUtcPeriod('10:30', '11:30', moment.utc().isoWeekday(2)),
+  ]);
+});

@@ -29,6 +29,16 @@ export default class CalendarPage extends BasePage {
     return new TaskEditorPage(this.page);
   }
 
+  /** `position` is in pixels from the timeline's top left corner at midnight. */
+  async longPressTimeline(position) {
+    const editor = new TaskEditorPage(this.page);
+    await this.page.getByTestId('timeline-slots').hover({ position });
+    await this.page.mouse.down();
+    await editor.getInput('Title').waitFor();
+    await this.page.mouse.up();
+    return editor;
+  }
+
   /** Long-presses a block and moves it by `x` and `y` pixels, without releasing it. */
   async dragBlock(title, { x = 0, y = 0 }) {
     await this.getBlock(title).hover();

@@ -1,10 +1,15 @@
 import CalendarPage from '../pages/CalendarPage';
+import { requestApi } from '../support/api';
+import { createPlaces } from '../support/places';
+import { createTask } from '../support/tasks';
 import { test } from './fixtures';
 
 const MENU_LABELS = {
   retail: { tasks: 'Tasks', calendar: 'Calendar' },
   lifts: { tasks: 'Jobs', calendar: 'Rota' },
 };
+const LONG_TITLE =
+  'Quarterly refrigeration and food safety inspection, northern';
 const OPEN_TASK = /, (Planned|Overdue), /;
 
 test('tasks of a field user', async ({
@@ -102,4 +107,39 @@ test('tasks when empty or unavailable', async ({
 
   await phone.goOffline();
   await captureScreen('calendar-offline');
+});
+
+test('tasks with a long title, deleted and loading', async ({
+  phone,
+  tenant,
+  captureScreen,
+}) => {
+  const [place] = await createPlaces(tenant);
+  const template = await tenant.publishTemplate({ name: LONG_TITLE });
+  const { id } = await createTask(tenant, {
+    title: LONG_TITLE,
+    notes: 'Ask for the duty manager at the goods entrance.',
+    placeId: place.id,
+    templateId: template.id,
+  });
+  const home = await phone.signIn(tenant.manager);
+  await home.openMenuItem('Tasks');
+  await home.getRow(LONG_TITLE).waitFor();
+  await captureScreen('tasks-long-title');
+
+  await home.getRow(LONG_TITLE).click();
+  await home.getButton('Edit').waitFor();
+  await captureScreen('tasks-detail-planner');
+  await home.goBack();
+
+  // The requests stay pending, so the list keeps the deleted task.
+  await phone.page.route('**/tasks?*', () => {});
+  await requestApi('DELETE', `/tasks/${id}`, tenant.manager);
+  await home.getRow(LONG_TITLE).click();
+  await home.getButton('Close').waitFor();
+  await captureScreen('tasks-deleted');
+  await home.goBack();
+
+  await phone.page.getByRole('tab', { name: 'Cancelled' }).click();
+  await captureScreen('tasks-loading');
 });

@@ -1,6 +1,6 @@
-import moment from 'moment';
-import { formatWeekdayAndDay } from './chartFormat';
+import { getDay } from '../domain/days';
 import { formatPair, formatTime } from './format';
+import { formatWeekdayAndDay } from './formatDays';
 import i18next from './index';
 
 /** The line under a notification's title. It names the date, because "Tomorrow" would go stale. */
@@ -8,10 +8,9 @@ export const getNotificationMessage = ({ kind, details }) => {
   const { start, occurrenceCount = 1, format } = details;
 
   if (start) {
-    const day = moment(start).format('YYYY-MM-DD');
     return i18next.t(`notifications.messages.${kind}`, {
       count: occurrenceCount,
-      start: formatPair(formatWeekdayAndDay(day), formatTime(start)),
+      start: formatPair(formatWeekdayAndDay(getDay(start)), formatTime(start)),
     });
   }
   return format

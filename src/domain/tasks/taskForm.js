@@ -42,11 +42,17 @@ export const buildDuplicateValues = (task, now) => {
   });
 };
 
-export const buildNewValues = ({ day, assigneeIds = [] }, now) => {
-  const start =
-    day && day !== getDay(now)
-      ? moment(day).hours(DEFAULT_START_HOUR)
-      : moment(now).add(1, 'hour').startOf('hour');
+const getInitialStart = ({ day, startMinute }, now) => {
+  if (startMinute !== undefined) {
+    return moment(day).minutes(startMinute);
+  }
+  return day && day !== getDay(now)
+    ? moment(day).hours(DEFAULT_START_HOUR)
+    : moment(now).add(1, 'hour').startOf('hour');
+};
+
+export const buildNewValues = ({ assigneeIds = [], ...slot }, now) => {
+  const start = getInitialStart(slot, now);
   return buildTaskValues({
     title: '',
     notes: '',

@@ -39,6 +39,9 @@ const CalendarScreen = ({ navigation }) => {
     setSelectedDay(day);
     setView('day');
   };
+  const openEditor = slot =>
+    navigation.navigate(ROUTES.taskEditor, { ...slot, assigneeIds });
+
   const viewProps = {
     ...calendarTasks,
     selectedDay,
@@ -78,17 +81,17 @@ const CalendarScreen = ({ navigation }) => {
       {view === 'month' ? (
         <MonthView {...viewProps} />
       ) : (
-        <TimelineView unit={view} onOpenDay={openDay} {...viewProps} />
+        <TimelineView
+          unit={view}
+          onOpenDay={openDay}
+          onSelectSlot={canPlan && openEditor}
+          {...viewProps}
+        />
       )}
       {canPlan && (
         <FloatingButton
           label={t('tasks.new')}
-          onPress={() =>
-            navigation.navigate(ROUTES.taskEditor, {
-              day: selectedDay,
-              assigneeIds,
-            })
-          }
+          onPress={() => openEditor({ day: selectedDay })}
         />
       )}
       <OptionSheet {...filter.sheetProps} />

@@ -12,6 +12,7 @@ export const END_PADDING = 6;
 
 const TOP_PADDING = 16;
 const BLOCK_GAP = 2;
+const SLOT_MINUTES = 30;
 // A day's column fits a title. A week's fits an icon.
 const MIN_COLUMN_WIDTHS = { day: 84, week: 22 };
 
@@ -19,6 +20,16 @@ export const getMinuteTop = minute => TOP_PADDING + minute * MINUTE_HEIGHT;
 
 export const getDayWidth = (viewportWidth, dayCount) =>
   (viewportWidth - GUTTER_WIDTH - END_PADDING) / dayCount;
+
+/** The half hour at `{ x, y }` as `{ day, startMinute }`, or null outside the grid. */
+export const findSlot = ({ x, y }, days, dayWidth) => {
+  const day = days[Math.floor((x - GUTTER_WIDTH) / dayWidth)];
+  const minute = (y - TOP_PADDING) / MINUTE_HEIGHT;
+  if (!day || minute < 0 || minute >= MINUTES_PER_DAY) {
+    return null;
+  }
+  return { day, startMinute: Math.floor(minute / SLOT_MINUTES) * SLOT_MINUTES };
+};
 
 const getFrame = (block, dayIndex, dayWidth) => {
   const columnWidth = dayWidth / block.columnCount;

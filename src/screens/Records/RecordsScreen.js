@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
@@ -7,7 +8,9 @@ import Screen from '../../components/screen/Screen';
 import CachedContent from '../../components/states/CachedContent';
 import EmptyState from '../../components/states/EmptyState';
 import { TabBar } from '../../components/Tabs';
+import useHasRight from '../../hooks/useHasRight';
 import formatRecordCount from '../../i18n/formatRecordCount';
+import { ROUTES } from '../../navigation/routes';
 import CalendarView from './components/CalendarView';
 import FilterBar from './components/filters/FilterBar';
 import ListView from './components/ListView';
@@ -26,9 +29,16 @@ const VIEWS = {
 
 const DataViews = ({ filters, updateFilters, clearFilters, hasFilters }) => {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const canRunReports = useHasRight('runReports');
   const [viewKey, setViewKey] = useState('list');
   const rowCount = useRowCount(filters);
   const ActiveView = VIEWS[viewKey];
+
+  const openReportRequest = () => {
+    const { templateId, from, to } = filters;
+    navigation.navigate(ROUTES.reportRequest, { templateId, from, to });
+  };
 
   const listArea = bounds => {
     updateFilters({ bounds });
@@ -41,6 +51,13 @@ const DataViews = ({ filters, updateFilters, clearFilters, hasFilters }) => {
       subtitle={
         rowCount.currentData !== undefined &&
         formatRecordCount(rowCount.currentData)
+      }
+      action={
+        canRunReports && {
+          icon: 'file-chart-outline',
+          label: t('reports.files.new'),
+          onPress: openReportRequest,
+        }
       }
     >
       <OfflineBanner message={t('records.offline')} />

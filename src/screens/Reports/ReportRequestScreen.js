@@ -2,12 +2,13 @@ import { useTranslation } from 'react-i18next';
 import EditorScreen from './components/EditorScreen';
 import RequestForm from './components/RequestForm';
 
-const ReportRequestScreen = () => {
+/** Route params: optionally the initial `templateId`, `from` and `to`. */
+const ReportRequestScreen = ({ route }) => {
   const { t } = useTranslation();
 
   return (
     <EditorScreen title={t('reports.files.new')}>
-      {templates => <RequestForm templates={templates} />}
+      {templates => <RequestForm templates={templates} {...route.params} />}
     </EditorScreen>
   );
 };

@@ -18,7 +18,7 @@ import useTaskSaving from './hooks/useTaskSaving';
 
 /**
  * Route params: `{ task }` edits it and `{ sourceTask }` duplicates it. Otherwise a new task
- * starts from the optional `day` and `assigneeIds`.
+ * starts from the optional `day`, `startMinute` and `assigneeIds`.
  */
 const TaskEditorScreen = ({ navigation, route }) => {
   const { t } = useTranslation();

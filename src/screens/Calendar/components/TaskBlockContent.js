@@ -28,7 +28,7 @@ const BlockText = props => (
 );
 
 /** A week's block is narrower than most words, so each word is truncated on its own line. */
-const NarrowContent = ({ task, frame, icon, assignees }) => {
+const NarrowContent = ({ task, frame, icon, status, assignees }) => {
   const lineCount = useLineCount(frame.height, 'tag');
   const words = frame.width < MIN_TITLE_WIDTH ? [] : task.title.split(/\s+/);
   const initials =
@@ -37,11 +37,13 @@ const NarrowContent = ({ task, frame, icon, assignees }) => {
     task.assigneeIds.length === 1
       ? [getInitials(assignees)]
       : [];
-  const lines = [...words, ...initials].slice(0, lineCount - 1);
+  const texts = [...initials, ...words];
+  const hasIcon = status !== 'planned' || texts.length === 0;
+  const lines = texts.slice(0, hasIcon ? lineCount - 1 : lineCount);
 
   return (
     <>
-      {icon}
+      {hasIcon && icon}
       {lines.map((line, index) => (
         <BlockText key={index} variant="tag">
           {line}

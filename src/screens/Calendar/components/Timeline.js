@@ -16,6 +16,7 @@ import DragPreview from './DragPreview';
 import HourGrid from './HourGrid';
 import NowLine from './NowLine';
 import OverflowBlock from './OverflowBlock';
+import SlotSurface from './SlotSurface';
 import TaskBlock from './TaskBlock';
 
 const DEFAULT_FIRST_MINUTE = 8 * 60;
@@ -52,6 +53,7 @@ const Timeline = ({
   showsAssignees,
   onOpenTask,
   onOpenTasks,
+  onSelectSlot,
 }) => {
   const now = useNow(60000);
   const insets = useSafeAreaInsets();
@@ -112,6 +114,13 @@ const Timeline = ({
     >
       <View style={{ height: contentHeight }}>
         <HourGrid days={days} dayWidth={dayWidth} />
+        {onSelectSlot && (
+          <SlotSurface
+            days={days}
+            dayWidth={dayWidth}
+            onSelectSlot={onSelectSlot}
+          />
+        )}
         {blocks.map(renderBlock)}
         <NowLine days={days} dayWidth={dayWidth} now={now} />
         {draggedBlock && (

@@ -19,17 +19,19 @@ import RangeInput from './RangeInput';
 import { FormatInput, LayoutInput, TemplateInput } from './ReportInputs';
 import VisibilityNotice from './VisibilityNotice';
 
-const RequestForm = ({ templates }) => {
+const RequestForm = ({ templates, templateId, from, to }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useSelector(selectIsOnline);
   const today = useOrganisationToday();
   const [createReport] = useCreateReportMutation();
   const refusalSheet = useSheet();
+  const template =
+    templates.find(({ id }) => id === templateId) ?? templates[0];
   const form = useForm({
     defaultValues: {
-      templateId: templates[0].id,
-      range: getPeriodRange('thisMonth', today),
+      templateId: template.id,
+      range: from && to ? { from, to } : getPeriodRange('thisMonth', today),
       format: 'pdf',
       layoutId: null,
     },
