@@ -33,8 +33,8 @@ test('shows a report as ready without a push event', async () => {
 });
 
 test('resolves "Today" in the organisation’s time zone', async () => {
-  jest.setSystemTime(new Date('2027-06-30T23:30:00Z'));
   const phone = await renderReports();
+  jest.setSystemTime(new Date('2027-06-30T23:30:00Z'));
   await pressElement('New report');
   await pressElement('Today', 'radio');
 

@@ -27,15 +27,19 @@ const BlockText = props => (
   <Text numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE} {...props} />
 );
 
+/** Both initials on one line, or a line each where `width` is too small for that. */
+const splitInitials = (name, width) =>
+  width < MIN_INITIALS_WIDTH
+    ? Array.from(getInitials(name))
+    : [getInitials(name)];
+
 /** A week's block is narrower than most words, so each word is truncated on its own line. */
 const NarrowContent = ({ task, frame, icon, status, assignees }) => {
   const lineCount = useLineCount(frame.height, 'tag');
   const words = frame.width < MIN_TITLE_WIDTH ? [] : task.title.split(/\s+/);
   const initials =
-    frame.width >= MIN_INITIALS_WIDTH &&
-    assignees &&
-    task.assigneeIds.length === 1
-      ? [getInitials(assignees)]
+    assignees && task.assigneeIds.length === 1
+      ? splitInitials(assignees, frame.width)
       : [];
   const texts = [...initials, ...words];
   const hasIcon = status !== 'planned' || texts.length === 0;
