@@ -1,4 +1,5 @@
 const { defineConfig } = require('@playwright/test');
+const { availableParallelism } = require('node:os');
 const { findChromium } = require('./e2e/support/chromium');
 
 module.exports = defineConfig({
@@ -6,7 +7,7 @@ module.exports = defineConfig({
   testMatch: '*.spec.js',
   globalSetup: require.resolve('./e2e/support/startStack.mjs'),
   fullyParallel: true,
-  workers: 2,
+  workers: Math.min(4, Math.max(2, availableParallelism() - 1)),
   timeout: 120000,
   expect: { timeout: 15000 },
   reporter: 'list',

@@ -1,5 +1,6 @@
 """Assembles the FastAPI application."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -56,9 +57,18 @@ ROUTERS = [
     users_router,
 ]
 
+GC_ALLOCATION_THRESHOLD = 20_000
+
+
+def tune_garbage_collector() -> None:
+    """By default, each full collection rescans every imported module during a request."""
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+
 
 @asynccontextmanager
 async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
+    tune_garbage_collector()
     yield
     await app.state.resources.engine.dispose()
 
