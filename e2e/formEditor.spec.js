@@ -108,7 +108,9 @@ test('every starter publishes unchanged', async ({ phone, tenant }) => {
     await editor.goBack();
   }
 
-  await expect(templates.getRow('Version 1,')).toHaveCount(PRESET_NAMES.length);
+  await expect(templates.getRow('Version 1 ·')).toHaveCount(
+    PRESET_NAMES.length,
+  );
 });
 
 test('dragging a field saves the new order', async ({ phone, tenant }) => {

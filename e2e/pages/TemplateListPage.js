@@ -10,7 +10,7 @@ export default class TemplateListPage extends BasePage {
   }
 
   getTemplateRow(name) {
-    return this.getRow(/ (Version \d+|Not published),/).filter({
+    return this.getRow(/ (Version \d+|Not published) ·/).filter({
       has: this.page.getByText(name, { exact: true }),
     });
   }

@@ -20,7 +20,7 @@ const useAccessForm = ({ defaultValues, saveValues }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const { control, formState, handleSubmit, setError } = useForm({
+  const { control, formState, handleSubmit, setError, setFocus } = useForm({
     defaultValues,
   });
   const { discardSheet, allowLeaving } = useDiscardConfirmation(
@@ -60,6 +60,7 @@ const useAccessForm = ({ defaultValues, saveValues }) => {
 
   return {
     control,
+    setFocus,
     confirmSheet: discardSheet,
     submitForm,
     isSaving,

@@ -25,7 +25,7 @@ const UsersScreen = ({ navigation }) => {
     <Screen
       title={t('people.users.title')}
       action={{
-        icon: 'file-upload-outline',
+        icon: 'table-arrow-up',
         label: t('people.import.title'),
         onPress: () => navigation.navigate(ROUTES.userImport),
       }}

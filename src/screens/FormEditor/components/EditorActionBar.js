@@ -13,27 +13,31 @@ const EditorActionBar = ({ saving, canAddField, onRestore }) => {
   const { addField } = useFieldActions();
   const typeSheet = useSheet();
   const [restoreForm, isRestoring] = useAsyncAction(onRestore);
+  const hasFields = content.fields.length > 0;
   const isPublishable =
-    content.fields.length > 0 && (isDirty || template.hasUnpublishedChanges);
+    hasFields && (isDirty || template.hasUnpublishedChanges);
+  const isAddingPrimary = canAddField && !hasFields;
+  const isArchived = template.status === 'archived';
 
   return (
     <>
       <BottomBar>
         {canAddField && (
           <Button
-            variant="outline"
+            variant={isAddingPrimary ? 'primary' : 'outline'}
             icon="plus"
             label={t('formEditor.addField')}
             onPress={typeSheet.open}
           />
         )}
-        {template.status === 'archived' ? (
+        {isArchived && (
           <Button
             label={t('formEditor.actions.restore')}
             isBusy={isRestoring}
             onPress={restoreForm}
           />
-        ) : (
+        )}
+        {!isArchived && !isAddingPrimary && (
           <Button
             label={t('formEditor.publish.action')}
             disabled={!isPublishable || saving.isSaving}

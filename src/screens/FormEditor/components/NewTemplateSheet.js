@@ -83,6 +83,7 @@ const OpenSheet = ({ sheet, onCreated }) => {
         }
         value={name}
         maxLength={MAX_NAME_LENGTH}
+        autoFocus={content.name === ''}
         enterKeyHint="done"
         onChangeText={setName}
         onSubmitEditing={() => createForm()}

@@ -5,7 +5,7 @@ import IconButton from '../../../components/IconButton';
 import { Row } from '../../../components/Layout';
 import ListRow from '../../../components/ListRow';
 import Tag from '../../../components/Tag';
-import { formatPair, formatTimestamp } from '../../../i18n/format';
+import { formatTimestamp } from '../../../i18n/format';
 import { ROUTES } from '../../../navigation/routes';
 import { makeStyles } from '../../../theme';
 
@@ -33,10 +33,10 @@ const TemplateRow = ({ template, hasUnsavedChanges, onOpenActions }) => {
         <ListRow
           {...BADGES[status]}
           title={name}
-          subtitle={formatPair(
+          subtitle={t('formEditor.list.summary', {
             versionText,
-            formatTimestamp(template.updatedAt),
-          )}
+            time: formatTimestamp(template.updatedAt),
+          })}
           trailing={null}
           onPress={() =>
             navigation.navigate(ROUTES.formEditor, { templateId: id })

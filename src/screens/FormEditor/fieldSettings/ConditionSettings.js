@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
@@ -60,16 +60,24 @@ const ConditionSettings = ({ field, onChange }) => {
         </Card>
       )}
       {rules.map((rule, index) => (
-        <RuleCard
-          key={`${removalCount}/${index}`}
-          rule={rule}
-          number={index + 1}
-          sources={sources}
-          onChange={nextRule =>
-            changeRules(rules.map(other => (other === rule ? nextRule : other)))
-          }
-          onRemove={() => removeRule(rule)}
-        />
+        <Fragment key={`${removalCount}/${index}`}>
+          {index > 0 && (
+            <Text variant="captionStrong" color="textMuted" align="center">
+              {t('formEditor.condition.conjunction', { context: match })}
+            </Text>
+          )}
+          <RuleCard
+            rule={rule}
+            number={index + 1}
+            sources={sources}
+            onChange={nextRule =>
+              changeRules(
+                rules.map(other => (other === rule ? nextRule : other)),
+              )
+            }
+            onRemove={() => removeRule(rule)}
+          />
+        </Fragment>
       ))}
       {sources.length > 0 && rules.length < MAX_RULES && (
         <Button

@@ -16,27 +16,38 @@ import GroupPicker from './GroupPicker';
 const InvitationForm = ({ groups }) => {
   const { t } = useTranslation();
   const [inviteUser] = useInviteUserMutation();
-  const { control, confirmSheet, submitForm, isSaving } = useAccessForm({
-    defaultValues: {
-      displayName: '',
-      email: '',
-      phone: '',
-      groupIds: groups.filter(group => group.isDefault).map(group => group.id),
-    },
-    saveValues: async ({ values }) => {
-      const { email } = await inviteUser(values).unwrap();
-      return t('people.invitation.sent', { email });
-    },
-  });
+  const { control, setFocus, confirmSheet, submitForm, isSaving } =
+    useAccessForm({
+      defaultValues: {
+        displayName: '',
+        email: '',
+        phone: '',
+        groupIds: groups
+          .filter(group => group.isDefault)
+          .map(group => group.id),
+      },
+      saveValues: async ({ values }) => {
+        const { email } = await inviteUser(values).unwrap();
+        return t('people.invitation.sent', { email });
+      },
+    });
 
   return (
     <>
       <ScrollContent>
         <Card gap="lg" padding="lg">
-          <NameInput control={control} />
+          <NameInput
+            control={control}
+            enterKeyHint="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => setFocus('email')}
+          />
           <EmailInput
             control={control}
             hint={t('people.invitation.emailHint')}
+            enterKeyHint="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => setFocus('phone')}
           />
           <PhoneInput control={control} />
         </Card>
