@@ -28,12 +28,18 @@ const UnlistedCount = ({ count }) =>
     </Text>
   );
 
+const groupErrorsByRow = errors =>
+  [...new Set(errors.map(error => error.rowNumber))].map(rowNumber => ({
+    rowNumber,
+    errors: errors.filter(error => error.rowNumber === rowNumber),
+  }));
+
 const ErrorList = ({ fileName, preview, columns }) => {
   const { t } = useTranslation();
 
   return (
     <List
-      items={preview.errors}
+      items={groupErrorsByRow(preview.errors)}
       keyExtractor={getIndexKey}
       header={
         <Column gap="md">
@@ -46,12 +52,14 @@ const ErrorList = ({ fileName, preview, columns }) => {
           />
         </Column>
       }
-      renderItem={error => (
+      renderItem={({ rowNumber, errors }) => (
         <Card gap="xs" padding="lg">
           <Text variant="label" color="error">
-            {t('imports.rowNumber', { rowNumber: error.rowNumber })}
+            {t('imports.rowNumber', { rowNumber })}
           </Text>
-          <Text>{getRowErrorMessage(error, columns)}</Text>
+          {errors.map((error, index) => (
+            <Text key={index}>{getRowErrorMessage(error, columns)}</Text>
+          ))}
         </Card>
       )}
       footer={

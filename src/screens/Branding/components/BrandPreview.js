@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Chip from '../../../components/inputs/Chip';
 import { Column, Row } from '../../../components/Layout';
-import SectionHeading from '../../../components/SectionHeading';
+import Text from '../../../components/Text';
 import { useTheme } from '../../../theme';
 import BrandThemeProvider from '../../../theme/BrandThemeProvider';
 import HomePreview from './HomePreview';
@@ -15,28 +15,24 @@ const BrandPreview = ({ brand }) => {
 
   return (
     <Column gap="xs">
-      <SectionHeading
-        title={t('branding.preview.title')}
-        trailing={
-          <Row
-            role="radiogroup"
-            aria-label={t('branding.preview.mode')}
-            gap="xs"
-          >
-            {Object.entries(MODE_ICONS).map(([mode, icon]) => (
-              <Chip
-                key={mode}
-                role="radio"
-                aria-checked={mode === previewMode}
-                icon={icon}
-                label={t(`branding.appearance.${mode}`)}
-                isSelected={mode === previewMode}
-                onPress={() => setPreviewMode(mode)}
-              />
-            ))}
-          </Row>
-        }
-      />
+      <Row wrap gap="xs" justify="space-between">
+        <Text role="heading" variant="sectionTitle">
+          {t('branding.preview.title')}
+        </Text>
+        <Row role="radiogroup" aria-label={t('branding.preview.mode')} gap="xs">
+          {Object.entries(MODE_ICONS).map(([mode, icon]) => (
+            <Chip
+              key={mode}
+              role="radio"
+              aria-checked={mode === previewMode}
+              icon={icon}
+              label={t(`branding.appearance.${mode}`)}
+              isSelected={mode === previewMode}
+              onPress={() => setPreviewMode(mode)}
+            />
+          ))}
+        </Row>
+      </Row>
       <BrandThemeProvider brand={brand} mode={previewMode}>
         <HomePreview brand={brand} />
       </BrandThemeProvider>

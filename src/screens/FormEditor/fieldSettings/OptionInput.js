@@ -65,6 +65,7 @@ const OptionInput = ({
           <TextInput
             label={t('formEditor.options.score', { number })}
             placeholder={t('formEditor.options.noScore')}
+            maxFontSizeMultiplier={1.4}
             style={styles.score}
             {...scoreInput.inputProps}
           />
