@@ -49,7 +49,11 @@ const NarrowContent = ({ task, frame, icon, status, assignees }) => {
     <>
       {hasIcon && icon}
       {lines.map((line, index) => (
-        <BlockText key={index} variant="tag">
+        <BlockText
+          key={index}
+          variant="tag"
+          allowFontScaling={words.length > 0}
+        >
           {line}
         </BlockText>
       ))}
