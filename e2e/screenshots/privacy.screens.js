@@ -1,8 +1,19 @@
 import PrivacyPage from '../pages/PrivacyPage';
 import { test } from './fixtures';
 
-test('privacy', async ({ signInAs, captureScreen }) => {
-  const privacy = await PrivacyPage.open(await signInAs('Admins'));
+const CONTACT_FIELDS = [
+  { id: 'name', type: 'text', label: 'Name', isPersonal: true },
+  { id: 'email', type: 'email', label: 'E-mail' },
+];
+
+// An export adds a log entry, so this test does not use the shared demo data.
+test('privacy', async ({ phone, tenant, captureScreen }) => {
+  const template = await tenant.publishTemplate({ fields: CONTACT_FIELDS });
+  await tenant.createSubmission(tenant.fieldUser, template, {
+    name: 'Sam Doe',
+    email: 'sam@example.com',
+  });
+  const privacy = await PrivacyPage.open(await phone.signIn(tenant.admin));
   await captureScreen('privacy');
 
   await privacy.findContact('nobody@example.com');
