@@ -33,6 +33,7 @@ test('licence expired after sign-in', async ({
   await phone.goOffline();
   await form.fillAnswers({ Store: 'Quayside Market' });
   await form.submitForm();
+  await form.getText(/^Submitted/).waitFor({ state: 'hidden' });
 
   await tenant.setLicence('expired');
   await phone.goOnline();

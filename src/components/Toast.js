@@ -72,14 +72,15 @@ export const ToastHost = () => {
 };
 
 const useStyles = makeStyles(
-  ({ colors, floatingShadow, radii, sizes, spacing }) => ({
+  ({ colors, floatingShadow, mode, radii, sizes, spacing }) => ({
     toast: {
       alignSelf: 'stretch',
       minHeight: sizes.header,
       marginHorizontal: spacing.lg,
       paddingHorizontal: spacing.md,
       borderWidth: 1,
-      borderColor: colors.border,
+      // A shadow does not separate the toast from the dark cards under it.
+      borderColor: mode === 'dark' ? colors.inputBorder : colors.border,
       borderRadius: radii.card,
       backgroundColor: colors.surface,
       boxShadow: floatingShadow,

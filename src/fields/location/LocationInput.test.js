@@ -109,7 +109,7 @@ test('records that a place was picked without a fix', async () => {
   await settleApp(FIX_TIMEOUT_MS);
 
   await pressElement(/^Quayside Market/, 'radio');
-  await pressElement('Use this place');
+  await pressElement('Use this site');
 
   expect(getDraftValue(phone)).toMatchObject({
     lat: PLACE.lat,
