@@ -4,8 +4,13 @@ import { test as base, expect } from '../support/fixtures';
 
 const ANIMATION_DURATION_MS = 600;
 
-// On a phone a scroll view takes no keyboard focus, and a Modal has no name of its own.
-const BROWSER_ONLY_RULES = ['scrollable-region-focusable', 'aria-dialog-name'];
+// On a phone a scroll view takes no keyboard focus, a Modal has no name of its own, and a
+// screen reader cannot focus the contents of a hidden view, such as an inactive tab's page.
+const BROWSER_ONLY_RULES = [
+  'scrollable-region-focusable',
+  'aria-dialog-name',
+  'aria-hidden-focus',
+];
 
 const listSeriousViolations = async page => {
   const { violations } = await new AxeBuilder({ page })
