@@ -1,4 +1,4 @@
-import { useImperativeHandle , useCallback } from 'react';
+import { useImperativeHandle, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';

@@ -5,8 +5,10 @@ from uuid import uuid4
 from sqlalchemy import text
 
 from tests.builders import build_edit, create_submission
+from tests.media_uploads import build_jpeg, upload_media
 from waypost.core.clock import get_now
 from waypost.core.paging import encode_cursor
+from waypost.privacy.erasure import delete_media_of_refused_edits
 from waypost.privacy.retention import erase_expired_personal_values
 from waypost.submissions import media_router, writing
 from waypost.submissions.revisions import lock_submission
@@ -160,3 +162,12 @@ async def test_retention_keeps_recent_values(resources, tenant, write):
     await erase_expired_personal_values(resources)
 
     assert await get_values(tenant, write) == write["values"]
+
+
+async def test_media_uploaded_after_an_erasure_is_deleted(resources, tenant, write):
+    await erase_contact(tenant)
+    media = await upload_media(tenant.manager, build_jpeg(), submissionId=write["id"])
+
+    await delete_media_of_refused_edits(resources)
+
+    assert not list(resources.file_store.root.rglob(media["id"]))

@@ -7,22 +7,10 @@ import os
 import shutil
 from pathlib import Path
 from tempfile import NamedTemporaryFile
-from typing import IO, Protocol, cast
+from typing import IO, Protocol
 from urllib.request import url2pathname
 
-import boto3
-from botocore.config import Config
-
 from waypost.core.settings import Settings
-
-S3_CONFIG = Config(
-    # The defaults of 60 s and five attempts would block a thread for minutes during an outage.
-    connect_timeout=5,
-    read_timeout=20,
-    retries={"mode": "standard"},
-    # The largest size of asyncio's default thread pool.
-    max_pool_connections=32,
-)
 
 
 class FileStore(Protocol):
@@ -78,38 +66,12 @@ class DirectoryFileStore:
             shutil.rmtree(self.root / key)
 
 
-class S3FileStore:
-    """Credentials and endpoint come from boto3's standard AWS_* environment variables."""
-
-    def __init__(self, *, bucket: str, prefix: str) -> None:
-        self.client = boto3.client("s3", config=S3_CONFIG)
-        self.bucket = bucket
-        self.prefix = f"{prefix}/" if prefix else ""
-
-    def write_file(self, key: str, source: IO[bytes]) -> None:
-        # put_object streams `source`, whereas upload_fileobj buffers up to 80 MiB of it.
-        self.client.put_object(Bucket=self.bucket, Key=self.prefix + key, Body=source)
-
-    def open_file(self, key: str, *, offset: int = 0) -> IO[bytes]:
-        byte_range = {"Range": f"bytes={offset}-"} if offset else {}
-        try:
-            stored = self.client.get_object(Bucket=self.bucket, Key=self.prefix + key, **byte_range)
-        except self.client.exceptions.NoSuchKey as error:
-            raise FileNotFoundError(f"no object with key={key} in bucket={self.bucket}") from error
-        return cast(IO[bytes], stored["Body"])
-
-    def delete_file(self, key: str) -> None:
-        self.client.delete_object(Bucket=self.bucket, Key=self.prefix + key)
-
-    def delete_directory(self, key: str) -> None:
-        paginator = self.client.get_paginator("list_objects_v2")
-        for page in paginator.paginate(Bucket=self.bucket, Prefix=f"{self.prefix}{key}/"):
-            for stored in page.get("Contents", []):
-                self.client.delete_object(Bucket=self.bucket, Key=stored["Key"])
-
-
 def create_file_store(settings: Settings) -> FileStore:
     url = settings.storage_url
     if url.scheme == "file":
         return DirectoryFileStore(Path(url2pathname(url.path or "")))
+
+    # Imported here, because boto3 costs each process about 9 MB.
+    from waypost.core.s3_file_store import S3FileStore
+
     return S3FileStore(bucket=url.host or "", prefix=(url.path or "").strip("/"))

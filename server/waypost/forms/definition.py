@@ -126,8 +126,8 @@ def find_compatibility_errors(
 ) -> dict[str, str]:
     """Find the fields whose answers would be stored differently than in a published version.
 
-    Reports and charts read a field by its id across versions, so an id keeps one value type
-    and one path.
+    Reports and charts read a field by its id across versions, so an id keeps one value type,
+    one unit and one path.
     """
     layout = FormLayout(fields)
     published_layout = FormLayout(published_fields)
@@ -140,4 +140,6 @@ def find_compatibility_errors(
             errors[field.id] = "type_changed"
         elif layout.get_repeat_id(field.id) != published_layout.get_repeat_id(field.id):
             errors[field.id] = "repeat_changed"
+        elif getattr(published_field, "unit", "") not in ("", getattr(field, "unit", "")):
+            errors[field.id] = "unit_changed"
     return errors

@@ -9,6 +9,7 @@ from sqlalchemy.orm.attributes import flag_modified
 
 from waypost.core.clock import get_now
 from waypost.core.file_store import FileStore
+from waypost.core.resources import Resources
 from waypost.forms.media_items import iterate_media_items
 from waypost.media.deletion import delete_media
 from waypost.media.models import Media
@@ -88,3 +89,14 @@ async def apply_erasure(
     await delete_media(session, file_store=file_store, media_ids=media_ids)
     await remove_reports_with_submissions(session, file_store=file_store, submissions=submissions)
     await publish_refresh(session, user_ids={submission.author_id for submission in submissions})
+
+
+async def delete_media_of_refused_edits(resources: Resources) -> None:
+    """A phone uploads an edit's media before it learns that the submission is erased."""
+    async with resources.session_factory.begin() as session:
+        media_ids = await session.scalars(
+            select(Media.id)
+            .join(Submission, Submission.id == Media.submission_id)
+            .where(Media.claimed_at.is_(None), Submission.erased_at.is_not(None))
+        )
+        await delete_media(session, file_store=resources.file_store, media_ids=media_ids.all())

@@ -7,7 +7,11 @@ import { hasInvalidNumberSetting } from './numberSettings';
 
 /** The one problem that also prevents saving a draft. */
 export const INVALID_SETTING = 'invalid_setting';
-export const COMPATIBILITY_CODES = ['type_changed', 'repeat_changed'];
+export const COMPATIBILITY_CODES = [
+  'type_changed',
+  'repeat_changed',
+  'unit_changed',
+];
 
 /** Maps the id of each field that prevents publishing to the code of its first problem. */
 export const findFieldProblems = (fields, publishedFields = []) => {

@@ -139,7 +139,7 @@ export const findCompatibilityErrors = (fields, publishedFields) => {
   const publishedLayout = buildLayout(publishedFields);
   const errors = {};
 
-  for (const { id, type } of fields) {
+  for (const { id, type, unit } of fields) {
     const publishedField = publishedLayout.fieldsById.get(id);
     if (!publishedField) {
       continue;
@@ -148,6 +148,8 @@ export const findCompatibilityErrors = (fields, publishedFields) => {
       errors[id] = 'type_changed';
     } else if (layout.getRepeatId(id) !== publishedLayout.getRepeatId(id)) {
       errors[id] = 'repeat_changed';
+    } else if (publishedField.unit && publishedField.unit !== unit.trim()) {
+      errors[id] = 'unit_changed';
     }
   }
   return errors;
