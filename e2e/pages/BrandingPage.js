@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { dragSortableItem } from '../support/sortableList';
 import BasePage from './BasePage';
 
 // Longer than a tab transition, and than the start or the end of a drag.
@@ -56,16 +57,8 @@ export default class BrandingPage extends BasePage {
     await expect(this.sheet).toBeHidden();
   }
 
-  async dragMenuItem(label, targetLabel) {
-    await this.getButton(`Reorder ${label}`).hover();
-    const { x, y, width, height } = await this.getButton(
-      `Reorder ${targetLabel}`,
-    ).boundingBox();
-    await this.page.mouse.down();
-    await this.page.waitForTimeout(ANIMATION_DELAY_MS);
-    await this.page.mouse.move(x + width / 2, y + height / 2, { steps: 20 });
-    await this.page.waitForTimeout(ANIMATION_DELAY_MS);
-    await this.page.mouse.up();
+  dragMenuItem(label, targetLabel) {
+    return dragSortableItem(this.page, label, targetLabel);
   }
 
   async saveChanges() {

@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { dragSortableItem } from '../support/sortableList';
 import BasePage from './BasePage';
 import FieldEditorPage from './FieldEditorPage';
 import FormFillPage from './FormFillPage';
@@ -42,16 +43,8 @@ export default class FormEditorPage extends BasePage {
     return new FieldEditorPage(this.page);
   }
 
-  async dragField(label, targetLabel) {
-    await this.getButton(`Reorder ${label}`).hover();
-    const target = await this.getButton(`Reorder ${targetLabel}`).boundingBox();
-    await this.page.mouse.down();
-    await this.page.mouse.move(
-      target.x + target.width / 2,
-      target.y + target.height / 2,
-      { steps: 30 },
-    );
-    await this.page.mouse.up();
+  dragField(label, targetLabel) {
+    return dragSortableItem(this.page, label, targetLabel);
   }
 
   async saveDraft() {

@@ -40,7 +40,7 @@ async def list_user_summaries(session: AsyncSession, *, org_id: UUID) -> list[Us
     rows = await session.execute(
         select(User.id, User.display_name, User.active, User.photo_id)
         .where(User.org_id == org_id)
-        .order_by(User.display_name, User.id)
+        .order_by(User.display_name.collate("und-x-icu"), User.id)
     )
     return [
         UserSummary(

@@ -17,7 +17,7 @@ const ColorPicker = ({ initialColor, onChange }) => {
       colorAnnouncementFormat="hex"
       style={styles.picker}
     >
-      <Preview style={styles.preview} textStyle={styles.previewText} />
+      <Preview hideText style={styles.preview} />
       <Panel1
         accessibilityLabel={t('branding.color.shade')}
         style={styles.panel}
@@ -30,14 +30,9 @@ const ColorPicker = ({ initialColor, onChange }) => {
   );
 };
 
-const useStyles = makeStyles(({ radii, sizes, spacing, typography }) => ({
+const useStyles = makeStyles(({ radii, sizes, spacing }) => ({
   picker: { gap: spacing.md },
   preview: { height: sizes.touchTarget, borderRadius: radii.input },
-  previewText: {
-    ...typography.label,
-    fontWeight: 'normal',
-    textTransform: 'uppercase',
-  },
   panel: { height: 200, borderRadius: radii.card },
   slider: { borderRadius: radii.sheet },
 }));

@@ -41,7 +41,7 @@ const PagedList = ({ query, ...props }) => {
           footer={hasNextPage && footer}
           onEndReached={loadNextPage}
           onEndReachedThreshold={2}
-          onRefresh={query.refetch}
+          onRefresh={() => query.refetch().unwrap()}
           {...props}
         />
       )}

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import IconButton from '../../components/IconButton';
 import usePullToRefresh from '../../components/screen/usePullToRefresh';
+import SetupChecklist from '../../components/SetupChecklist';
 import { useMenuItems } from '../../hooks/useMenu';
 import useSyncNow from '../../hooks/useSyncNow';
 import { selectOrganisation } from '../../store/sessionSlice';
@@ -47,6 +48,7 @@ const HomeScreen = ({ navigation }) => {
         contentContainerStyle={{ paddingBottom: insets.bottom }}
       >
         <BrandBlock heading={<Greeting />}>
+          <SetupChecklist />
           <TodayCard />
           <SyncCard />
           <MenuGrid

@@ -25,7 +25,6 @@ const RecordRow = ({ submission }) => {
         author: authorName,
         time: formatShortTimestamp(createdAt),
       })}
-      trailing={undefined}
     >
       {(hasStatusTag(submission) || score !== null) && (
         <Row wrap gap="xs" style={styles.tags}>

@@ -44,7 +44,6 @@ const SearchHitCard = ({ hit }) => {
             })}
           </>
         }
-        trailing={undefined}
       >
         {hit.excerpts.map(({ label, segments }, index) => (
           <Column key={index} style={[styles.detail, styles.excerpt]}>
