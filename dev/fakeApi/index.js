@@ -32,7 +32,7 @@ export const createFakeApi = () => {
   const requestLines = [];
   let interceptors = [];
 
-  const adapter = async config => {
+  const sendRequest = async config => {
     const requestLine = getRequestLine(config);
     requestLines.push(requestLine);
     const respondNormally = () =>
@@ -59,7 +59,7 @@ export const createFakeApi = () => {
 
   return {
     data,
-    adapter,
+    adapter: sendRequest,
     countRequests: prefix =>
       requestLines.filter(line => line.startsWith(prefix)).length,
 

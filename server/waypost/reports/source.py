@@ -20,8 +20,7 @@ from waypost.templates.version_cache import load_versions
 from waypost.users.models import User
 from waypost.users.rights import Principal
 
-# A larger batch survives into the oldest generation and causes full garbage collections.
-BATCH_SIZE = 400
+BATCH_SIZE = 600
 
 users = User.__table__
 

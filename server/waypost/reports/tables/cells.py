@@ -2,6 +2,7 @@
 
 from collections.abc import Callable
 from datetime import date, datetime, time
+from functools import cache
 from operator import itemgetter
 from typing import Any, Literal, NamedTuple
 
@@ -55,6 +56,8 @@ def build_converters(field: FieldDef) -> dict[str, CellConverter]:
         }
     if field.type == "location":
         return {MAIN_PART: CellConverter("text", format_location), **LOCATION_CONVERTERS}
+    if field.type in {"singleChoice", "yesNo"}:
+        return {MAIN_PART: CellConverter("text", cache(field.format_value))}
     if field.type == "photo":
         return {MAIN_PART: CellConverter("text", format_photos)}
     return {MAIN_PART: CellConverter("text", field.format_value)}

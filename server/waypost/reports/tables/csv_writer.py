@@ -14,13 +14,10 @@ from waypost.reports.tables.table import Table
 ESCAPED_PREFIXES = frozenset("=+-@\t\r\n＝＋－＠'")
 
 
-def escape_text(text: str) -> str:
-    """A spreadsheet evaluates even a quoted cell that starts like a formula."""
-    return f"'{text}" if text[:1] in ESCAPED_PREFIXES else text
-
-
 def quote_text(text: str) -> str:
-    return '"' + escape_text(text).replace('"', '""') + '"'
+    """A spreadsheet evaluates even a quoted cell that starts like a formula."""
+    text = text.replace('"', '""')
+    return f'"\'{text}"' if text[:1] in ESCAPED_PREFIXES else f'"{text}"'
 
 
 # The csv module cannot quote only text before Python 3.12: it also quotes empty cells.
@@ -53,5 +50,10 @@ async def stream_csv(
 ) -> AsyncIterator[bytes]:
     # Excel reads a file without a byte order mark in the system's legacy encoding.
     yield BOM_UTF8 + encode_rows([[quote_text(column.label) for column in table.columns]])
-    async for batch in batches:
-        yield await asyncio.to_thread(encode_batch, table, batch)
+
+    # PostgreSQL reads the next batch while the current one is encoded.
+    batch = await anext(batches, None)
+    while batch:
+        encoding = asyncio.create_task(asyncio.to_thread(encode_batch, table, batch))
+        batch = await anext(batches, None)
+        yield await encoding

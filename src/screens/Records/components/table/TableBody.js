@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Animated, ScrollView } from 'react-native';
@@ -10,6 +11,7 @@ import { DRAW_DISTANCE } from '../ListView';
 import TableRow from './TableRow';
 
 const TableBody = ({ query, submissions, layoutsByVersion, grid, empty }) => {
+  const navigation = useNavigation();
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
@@ -53,7 +55,9 @@ const TableBody = ({ query, submissions, layoutsByVersion, grid, empty }) => {
           </Animated.View>
         ) : null
       }
-      onEndReached={() => query.hasNextPage && query.fetchNextPage()}
+      onEndReached={() =>
+        navigation.isFocused() && query.hasNextPage && query.fetchNextPage()
+      }
       onEndReachedThreshold={3}
       drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={{ disabled: true }}
