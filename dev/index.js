@@ -3,6 +3,7 @@ import App from '../App';
 import { createAppStore } from '../src/store/createAppStore';
 import { beginSession } from '../src/sync/session';
 import './preview/preview.css';
+import { reloadOnRebuild } from './preview/reloadOnRebuild';
 import Workbench from './preview/Workbench';
 import device from './standIns';
 import apiAdapter from './standIns/apiAdapter';
@@ -35,7 +36,5 @@ createRoot(document.getElementById('root')).render(
 );
 
 if (process.env.IS_WATCHING && window.top === window) {
-  new EventSource('/esbuild').addEventListener('change', () =>
-    location.reload(),
-  );
+  reloadOnRebuild();
 }

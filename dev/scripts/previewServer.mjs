@@ -1,5 +1,5 @@
 import esbuild from 'esbuild';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { workletsPlugin } from './workletsPlugin.mjs';
@@ -41,37 +41,59 @@ const buildOptions = ({
   plugins: [workletsPlugin],
 });
 
-/** Serves the browser preview and rebuilds it on each change. */
-export const startWatchingPreview = async ({ port, apiUrl }) => {
-  const context = await esbuild.context({
-    ...buildOptions({ apiUrl, isWatching: true }),
-    outdir: path.join('.cache', 'preview'),
-    write: false,
-  });
-  await context.rebuild();
-  await context.watch();
-  await context.serve({ host: HOST, port });
+const createOutputDirectory = () =>
+  mkdtemp(path.join(tmpdir(), 'waypost-preview-'));
 
-  return {
-    url: `http://localhost:${port}`,
-    stopServer: () => context.dispose(),
-  };
-};
-
-/** Builds the browser preview once and serves it on a free port. */
-export const startStaticPreview = async options => {
-  const outdir = await mkdtemp(path.join(tmpdir(), 'waypost-preview-'));
-  await esbuild.build({ ...buildOptions(options), outdir });
+/** A context of its own, because one with entry points rebuilds them on every request. */
+const serveDirectory = async (directory, requestedPort) => {
   const context = await esbuild.context({});
   const { port } = await context.serve({
     host: HOST,
-    port: 0,
-    servedir: outdir,
+    port: requestedPort,
+    servedir: directory,
   });
 
   const stopServer = async () => {
     await context.dispose();
-    await rm(outdir, { recursive: true });
+    await rm(directory, { recursive: true });
   };
   return { url: `http://localhost:${port}`, stopServer };
+};
+
+/** The page polls this file, and reloads when it changes. */
+const buildIdPlugin = {
+  name: 'build-id',
+  setup: build =>
+    build.onEnd(() =>
+      writeFile(
+        path.join(build.initialOptions.outdir, 'build-id'),
+        String(Date.now()),
+      ),
+    ),
+};
+
+/** Serves the browser preview and rebuilds it on each change. */
+export const startWatchingPreview = async ({ port, apiUrl }) => {
+  const outdir = await createOutputDirectory();
+  const context = await esbuild.context({
+    ...buildOptions({ apiUrl, isWatching: true }),
+    outdir,
+    plugins: [workletsPlugin, buildIdPlugin],
+  });
+  await context.watch();
+  await context.rebuild();
+  const server = await serveDirectory(outdir, port);
+
+  const stopServer = async () => {
+    await context.dispose();
+    await server.stopServer();
+  };
+  return { url: server.url, stopServer };
+};
+
+/** Builds the browser preview once and serves it on a free port. */
+export const startStaticPreview = async options => {
+  const outdir = await createOutputDirectory();
+  await esbuild.build({ ...buildOptions(options), outdir });
+  return serveDirectory(outdir, 0);
 };
