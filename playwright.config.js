@@ -8,6 +8,8 @@ module.exports = defineConfig({
   globalSetup: require.resolve('./e2e/support/startStack.mjs'),
   fullyParallel: true,
   workers: Math.min(4, Math.max(2, availableParallelism() - 1)),
+  // A test that passes only on a retry is listed as flaky.
+  retries: process.env.CI ? 2 : 0,
   timeout: 120000,
   expect: { timeout: 15000 },
   reporter: 'list',

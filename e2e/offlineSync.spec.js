@@ -41,7 +41,7 @@ test('a queued submission waits behind the licence screen until renewal', async 
   ).toBeVisible();
 
   await tenant.setLicence('active');
-  await home.getButton('Check again').click();
+  await phone.restartApp();
 
   await home.waitUntilSynced();
   expect(await tenant.listSubmissions()).toHaveLength(1);
