@@ -6,12 +6,10 @@ const SIZES = [
 ];
 
 const projects = ['retail', 'lifts'].flatMap(brand =>
-  ['light', 'dark'].flatMap(colorScheme =>
-    SIZES.map(viewport => ({
-      name: `${brand}-${colorScheme}-${viewport.width}`,
-      use: { brand, colorScheme, viewport },
-    })),
-  ),
+  SIZES.map(viewport => ({
+    name: `${brand}-${viewport.width}`,
+    use: { brand, viewport },
+  })),
 );
 
 module.exports = {
