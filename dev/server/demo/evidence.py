@@ -1,6 +1,5 @@
 """Generates the location, photo and signature answers of a demo submission."""
 
-import asyncio
 from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import datetime
@@ -71,5 +70,5 @@ async def upload_evidence(client: UserClient, builders: list[EvidenceBuilder]) -
         return
 
     (await post_declarations(client, *(declaration for declaration, _ in files))).raise_for_status()
-    for response in await asyncio.gather(*(put_part(client, *file) for file in files)):
-        response.raise_for_status()
+    for declaration, content in files:
+        (await put_part(client, declaration, content)).raise_for_status()
