@@ -1,4 +1,4 @@
-from dev.server.demo.tenant import DemoTenant, JsonObject
+from dev.server.demo.tenant import DemoTenant, JsonObject, post_json
 
 
 def build_widget(title: str, chart: str, metric: str = "count", **attributes: object) -> JsonObject:
@@ -7,7 +7,7 @@ def build_widget(title: str, chart: str, metric: str = "count", **attributes: ob
 
 WIDGETS_BY_TEMPLATE_NAME = {
     "Store visit": [
-        build_widget("Store visits", "number", target=50, targetDays=7),
+        build_widget("Store visits", "number", target=30, targetDays=7),
         build_widget("Average shelf share", "number", "avg", fieldId="share", target=35),
         build_widget("Visits by day", "bar", groupBy="day"),
         build_widget("Stock level", "pie", groupBy="option", groupFieldId="stock"),
@@ -22,14 +22,14 @@ WIDGETS_BY_TEMPLATE_NAME = {
         ),
     ],
     "Lift service": [
-        build_widget("Services", "number", target=28, targetDays=7),
+        build_widget("Services", "number", target=24, targetDays=7),
         build_widget(
             "Spent on parts",
             "number",
             "sum",
             fieldId="partsCost",
             period="thisMonth",
-            target=9000,
+            target=20000,
             targetDirection="atMost",
         ),
         build_widget("Services by day", "bar", groupBy="day"),
@@ -37,7 +37,7 @@ WIDGETS_BY_TEMPLATE_NAME = {
             "Parts fitted", "pie", "sum", fieldId="quantity", groupBy="option", groupFieldId="part"
         ),
         build_widget("Brake gap", "line", "avg", fieldId="brakeGap", groupBy="day"),
-        build_widget("Services by engineer", "bar", groupBy="author", target=10, targetDays=7),
+        build_widget("Services by engineer", "bar", groupBy="author", target=12, targetDays=7),
     ],
 }
 
@@ -45,5 +45,4 @@ WIDGETS_BY_TEMPLATE_NAME = {
 async def seed_dashboards(tenant: DemoTenant) -> None:
     for name, template in tenant.templates.items():
         for widget in WIDGETS_BY_TEMPLATE_NAME.get(name, []):
-            body = widget | {"templateId": template["id"]}
-            (await tenant.admin.post("/dashboards", json=body)).raise_for_status()
+            await post_json(tenant.admin, "/dashboards", widget | {"templateId": template["id"]})

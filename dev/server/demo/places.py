@@ -1,6 +1,6 @@
 """Invented stores and buildings around Bristol."""
 
-from dev.server.demo.tenant import DemoTenant
+from dev.server.demo.tenant import DemoTenant, post_json
 
 PLACES_BY_KEY = {
     "retail": [
@@ -31,8 +31,11 @@ PLACES_BY_KEY = {
 }
 
 
+def list_place_names(key: str) -> list[str]:
+    return [name for name, *_ in PLACES_BY_KEY[key]]
+
+
 async def seed_places(tenant: DemoTenant) -> None:
     for name, address, lat, lng in PLACES_BY_KEY[tenant.definition.key]:
         body = {"name": name, "address": address, "lat": lat, "lng": lng}
-        response = await tenant.admin.post("/places", json=body)
-        tenant.places.append(response.raise_for_status().json())
+        tenant.places.append(await post_json(tenant.admin, "/places", body))

@@ -1,12 +1,8 @@
-from dev.server.demo.tenant import DemoTenant, JsonObject, get_local_time
+from dev.server.demo.tenant import DemoTenant, JsonObject, get_local_time, post_json
 from tests.tenants import UserClient
 
 LAYOUT_COLUMN_COUNT = 10
 LAYOUT_LABELS = {"$createdAt": "Visit date", "$author": "Visited by", "$title": "Site"}
-
-
-async def post_json(client: UserClient, path: str, body: JsonObject) -> JsonObject:
-    return (await client.post(path, json=body)).raise_for_status().json()
 
 
 def build_day_range(day_count: int) -> JsonObject:
@@ -30,7 +26,7 @@ async def seed_layout(client: UserClient, template_id: str) -> JsonObject:
 
 async def seed_reports(tenant: DemoTenant) -> None:
     """The worker renders the reports when it starts."""
-    manager = tenant.get_clients("Managers")[0]
+    manager = tenant.manager
     template_id = next(iter(tenant.templates.values()))["id"]
     layout = await seed_layout(manager, template_id)
     document = {"templateId": template_id, "format": "pdf"}

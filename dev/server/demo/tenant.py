@@ -7,6 +7,7 @@ from typing import Any
 from zoneinfo import ZoneInfo
 
 from fastapi import FastAPI
+from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker
 
 from dev.server.demo.organisations import DemoOrganisation
 from tests.tenants import UserClient
@@ -26,6 +27,7 @@ class DemoTenant:
 
     definition: DemoOrganisation
     clients: list[UserClient]
+    session_factory: async_sessionmaker[AsyncSession]
     templates: dict[str, JsonObject] = field(default_factory=dict)
     places: list[JsonObject] = field(default_factory=list)
     random: Random = field(default_factory=lambda: Random(1))
@@ -34,9 +36,21 @@ class DemoTenant:
     def admin(self) -> UserClient:
         return self.clients[0]
 
+    @property
+    def manager(self) -> UserClient:
+        return self.get_clients("Managers")[0]
+
+    @property
+    def field_users(self) -> list[UserClient]:
+        return self.get_clients("Field users")
+
     def get_clients(self, group_name: str) -> list[UserClient]:
         pairs = zip(self.definition.users, self.clients, strict=True)
         return [client for user, client in pairs if user.group_name == group_name]
+
+
+async def post_json(client: UserClient, path: str, body: JsonObject | None = None) -> JsonObject:
+    return (await client.post(path, json=body)).raise_for_status().json()
 
 
 def get_local_time(*, day_offset: int, hour: int, minute: int = 0) -> datetime:
@@ -52,7 +66,8 @@ async def create_demo_tenant(app: FastAPI, definition: DemoOrganisation) -> Demo
         admin_email=definition.users[0].email,
         admin_name=definition.users[0].display_name,
     )
-    async with app.state.resources.session_factory.begin() as session:
+    session_factory = app.state.resources.session_factory
+    async with session_factory.begin() as session:
         organisation = await provision_organisation(session, body=body)
         organisation.primary_color = definition.primary_color
         organisation.secondary_color = definition.secondary_color
@@ -72,4 +87,4 @@ async def create_demo_tenant(app: FastAPI, definition: DemoOrganisation) -> Demo
             )
             token = await issue_token(session, user_id=user.id)
             clients.append(UserClient(app, user=user, token=token))
-    return DemoTenant(definition, clients)
+    return DemoTenant(definition, clients, session_factory)

@@ -1,8 +1,9 @@
-"""What the generated photos share: a canvas, colour helpers and a camera-like finish."""
+"""What the generated photos share: their size, font, colour functions and encoding."""
 
 from functools import cache
 from pathlib import Path
 from random import Random
+from typing import NamedTuple
 
 from PIL import Image, ImageColor, ImageFont, ImageOps
 
@@ -11,6 +12,11 @@ from waypost.core.images import encode_jpeg
 WIDTH, HEIGHT = 1600, 1200
 PHOTO_SIZE = (1120, 840)
 FONT_PATH = Path(__file__).parents[4] / "assets/fonts/Inter-Bold.ttf"
+
+
+class Photo(NamedTuple):
+    jpeg: bytes
+    caption: str
 
 
 @cache

@@ -7,6 +7,7 @@ from PIL.ImageDraw import Draw, ImageDraw
 from dev.server.demo.pictures.canvas import (
     HEIGHT,
     WIDTH,
+    Photo,
     create_gradient,
     encode_photo,
     load_font,
@@ -78,11 +79,14 @@ def draw_machine(draw: ImageDraw, random: Random) -> None:
     draw.regular_polygon((center_x, center_y, 38), 6, fill="#565E69")
 
 
+SCENES = [(draw_landing, "Landing doors"), (draw_machine, "Machine and brake")]
+
+
 @cache
-def generate_lift_photo(seed: int) -> bytes:
+def generate_lift_photo(seed: int) -> Photo:
     random = Random(seed)
     image = create_gradient((WIDTH, HEIGHT), *random.choice(WALL_COLORS))
     image.paste(create_gradient((WIDTH, HEIGHT - FLOOR_TOP), "#6B6F76", "#41454C"), (0, FLOOR_TOP))
-    draw_scene = draw_machine if seed % 2 else draw_landing
+    draw_scene, caption = SCENES[seed % len(SCENES)]
     draw_scene(Draw(image, "RGBA"), random)
-    return encode_photo(image, random)
+    return Photo(encode_photo(image, random), caption)

@@ -6,6 +6,7 @@ from PIL.ImageDraw import Draw, ImageDraw
 from dev.server.demo.pictures.canvas import (
     HEIGHT,
     WIDTH,
+    Photo,
     create_gradient,
     encode_photo,
     load_font,
@@ -83,9 +84,9 @@ def draw_shelf(draw: ImageDraw, random: Random, bottom: int) -> None:
 
 
 @cache
-def generate_shelf_photo(seed: int) -> bytes:
+def generate_shelf_photo(seed: int) -> Photo:
     random = Random(seed)
     image = create_gradient((WIDTH, HEIGHT), "#5A6270", "#2F343E")
     for index in range(1, 4):
         draw_shelf(Draw(image, "RGBA"), random, index * SHELF_HEIGHT - 45)
-    return encode_photo(image, random)
+    return Photo(encode_photo(image, random), f"Aisle {seed + 2}, bay {random.randint(1, 6)}")

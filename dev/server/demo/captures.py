@@ -1,11 +1,13 @@
 """Generates the location, photo and signature answers of a demo submission."""
 
 from collections.abc import Callable
-from dataclasses import dataclass
 from datetime import datetime
+from random import Random
+from uuid import uuid4
 
+from dev.server.demo.pictures.canvas import Photo
 from dev.server.demo.pictures.signatures import generate_signature
-from dev.server.demo.tenant import DemoTenant, JsonObject
+from dev.server.demo.tenant import JsonObject
 from tests.media_uploads import build_declaration, post_declarations, put_part
 from tests.tenants import UserClient
 
@@ -13,22 +15,18 @@ METERS_PER_DEGREE_OF_LATITUDE = 111_250
 PHOTO_VARIANT_COUNT = 6
 
 
-@dataclass
-class EvidenceBuilder:
-    """Builds answers, and collects their files for upload_evidence."""
+class CaptureBuilder:
+    """Builds answers, and collects their files for upload_files."""
 
-    tenant: DemoTenant
-    submission_id: str
-    place_name: str
-    captured_at: datetime
-
-    def __post_init__(self) -> None:
-        random = self.tenant.random
-        self.place = next(place for place in self.tenant.places if place["name"] == self.place_name)
+    def __init__(self, random: Random, place: JsonObject, captured_at: datetime) -> None:
+        self.random = random
+        self.place = place
+        self.captured_at = captured_at
+        self.submission_id = str(uuid4())
         self.offset_meters = random.choice([-1, 1]) * random.randint(4, 35)
         self.position = {
-            "lat": round(self.place["lat"] + self.offset_meters / METERS_PER_DEGREE_OF_LATITUDE, 6),
-            "lng": self.place["lng"],
+            "lat": round(place["lat"] + self.offset_meters / METERS_PER_DEGREE_OF_LATITUDE, 6),
+            "lng": place["lng"],
             "accuracyMeters": random.randint(4, 16),
         }
         self.files: list[tuple[JsonObject, bytes]] = []
@@ -49,26 +47,24 @@ class EvidenceBuilder:
             "captureSource": "gps",
             "isMocked": False,
             "placeId": self.place["id"],
-            "placeName": self.place_name,
+            "placeName": self.place["name"],
             "placeDistanceMeters": abs(self.offset_meters),
         }
 
-    def build_photos(self, generate_photo: Callable[[int], bytes]) -> list[JsonObject]:
-        random = self.tenant.random
+    def build_photos(self, generate_photo: Callable[[int], Photo]) -> list[JsonObject]:
         details = self.position | {"captureSource": "camera"}
-        seeds = random.sample(range(PHOTO_VARIANT_COUNT), random.randint(1, 3))
-        return [self.add_file(generate_photo(seed), "photo") | details for seed in seeds]
+        seeds = self.random.sample(range(PHOTO_VARIANT_COUNT), self.random.choice([1, 2, 2, 3]))
+        return [
+            self.add_file(photo.jpeg, "photo") | details | {"caption": photo.caption}
+            for photo in map(generate_photo, seeds)
+        ]
 
     def build_signature(self, signer_name: str) -> list[JsonObject]:
         item = self.add_file(generate_signature(signer_name), "signature")
         return [item | {"captureSource": "drawing", "signerName": signer_name}]
 
-
-async def upload_evidence(client: UserClient, builders: list[EvidenceBuilder]) -> None:
-    files = [file for builder in builders for file in builder.files]
-    if not files:
-        return
-
-    (await post_declarations(client, *(declaration for declaration, _ in files))).raise_for_status()
-    for declaration, content in files:
-        (await put_part(client, declaration, content)).raise_for_status()
+    async def upload_files(self, client: UserClient) -> None:
+        declarations = [declaration for declaration, _ in self.files]
+        (await post_declarations(client, *declarations)).raise_for_status()
+        for declaration, content in self.files:
+            (await put_part(client, declaration, content)).raise_for_status()
