@@ -7,6 +7,7 @@ import time_machine
 
 from tests.reports.builders import create_layout
 from waypost.core.clock import get_now
+from waypost.organisations.models import Organisation
 from waypost.reports.models import ReportSchedule
 from waypost.reports.schedules import enqueue_scheduled_reports, set_next_period
 from waypost.users.models import User
@@ -58,6 +59,18 @@ async def test_enqueues_each_period_that_became_due_during_an_outage(tenant, tem
     await run_schedulers(resources, "2025-03-04T05:59Z")
 
     assert await list_ranges(tenant) == [("2025-03-01",) * 2, ("2025-03-02",) * 2]
+
+
+async def test_waits_for_the_end_of_the_day_in_a_changed_time_zone(tenant, template, resources):
+    await create_schedule(tenant, template)
+    await tenant.update_row(Organisation, tenant.org_id, time_zone="America/Los_Angeles")
+
+    await run_schedulers(resources, "2025-03-01T22:00-08:00")
+    early_ranges = await list_ranges(tenant)
+    await run_schedulers(resources, "2025-03-02T06:00-08:00")
+
+    assert early_ranges == []
+    assert await list_ranges(tenant) == [("2025-03-01",) * 2]
 
 
 async def test_does_not_run_a_paused_schedule(tenant, template, resources):

@@ -97,8 +97,13 @@ async def enqueue_period(session: AsyncSession, schedule: ReportSchedule) -> Non
     first_day = schedule.next_first_day
     next_first_day = first_day + PERIOD_LENGTHS[schedule.frequency]
     organisation = await session.get_one(Organisation, schedule.org_id)
-    set_next_period(schedule, next_first_day, organisation.time_zone)
 
+    # After a change to a more westerly time zone, the period may not have ended yet.
+    set_next_period(schedule, first_day, organisation.time_zone)
+    if schedule.next_run_at > get_now():
+        return
+
+    set_next_period(schedule, next_first_day, organisation.time_zone)
     try:
         principal = await get_principal(session, user_id=schedule.created_by)
         principal.require_right(Right.RUN_REPORTS)
