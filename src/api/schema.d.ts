@@ -2717,7 +2717,7 @@ export interface components {
          * NotificationKind
          * @enum {string}
          */
-        NotificationKind: "taskAssigned" | "taskRescheduled" | "taskCancelled" | "taskEditReplaced" | "reportReady";
+        NotificationKind: "taskAssigned" | "taskRescheduled" | "taskCancelled" | "taskEditReplaced" | "reportReady" | "reportFailed";
         /** NotificationPage */
         NotificationPage: {
             /** Unreadcount */

@@ -6,6 +6,9 @@ const isCovered = (notification, { ids, createdUntil }) =>
   (createdUntil !== null &&
     Date.parse(notification.createdAt) <= Date.parse(createdUntil));
 
+export const isReportKind = kind =>
+  ['reportReady', 'reportFailed'].includes(kind);
+
 export const isUnread = notification => notification.readAt === null;
 
 export const countUnread = notifications =>

@@ -14,7 +14,7 @@ export const getNotificationMessage = ({ kind, details }) => {
     });
   }
   return format
-    ? i18next.t('notifications.messages.reportReady', {
+    ? i18next.t(`notifications.messages.${kind}`, {
         fileFormat: format.toUpperCase(),
       })
     : i18next.t(`notifications.kinds.${kind}`);

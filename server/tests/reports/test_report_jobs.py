@@ -40,7 +40,8 @@ async def revoke_manager_right(tenant, right):
 
 
 async def list_notifications(client):
-    return (await client.get("/notifications")).json()["items"]
+    items = (await client.get("/notifications")).json()["items"]
+    return [(item["kind"], item["subjectId"]) for item in items]
 
 
 async def test_concurrent_workers_render_and_notify_once(tenant, template, resources):
@@ -48,8 +49,7 @@ async def test_concurrent_workers_render_and_notify_once(tenant, template, resou
 
     await asyncio.gather(*(queue.run_next_report(resources) for _ in range(4)))
 
-    [notification] = await list_notifications(tenant.manager)
-    assert (notification["kind"], notification["subjectId"]) == ("reportReady", report["id"])
+    assert await list_notifications(tenant.manager) == [("reportReady", report["id"])]
 
 
 async def test_does_not_claim_a_job_with_a_valid_lease(tenant, template, resources):
@@ -80,7 +80,9 @@ async def test_worker_that_lost_its_lease_does_not_finish_the_job(tenant, templa
     assert (await get_report(tenant.manager, report))["status"] == "running"
 
 
-async def test_fails_a_job_after_max_attempts(tenant, template, resources, monkeypatch):
+async def test_fails_a_job_and_notifies_once_after_max_attempts(
+    tenant, template, resources, monkeypatch
+):
     monkeypatch.setattr(queue, "render_in_process", AsyncMock(side_effect=EOFError))
     report = await request_report(tenant.manager, template)
 
@@ -91,6 +93,30 @@ async def test_fails_a_job_after_max_attempts(tenant, template, resources, monke
         statuses.append((await get_report(tenant.manager, report))["status"])
 
     assert statuses == ["pending", "pending", "failed"]
+    assert await list_notifications(tenant.manager) == [("reportFailed", report["id"])]
+
+
+async def test_notifies_when_the_worker_dies_in_the_last_attempt(tenant, template, resources):
+    report = await request_report(tenant.manager, template)
+    for _ in range(queue.MAX_ATTEMPTS):
+        await claim_next_job(resources)
+        await make_claimable(tenant, report)
+
+    await queue.run_next_report(resources)
+
+    assert await list_notifications(tenant.manager) == [("reportFailed", report["id"])]
+
+
+async def test_notifies_when_a_queued_document_exceeds_a_limit(
+    tenant, template, resources, monkeypatch
+):
+    monkeypatch.setattr(limits, "MAX_DOCUMENT_SUBMISSIONS", 0)
+    report = await request_report(tenant.manager, template, "pdf")
+    await create_submission(tenant.field_user, template)
+
+    await queue.run_next_report(resources)
+
+    assert await list_notifications(tenant.manager) == [("reportFailed", report["id"])]
 
 
 async def test_retry_renders_a_failed_job(tenant, template, resources):

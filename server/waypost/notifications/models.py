@@ -18,6 +18,7 @@ class NotificationKind(StrEnum):
     TASK_CANCELLED = "taskCancelled"
     TASK_EDIT_REPLACED = "taskEditReplaced"
     REPORT_READY = "reportReady"
+    REPORT_FAILED = "reportFailed"
 
 
 class Notification(Base):

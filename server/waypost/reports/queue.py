@@ -1,6 +1,7 @@
 """Claims report jobs under a lease, renders them and stores the result."""
 
 import asyncio
+from contextlib import suppress
 from dataclasses import replace
 from datetime import timedelta
 from io import SEEK_END
@@ -24,6 +25,7 @@ from waypost.reports.models import ReportFormat, ReportJob, ReportStatus
 from waypost.reports.removal import wait_for_erasures
 from waypost.reports.render_process import render_in_process
 from waypost.reports.rendering import RenderRequest, RenderResult
+from waypost.users.models import User
 from waypost.users.principals import get_principal
 from waypost.users.rights import Right
 
@@ -39,6 +41,23 @@ class LeaseLostError(Exception):
     """The job was deleted, restarted by an erasure, or claimed by another worker."""
 
 
+async def finish_job(session: AsyncSession, job: ReportJob, error_code: str | None = None) -> None:
+    """Mark `job` as ready, or as failed with `error_code`, and notify its requester."""
+    job.mark_finished(error_code)
+
+    requester = await session.get_one(User, job.requested_by)
+    if not requester.is_service_account:
+        await create_notifications(
+            session,
+            org_id=job.org_id,
+            user_ids=[requester.id],
+            kind=NotificationKind.REPORT_FAILED if error_code else NotificationKind.REPORT_READY,
+            title=job.template_name,
+            subject_id=job.id,
+            details={"format": job.format},
+        )
+
+
 async def claim_job(session: AsyncSession) -> ReportJob | None:
     """Lease the oldest job that is pending or whose worker has stopped renewing its lease."""
     statement = (
@@ -50,7 +69,7 @@ async def claim_job(session: AsyncSession) -> ReportJob | None:
     )
     while job := await session.scalar(statement):
         if job.attempt_count >= MAX_ATTEMPTS:
-            job.mark_finished(RENDER_FAILED)
+            await finish_job(session, job, RENDER_FAILED)
             continue
         job.status = ReportStatus.RUNNING
         job.attempt_count += 1
@@ -111,11 +130,7 @@ def store_file(file_store: FileStore, key: str, source: IO[bytes]) -> int:
 
 
 async def complete_job(
-    resources: Resources,
-    claim: ReportJob,
-    request: RenderRequest,
-    result: RenderResult,
-    output: IO[bytes],
+    resources: Resources, claim: ReportJob, result: RenderResult, output: IO[bytes]
 ) -> None:
     """Stores the file under the row lock, so an erasure either prevents or deletes it."""
     async with resources.session_factory.begin() as session:
@@ -123,30 +138,19 @@ async def complete_job(
         job.bytes = await asyncio.to_thread(store_file, resources.file_store, job.file_key, output)
         job.submission_count = result.submission_count
         job.required_rights = sorted(result.required_rights)
-        job.mark_finished()
-
-        if not request.principal.is_api_key:
-            await create_notifications(
-                session,
-                org_id=job.org_id,
-                user_ids=[job.requested_by],
-                kind=NotificationKind.REPORT_READY,
-                title=job.template_name,
-                subject_id=job.id,
-                details={"format": job.format},
-            )
+        await finish_job(session, job)
 
 
 async def record_failure(resources: Resources, claim: ReportJob, error: Exception) -> None:
     async with resources.session_factory.begin() as session:
         job = await lock_leased_job(session, claim)
         if isinstance(error, ApiError):
-            job.mark_finished(error.body.code)
-        elif job.attempt_count < MAX_ATTEMPTS:
-            job.mark_pending(get_now() + RETRY_DELAY * job.attempt_count)
+            await finish_job(session, job, error.body.code)
+        elif job.attempt_count >= MAX_ATTEMPTS:
+            await finish_job(session, job, RENDER_FAILED)
         else:
-            job.mark_finished(RENDER_FAILED)
-        await publish_refresh(session, user_ids=[job.requested_by])
+            job.mark_pending(get_now() + RETRY_DELAY * job.attempt_count)
+            await publish_refresh(session, user_ids=[job.requested_by])
 
 
 async def run_job(resources: Resources, claim: ReportJob) -> None:
@@ -154,12 +158,13 @@ async def run_job(resources: Resources, claim: ReportJob) -> None:
         request = await build_render_request(resources, claim)
         with TemporaryFile() as output:
             result = await render_under_lease(resources, claim, request, output)
-            await complete_job(resources, claim, request, result, output)
+            await complete_job(resources, claim, result, output)
     except LeaseLostError:
         return
     except Exception as error:
         log_error("report_attempt_failed", error, report_id=str(claim.id))
-        await record_failure(resources, claim, error)
+        with suppress(LeaseLostError):
+            await record_failure(resources, claim, error)
 
 
 async def run_next_report(resources: Resources) -> None:

@@ -20,6 +20,7 @@ const BADGES = {
   taskCancelled: { icon: 'calendar-remove', tone: 'error' },
   taskEditReplaced: { icon: 'calendar-edit', tone: 'warning' },
   reportReady: { icon: 'file-check-outline', tone: 'success' },
+  reportFailed: { icon: 'file-alert-outline', tone: 'error' },
 };
 
 const NotificationCard = ({ notification }) => {
