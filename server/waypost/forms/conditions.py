@@ -37,10 +37,6 @@ def is_rule_met(rule: ConditionRule, answer: Any) -> bool:
             return rule.operator == "isAnswered"
 
 
-def is_condition_met(
-    condition: VisibilityCondition | None, get_answer: Callable[[str], Any]
-) -> bool:
-    if condition is None:
-        return True
+def is_condition_met(condition: VisibilityCondition, get_answer: Callable[[str], Any]) -> bool:
     results = (is_rule_met(rule, get_answer(rule.field_id)) for rule in condition.rules)
     return all(results) if condition.match == "all" else any(results)

@@ -56,10 +56,8 @@ class FormEvaluation:
 
     def _add_scope(self, scope: Scope) -> None:
         self._scopes.setdefault(scope.repeat_id, []).append(scope)
-        for key in scope.raw_values:
-            is_known = key in self._layout.fields_by_id
-            if not is_known or self._layout.get_repeat_id(key) != scope.repeat_id:
-                self.errors[scope.path_prefix + key] = "unknown_field"
+        for key in scope.raw_values.keys() - self._layout.field_ids_by_repeat_id[scope.repeat_id]:
+            self.errors[scope.path_prefix + key] = "unknown_field"
 
     def _evaluate_field(self, field: FieldDef, scope: Scope) -> None:
         if not self._is_visible(field, scope):
@@ -80,7 +78,7 @@ class FormEvaluation:
         section = self._layout.sections_by_field_id.get(field.id)
         if section and section.header and section.header.id in self._hidden_section_ids:
             return False
-        return is_condition_met(
+        return field.visibility_condition is None or is_condition_met(
             field.visibility_condition,
             lambda field_id: scope.values.get(field_id, self.values.get(field_id)),
         )

@@ -1,5 +1,6 @@
 """The structure of a template's fields, and the traversal of a submission's answers."""
 
+from collections import defaultdict
 from collections.abc import Iterator, Sequence
 from functools import cached_property
 from graphlib import TopologicalSorter
@@ -67,6 +68,13 @@ class FormLayout:
 
     def get_repeat_id(self, field_id: str) -> str | None:
         return self._repeat_ids_by_field_id.get(field_id)
+
+    @cached_property
+    def field_ids_by_repeat_id(self) -> defaultdict[str | None, set[str]]:
+        field_ids = defaultdict(set)
+        for field in self.fields:
+            field_ids[self.get_repeat_id(field.id)].add(field.id)
+        return field_ids
 
     def get_dependency_ids(self, field: FieldDef) -> list[str]:
         """The ids of the fields that decide this field's visibility or value."""

@@ -4,7 +4,7 @@ from collections import Counter
 from collections.abc import Iterable, Iterator
 from typing import Any
 
-from waypost.forms.fields.media import MediaField
+from waypost.forms.fields.media import MEDIA_FIELD_TYPES
 from waypost.forms.layout import Answer
 
 MAX_COUNTS_PER_SUBMISSION = {"photo": 10, "video": 1}
@@ -12,7 +12,7 @@ MAX_COUNTS_PER_SUBMISSION = {"photo": 10, "video": 1}
 
 def iterate_media_items(answers: Iterable[Answer]) -> Iterator[tuple[Answer, dict[str, Any]]]:
     for answer in answers:
-        if isinstance(answer.field, MediaField):
+        if answer.field.type in MEDIA_FIELD_TYPES:
             yield from ((answer, item) for item in answer.value)
 
 

@@ -41,4 +41,6 @@ def parse_number(raw_value: object) -> int | float:
 
 
 def format_number(number: float) -> str:
+    if isinstance(number, int):
+        return str(number)
     return f"{Decimal(str(number)).normalize():f}"

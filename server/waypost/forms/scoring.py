@@ -19,7 +19,7 @@ def calculate_score(answers: Iterable[Answer]) -> float | None:
         score = field.options_by_id[answer.value].score
         if score is not None:
             points += score
-            max_points += max(option.score or 0 for option in field.options)
+            max_points += field.max_score
 
     # floor(x + 0.5) equals JavaScript's Math.round; round() rounds ties to even.
     return floor(points / max_points * 1000 + 0.5) / 10 if max_points else None

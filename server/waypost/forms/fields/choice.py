@@ -42,6 +42,10 @@ class ChoiceField(BaseField):
 class SingleChoiceField(ChoiceField):
     type: Literal["singleChoice"]
 
+    @cached_property
+    def max_score(self) -> float:
+        return max(option.score or 0 for option in self.options)
+
     def parse_value(self, raw_value: object) -> str:
         return self.parse_option_id(raw_value)
 

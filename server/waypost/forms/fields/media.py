@@ -28,6 +28,7 @@ class MediaItem(ApiModel):
     duration_seconds: float | None = Field(default=None, ge=0)
 
 
+MEDIA_FIELD_TYPES = frozenset({"photo", "video", "signature", "file"})
 MEDIA_ITEM_LIST = TypeAdapter(list[MediaItem])
 # A recorder that is stopped at 60 s writes a few more frames.
 MAX_VIDEO_SECONDS = 61

@@ -1,6 +1,7 @@
 """Date and time field types. Values are stored as entered and never converted."""
 
 import re
+from calendar import month_abbr
 from collections.abc import Callable
 from datetime import date, datetime, time
 from typing import Any, Literal
@@ -11,6 +12,7 @@ DATE_PATTERN = r"[1-9][0-9]{3}-[0-9]{2}-[0-9]{2}"
 TIME_PATTERN = r"([01][0-9]|2[0-3]):[0-5][0-9]"
 OFFSET_PATTERN = r"(Z|[+-](0[0-9]|1[0-4]):[0-5][0-9])"
 DATE_TIME_PATTERN = rf"{DATE_PATTERN}T{TIME_PATTERN}(:[0-5][0-9](\.[0-9]{{1,9}})?)?{OFFSET_PATTERN}"
+MONTH_ABBREVIATIONS = tuple(month_abbr)
 
 
 def validate_iso_text(
@@ -26,7 +28,7 @@ def validate_iso_text(
 
 
 def format_date(value: date) -> str:
-    return f"{value.day} {value:%b %Y}"
+    return f"{value.day} {MONTH_ABBREVIATIONS[value.month]} {value.year}"
 
 
 class DateField(BaseField):
