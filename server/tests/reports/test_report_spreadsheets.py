@@ -86,6 +86,16 @@ async def test_exports_a_repeating_section_as_csv(tenant, repeat_template):
     assert [(row["Row"], row["Quantity"]) for row in rows] == [("1", "7"), ("2", "0")]
 
 
+async def test_exports_a_repeating_section_without_entries_as_its_header(tenant):
+    fields = [build_field("parts", "section", isRepeating=True), build_field("quantity", "number")]
+    template = await tenant.publish_template(fields)
+    await create_submission(tenant.field_user, template, {})
+
+    rows = await export_csv(tenant.manager, template, sectionId="parts")
+
+    assert rows == []
+
+
 @pytest.mark.parametrize(
     ("table_name", "expected_name"),
     [

@@ -108,7 +108,8 @@ async def iterate_batches(
         batch = []
         for *attributes, created_at, updated_at, answers in rows:
             timestamps = [created_at.astimezone(time_zone), updated_at.astimezone(time_zone)]
-            submission = ReportSubmission._make([*attributes, *timestamps, from_json(answers)])
+            values = from_json(answers, cache_strings="keys")
+            submission = ReportSubmission._make([*attributes, *timestamps, values])
             withhold_personal_values(
                 submission.values,
                 principal=principal,

@@ -8,13 +8,16 @@ from typing import Any, Literal, NamedTuple
 
 from waypost.forms.fields.numeric import NumericField
 from waypost.forms.fields.registry import FieldDef
+from waypost.forms.fields.text import BaseTextField
 
 CellType = Literal["text", "number", "date", "time", "dateTime"]
 
 
 class CellConverter(NamedTuple):
+    """Without `convert_value`, the cell holds the stored value."""
+
     cell_type: CellType
-    convert_value: Callable[[Any], Any]
+    convert_value: Callable[[Any], Any] | None = None
 
 
 MAIN_PART = ""
@@ -48,10 +51,12 @@ def build_converters(field: FieldDef) -> dict[str, CellConverter]:
 
     if field.type in CONVERTERS_BY_FIELD_TYPE:
         return CONVERTERS_BY_FIELD_TYPE[field.type]
+    if isinstance(field, BaseTextField):
+        return {MAIN_PART: CellConverter("text")}
     if isinstance(field, NumericField):
         unit = field.unit
         return {
-            MAIN_PART: CellConverter("number", lambda value: value),
+            MAIN_PART: CellConverter("number"),
             UNIT_PART: CellConverter("text", lambda _: unit),
         }
     if field.type == "location":

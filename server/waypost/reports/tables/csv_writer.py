@@ -37,7 +37,7 @@ def encode_rows(rows: Iterable[Sequence[str]]) -> bytes:
 
 def encode_batch(table: Table, batch: list[ReportSubmission]) -> bytes:
     formatters = [FORMATTERS[column.cell_type] for column in table.columns]
-    columns = zip(formatters, zip(*table.iterate_rows(batch), strict=True), strict=True)
+    columns = zip(formatters, table.read_cells(batch), strict=True)
     formatted_columns = [
         ["" if value is None else format_cell(value) for value in values]
         for format_cell, values in columns

@@ -1,7 +1,9 @@
 """Splits columns into a table of submissions and a table per repeating section."""
 
-from collections.abc import Callable, Iterable, Iterator, Sequence
-from typing import Any
+from collections.abc import Callable, Iterable, Sequence
+from itertools import groupby
+from operator import attrgetter
+from typing import Any, NamedTuple
 
 from waypost.forms.layout import FormLayout, Values
 from waypost.reports.source import PublishedTemplate, ReportSubmission
@@ -18,7 +20,16 @@ from waypost.reports.tables.columns import (
     Column,
 )
 
-CellReader = tuple[str, Callable[[Any], Any]]
+
+class CellReader(NamedTuple):
+    key: str
+    convert_value: Callable[[Any], Any] | None = None
+
+    def read_cells(self, rows: Sequence[Values]) -> list[Any]:
+        key, convert_value = self
+        if convert_value is None:
+            return [row.get(key) for row in rows]
+        return [convert_value(row[key]) if key in row else None for row in rows]
 
 
 def get_attribute_values(submission: ReportSubmission) -> Values:
@@ -34,11 +45,11 @@ def get_attribute_values(submission: ReportSubmission) -> Values:
 
 
 def build_cell_reader(column: Column, version: FormLayout) -> CellReader:
-    """Return the key of the column's value and its conversion, as `version` defines the field."""
+    """Read the column as `version` defines its field."""
     field = version.fields_by_id.get(column.field_id or "")
     if field is None:
-        return column.key, lambda value: value
-    return field.id, build_converters(field)[column.part].convert_value
+        return CellReader(column.key)
+    return CellReader(field.id, build_converters(field)[column.part].convert_value)
 
 
 class Table:
@@ -64,12 +75,14 @@ class Table:
             for number, row in enumerate(submission.values.get(self.section_id, []), start=1)
         ]
 
-    def iterate_rows(self, submissions: Iterable[ReportSubmission]) -> Iterator[list[Any]]:
-        """An unanswered cell is None."""
-        for submission in submissions:
-            readers = self.readers_by_version[submission.template_version]
-            for values in self.list_row_values(submission):
-                yield [convert(values[key]) if key in values else None for key, convert in readers]
+    def read_cells(self, submissions: Iterable[ReportSubmission]) -> list[list[Any]]:
+        """Return the cells of each column. An unanswered cell is None."""
+        cell_columns: list[list[Any]] = [[] for _ in self.columns]
+        for version, group in groupby(submissions, attrgetter("template_version")):
+            rows = [values for submission in group for values in self.list_row_values(submission)]
+            for cells, reader in zip(cell_columns, self.readers_by_version[version], strict=True):
+                cells.extend(reader.read_cells(rows))
+        return cell_columns
 
 
 def build_tables(template: PublishedTemplate, columns: Sequence[Column]) -> list[Table]:

@@ -59,20 +59,20 @@ def encode_values(cell_type: CellType, values: Sequence[Any]) -> list[str]:
 
 
 def encode_rows(
-    rows: Sequence[Sequence[Any]],
+    cell_columns: Sequence[Sequence[Any]],
     *,
     first_row_number: int,
     column_styles: Sequence[tuple[CellType, int]],
 ) -> bytes:
     """`column_styles` has the cell type and the style id of each column."""
-    row_numbers = [str(first_row_number + index) for index in range(len(rows))]
+    row_numbers = [str(first_row_number + index) for index in range(len(cell_columns[0]))]
     columns = [[f'<row r="{number}">' for number in row_numbers]]
-    for index, values in enumerate(zip(*rows, strict=True)):
+    for index, values in enumerate(cell_columns):
         cell_type, style_id = column_styles[index]
         start = f'<c s="{style_id}" r="{get_column_letter(index + 1)}'
         contents = zip(row_numbers, encode_values(cell_type, values), strict=True)
         columns.append(
             [content and f'{start}{number}"{content}</c>' for number, content in contents]
         )
-    columns.append(["</row>"] * len(rows))
+    columns.append(["</row>"] * len(row_numbers))
     return "".join(map("".join, zip(*columns, strict=True))).encode()

@@ -68,7 +68,7 @@ class SheetWriter:
         self.rows_file = rows_file
         self.row_count = 1
         self.byte_count = 0
-        self.sample_rows: list[list[Any]] = []
+        self.sample_columns: list[list[Any]] = [[] for _ in table.columns]
         self.column_styles = [
             (column.cell_type, self.register_style(column.cell_type)) for column in table.columns
         ]
@@ -80,18 +80,19 @@ class SheetWriter:
             cell.alignment = Alignment(horizontal="left")
         return cell.style_id
 
-    def append_rows(self, rows: list[list[Any]]) -> bool:
+    def append_rows(self, cell_columns: list[list[Any]]) -> bool:
         """Return False, and write nothing, if the sheet already has rows and these do not fit."""
         xml = encode_rows(
-            rows, first_row_number=self.row_count + 1, column_styles=self.column_styles
+            cell_columns, first_row_number=self.row_count + 1, column_styles=self.column_styles
         )
-        row_count, byte_count = self.row_count + len(rows), self.byte_count + len(xml)
+        row_count, byte_count = self.row_count + len(cell_columns[0]), self.byte_count + len(xml)
         if self.byte_count and (row_count > MAX_SHEET_ROWS or byte_count > MAX_SHEET_BYTES):
             return False
 
         self.rows_file.write(xml)
         self.row_count, self.byte_count = row_count, byte_count
-        self.sample_rows = self.sample_rows or rows[:WIDTH_SAMPLE_ROW_COUNT]
+        if not self.sample_columns[0]:
+            self.sample_columns = [cells[:WIDTH_SAMPLE_ROW_COUNT] for cells in cell_columns]
         return True
 
     def write_header(self, color: str) -> None:
@@ -103,7 +104,7 @@ class SheetWriter:
             cell.fill = PatternFill("solid", fgColor=color[1:])
             cell.alignment = Alignment(vertical="center", wrap_text=True)
 
-            texts = [row[index] for row in self.sample_rows if isinstance(row[index], str)]
+            texts = [value for value in self.sample_columns[index] if isinstance(value, str)]
             length = max(map(len, [column.label, NUMBER_FORMATS[column.cell_type], *texts]))
             width = min(max(length + 3, MIN_COLUMN_WIDTH), MAX_COLUMN_WIDTH)
             self.sheet.column_dimensions[cell.column_letter].width = width
@@ -161,8 +162,8 @@ async def write_xlsx(
         writers_by_table = {table: [create_writer(table)] for table in tables}
         async for batch in batches:
             for table, table_writers in writers_by_table.items():
-                rows = list(table.iterate_rows(batch))
-                while not table_writers[-1].append_rows(rows):
+                cell_columns = table.read_cells(batch)
+                while not table_writers[-1].append_rows(cell_columns):
                     table_writers.append(create_writer(table))
 
         writers = [writer for group in writers_by_table.values() for writer in group]
