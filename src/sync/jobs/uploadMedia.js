@@ -11,7 +11,8 @@ import { waitWithTimeout } from '../waitWithTimeout';
 import { runWriteRequest } from './runJob';
 
 const MAX_BATCH_FILE_COUNT = 50;
-const MAX_BATCH_BYTES = 4 * MEBIBYTE;
+// A record with more bytes to send has a batch of its own.
+const MAX_BATCHED_RECORD_BYTES = 4 * MEBIBYTE;
 // An uploaded record waits this long for the rest of its batch, so that they share one write.
 const BATCH_WAIT_TIMEOUT_MS = 1000;
 
@@ -29,12 +30,14 @@ const splitIntoBatches = (state, records) => {
     }
 
     const bytes = sumRemainingBytes(mediaList);
+    const isLarge = bytes > MAX_BATCHED_RECORD_BYTES;
     if (
       !batch ||
-      batch.uploads.length + mediaList.length > MAX_BATCH_FILE_COUNT ||
-      batch.bytes + bytes > MAX_BATCH_BYTES
+      batch.isLarge ||
+      isLarge ||
+      batch.uploads.length + mediaList.length > MAX_BATCH_FILE_COUNT
     ) {
-      batch = { bytes: 0, records: [], uploads: [] };
+      batch = { isLarge, bytes: 0, records: [], uploads: [] };
       batches.push(batch);
     }
     batch.bytes += bytes;
@@ -124,10 +127,10 @@ const uploadRecord = async (scope, record, uploads, declaration) => {
   return findUploadError(scope, record, results);
 };
 
-/** Files go in queue order, except that a record above MAX_BATCH_BYTES yields to smaller ones. */
+/** Files go in queue order, except that a large record yields to smaller ones. */
 const startBatch = (scope, batch, batchIndex) => {
   const rank =
-    Math.max(batch.bytes, MAX_BATCH_BYTES) + batchIndex * MAX_BATCH_FILE_COUNT;
+    (batch.isLarge ? batch.bytes : 0) + batchIndex * MAX_BATCH_FILE_COUNT;
   const uploads = batch.uploads.map((upload, index) => ({
     ...upload,
     priority: -(rank + index),
