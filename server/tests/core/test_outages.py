@@ -1,12 +1,14 @@
 """The API while PostgreSQL restarts or the file store is unavailable."""
 
 import pytest
+from asyncpg import PostgresError
 from botocore.exceptions import EndpointConnectionError
 from sqlalchemy import func, select, text
 from sqlalchemy.exc import DBAPIError
 
 from tests.media_uploads import build_jpeg, declare_media, put_part
 from waypost.core.database import create_engine
+from waypost.core.driver_statements import DriverStatement
 from waypost.core.errors import convert_unexpected_error
 
 TERMINATION_TIMEOUT_MS = 30_000
@@ -38,6 +40,16 @@ async def test_database_error_is_503_only_for_an_outage(resources, condition_nam
             await connection.execute(text(f"DO $$ BEGIN RAISE {condition_name}; END $$"))
 
     assert convert_unexpected_error(raised.value).status_code == expected_status
+
+
+async def test_driver_statement_is_503_when_its_connection_closes(resources):
+    statement = DriverStatement(select(func.pg_terminate_backend(func.pg_backend_pid())))
+
+    with pytest.raises(PostgresError) as raised:
+        async with resources.session_factory() as session:
+            await statement.fetch_rows(session)
+
+    assert convert_unexpected_error(raised.value).status_code == 503
 
 
 async def test_upload_returns_503_while_s3_is_unreachable(tenant, resources, monkeypatch):

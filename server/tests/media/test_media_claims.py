@@ -1,4 +1,5 @@
 from datetime import timedelta
+from unittest.mock import AsyncMock
 from uuid import UUID
 
 from tests.builders import build_write
@@ -6,6 +7,7 @@ from tests.media_uploads import build_jpeg, declare_media, upload_media
 from waypost.core.clock import get_now
 from waypost.media.deletion import delete_media, delete_unclaimed_media
 from waypost.media.models import Media
+from waypost.submissions import creation
 
 JPEG = build_jpeg()
 
@@ -100,3 +102,12 @@ async def test_cleanup_deletes_only_media_unclaimed_for_30_days(
 
     assert list_stored_files(expired) == []
     assert list_stored_files(claimed) == list_stored_files(recent) == ["content"]
+
+
+async def test_failed_claim_stores_no_submission(tenant, template, monkeypatch):
+    media = await upload_media(tenant.field_user, JPEG)
+    monkeypatch.setattr(creation, "claim_media", AsyncMock(side_effect=OSError))
+
+    await tenant.field_user.post("/submissions", json=build_media_write(template, media))
+
+    assert (await tenant.manager.get("/submissions")).json()["items"] == []

@@ -112,3 +112,13 @@ async def test_view_all_reads_a_task_but_cannot_complete_it(tenant, planner):
 
     assert response.status_code == 404
     assert (await viewer.get(f"/tasks/{task['id']}")).json()["status"] == "planned"
+
+
+async def test_failed_completion_stores_no_submission(tenant, planner, template, monkeypatch):
+    task = await planner.create_task(templateId=template["id"])
+    write = build_write(template, taskId=task["id"])
+    monkeypatch.setattr(events, "publish_refresh", AsyncMock(side_effect=OSError))
+
+    await tenant.field_user.post("/submissions", json=write)
+
+    assert (await tenant.manager.get("/submissions")).json()["items"] == []

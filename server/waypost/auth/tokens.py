@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypost.auth.models import AccessToken, SignInCode
 from waypost.core.clock import get_now
+from waypost.core.driver_statements import DriverStatement
 from waypost.core.errors import ApiError
 from waypost.users.models import ApiKey, User
 from waypost.users.principals import (
@@ -28,13 +29,13 @@ API_KEY_PREFIX = "wpk_"
 
 tokens = AccessToken.__table__
 
-SELECT_TOKEN_PRINCIPAL = (
+SELECT_TOKEN_PRINCIPAL = DriverStatement(
     SELECT_ACTIVE_PRINCIPALS.join(tokens)
     .add_columns(tokens.c.last_used_at)
     .where(tokens.c.token_hash == bindparam("token_hash"))
 )
-SELECT_API_KEY_PRINCIPAL = SELECT_API_KEY_PRINCIPALS.where(
-    ApiKey.__table__.c.key_hash == bindparam("key_hash")
+SELECT_API_KEY_PRINCIPAL = DriverStatement(
+    SELECT_API_KEY_PRINCIPALS.where(ApiKey.__table__.c.key_hash == bindparam("key_hash"))
 )
 
 
@@ -65,11 +66,11 @@ async def authenticate_token(session: AsyncSession, *, token: str) -> Principal:
 
 async def authenticate_api_key(session: AsyncSession, *, key: str) -> Principal:
     now = get_now()
-    result = await session.execute(SELECT_API_KEY_PRINCIPAL, {"key_hash": hash_token(key)})
-    row = result.one_or_none()
-    if row is None:
+    rows = await SELECT_API_KEY_PRINCIPAL.fetch_rows(session, key_hash=hash_token(key))
+    if not rows:
         raise UnauthorizedError
 
+    [row] = rows
     if row.last_used_at is None or now - row.last_used_at > API_KEY_LAST_USED_RESOLUTION:
         await session.execute(
             update(ApiKey).where(ApiKey.id == row.api_key_id).values(last_used_at=now)
@@ -82,10 +83,11 @@ async def authenticate_api_key(session: AsyncSession, *, key: str) -> Principal:
 async def authenticate_session_token(session: AsyncSession, *, token: str) -> Principal:
     now = get_now()
     token_hash = hash_token(token)
-    row = (await session.execute(SELECT_TOKEN_PRINCIPAL, {"token_hash": token_hash})).one_or_none()
-    if row is None or now - row.last_used_at > TOKEN_IDLE_TIMEOUT:
+    rows = await SELECT_TOKEN_PRINCIPAL.fetch_rows(session, token_hash=token_hash)
+    if not rows or now - rows[0].last_used_at > TOKEN_IDLE_TIMEOUT:
         raise UnauthorizedError
 
+    [row] = rows
     if now - row.last_used_at > LAST_USED_RESOLUTION:
         await session.execute(
             update(AccessToken).where(AccessToken.token_hash == token_hash).values(last_used_at=now)

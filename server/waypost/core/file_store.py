@@ -12,6 +12,9 @@ from urllib.request import url2pathname
 
 from waypost.core.settings import Settings
 
+# Each write waits for the GIL again, so a photo is copied in one.
+COPY_BUFFER_BYTES = 1024 * 1024
+
 
 class FileStore(Protocol):
     def write_file(self, key: str, source: IO[bytes]) -> None:
@@ -44,7 +47,7 @@ class DirectoryFileStore:
         path.parent.mkdir(parents=True, exist_ok=True)
         with NamedTemporaryFile(dir=path.parent, delete=False) as temporary_file:
             try:
-                shutil.copyfileobj(source, temporary_file)
+                shutil.copyfileobj(source, temporary_file, COPY_BUFFER_BYTES)
                 temporary_file.flush()
                 os.fsync(temporary_file.fileno())
                 os.replace(temporary_file.name, path)

@@ -7,65 +7,83 @@ process can continue an upload and a duplicate request has no effect.
 import asyncio
 import shutil
 from contextlib import closing
-from io import BytesIO
-from tempfile import SpooledTemporaryFile
+from io import BufferedRandom, BytesIO
+from tempfile import TemporaryFile
 from uuid import UUID, uuid4
 
 from sqlalchemy import bindparam, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from waypost.core.driver_statements import DriverStatement
 from waypost.core.errors import ApiError, NotFoundError
 from waypost.core.file_store import FileStore
 from waypost.media.models import Media
-from waypost.media.verification import MEBIBYTE, verify_content
+from waypost.media.verification import verify_content
 
-MAX_IN_MEMORY_BYTES = 2 * MEBIBYTE
-
-SELECT_OWN_MEDIA = (
-    select(Media)
-    .where(Media.id == bindparam("media_id"), Media.author_id == bindparam("author_id"))
-    .execution_options(populate_existing=True)
+SELECT_OWN_MEDIA = DriverStatement(
+    select(Media).where(
+        Media.id == bindparam("media_id"), Media.author_id == bindparam("author_id")
+    )
 )
-UPDATE_AT_OFFSET = update(Media).where(
-    Media.id == bindparam("media_id"), Media.received_bytes == bindparam("offset")
+UPDATE_AT_OFFSET = DriverStatement(
+    update(Media)
+    .where(Media.id == bindparam("media_id"), Media.received_bytes == bindparam("offset"))
+    .values({name: bindparam(name) for name in ("received_bytes", "part_keys", "content_type")})
+    .returning(Media.id)
 )
 
 
 async def get_own_media(session: AsyncSession, *, author_id: UUID, media_id: UUID) -> Media:
-    parameters = {"media_id": media_id, "author_id": author_id}
-    media = (await session.scalars(SELECT_OWN_MEDIA, parameters)).one_or_none()
-    if media is None:
+    """Return a snapshot that is not attached to `session`."""
+    rows = await SELECT_OWN_MEDIA.fetch_rows(session, media_id=media_id, author_id=author_id)
+    if not rows:
         raise NotFoundError("media", media_id)
-    return media
+    return Media(**rows[0])
 
 
-async def compare_and_set(session: AsyncSession, media: Media, **columns: object) -> bool:
-    """Commit `columns`, unless another request changed received_bytes after `media` was read."""
-    # A single statement needs no BEGIN and COMMIT, which saves two round trips per part.
-    connection = await session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
-    result = await connection.execute(
-        UPDATE_AT_OFFSET, {"media_id": media.id, "offset": media.received_bytes, **columns}
+async def compare_and_set(
+    session: AsyncSession,
+    media: Media,
+    *,
+    received_bytes: int,
+    part_keys: list[str],
+    content_type: str | None = None,
+) -> bool:
+    """Commit the values, unless another request changed received_bytes after `media` was read."""
+    updated_rows = await UPDATE_AT_OFFSET.fetch_rows(
+        session,
+        media_id=media.id,
+        offset=media.received_bytes,
+        received_bytes=received_bytes,
+        part_keys=part_keys,
+        content_type=content_type or media.content_type,
     )
     await session.commit()
-    return result.rowcount == 1
+    return bool(updated_rows)
 
 
 async def delete_parts(file_store: FileStore, part_keys: list[str]) -> None:
     await asyncio.gather(*(asyncio.to_thread(file_store.delete_file, key) for key in part_keys))
 
 
+def store_content(file_store: FileStore, media: Media, content: BytesIO | BufferedRandom) -> str:
+    content_type = verify_content(media, content)
+    content.seek(0)
+    file_store.write_file(media.content_key, content)
+    return content_type
+
+
 def assemble_content(file_store: FileStore, media: Media, last_part: bytes) -> str:
     """Concatenate, verify and store the parts, and return the detected content type."""
-    with SpooledTemporaryFile(MAX_IN_MEMORY_BYTES) as content:
+    if not media.part_keys:
+        return store_content(file_store, media, BytesIO(last_part))
+
+    with TemporaryFile() as content:
         for key in media.part_keys:
             with closing(file_store.open_file(key)) as part:
                 shutil.copyfileobj(part, content)
         content.write(last_part)
-
-        content_type = verify_content(media, content)
-        content.seek(0)
-        file_store.write_file(media.content_key, content)
-    return content_type
+        return store_content(file_store, media, content)
 
 
 async def append_part(

@@ -1,7 +1,7 @@
 """The size limits and file types of each media kind."""
 
 import hashlib
-from tempfile import SpooledTemporaryFile
+from io import BufferedRandom, BytesIO
 
 import filetype  # type: ignore[import-untyped]
 
@@ -35,7 +35,7 @@ def detect_content_type(header: bytes) -> str:
     return str(filetype.guess_mime(header) or default_type)
 
 
-def verify_content(media: Media, content: SpooledTemporaryFile[bytes]) -> str:
+def verify_content(media: Media, content: BytesIO | BufferedRandom) -> str:
     """Check the checksum and the real file type of `content`, and return that type."""
     content.seek(0)
     sha256 = hashlib.file_digest(content, "sha256").hexdigest()

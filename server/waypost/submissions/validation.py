@@ -7,11 +7,12 @@ from functools import partial
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, any_, bindparam, select
+from sqlalchemy import any_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypost.core.client_time import correct_timestamp
 from waypost.core.clock import get_now
+from waypost.core.driver_statements import DriverRow, DriverStatement
 from waypost.core.errors import ApiError, NotFoundError
 from waypost.forms.evaluation import FormEvaluation
 from waypost.forms.layout import Answer
@@ -29,9 +30,11 @@ MAX_AGE_BEFORE_TEMPLATE = timedelta(days=365)
 
 templates = Template.__table__
 
-SELECT_TEMPLATES = select(
-    templates.c.id, templates.c.allowed_group_ids, templates.c.created_at
-).where(templates.c.org_id == bindparam("org_id"), templates.c.id == any_(bindparam("ids")))
+SELECT_TEMPLATES = DriverStatement(
+    select(templates.c.id, templates.c.allowed_group_ids, templates.c.created_at).where(
+        templates.c.org_id == bindparam("org_id"), templates.c.id == any_(bindparam("ids"))
+    )
+)
 
 
 @dataclass(frozen=True)
@@ -40,7 +43,7 @@ class WriteContext:
 
     principal: Principal
     received_at: datetime
-    templates: dict[UUID, Row[*tuple[Any, ...]]]
+    templates: dict[UUID, DriverRow]
     versions: dict[VersionKey, ParsedVersion]
 
 
@@ -58,9 +61,7 @@ async def load_write_context(
     session: AsyncSession, *, principal: Principal, writes: Sequence[SubmissionWrite]
 ) -> WriteContext:
     template_ids = list({write.template_id for write in writes})
-    rows = await session.execute(
-        SELECT_TEMPLATES, {"org_id": principal.org_id, "ids": template_ids}
-    )
+    rows = await SELECT_TEMPLATES.fetch_rows(session, org_id=principal.org_id, ids=template_ids)
     own_templates = {row.id: row for row in rows}
     version_keys = [
         (write.template_id, write.template_version)

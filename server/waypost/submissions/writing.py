@@ -6,17 +6,13 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypost.core.errors import ApiError, NotFoundError
-from waypost.submissions.creation import insert_new_submissions
+from waypost.submissions.creation import WriteKey, create_submissions
 from waypost.submissions.media_claims import claim_media, find_media_error, lock_referenced_media
 from waypost.submissions.models import SubmissionRevision
 from waypost.submissions.revisions import add_revision, lock_submission
 from waypost.submissions.schemas import SubmissionWrite, WriteAcknowledgement
 from waypost.submissions.validation import ValidWrite, load_write_context, validate_write
-from waypost.tasks.completion import complete_linked_tasks
 from waypost.users.rights import Principal
-
-# (submission id, revision id)
-WriteKey = tuple[UUID, UUID]
 
 
 async def save_submissions(
@@ -25,19 +21,7 @@ async def save_submissions(
     """Answer each write separately: a rejected write does not affect the others."""
     validations = await validate_writes(session, principal=principal, writes=writes)
     valid_writes = [result for result in validations.values() if isinstance(result, ValidWrite)]
-    created_keys = await insert_new_submissions(session, valid_writes=valid_writes)
-    created_writes = [
-        valid for valid in valid_writes if (valid.write.id, valid.write.revision_id) in created_keys
-    ]
-    await claim_media(session, valid_writes=created_writes)
-    submission_ids_by_task_id = {
-        write.task_id: write.id
-        for write in writes
-        if write.task_id and (write.id, write.revision_id) in created_keys
-    }
-    await complete_linked_tasks(
-        session, principal=principal, submission_ids_by_task_id=submission_ids_by_task_id
-    )
+    created_keys = await create_submissions(session, principal=principal, valid_writes=valid_writes)
 
     results: dict[WriteKey, WriteAcknowledgement | ApiError] = {}
     # Sorted by submission id, so that concurrent batches lock rows in the same order.

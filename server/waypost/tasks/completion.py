@@ -1,6 +1,6 @@
 """Advances tasks to inProgress and done. Each change is idempotent and reopens no task."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Collection, Mapping, Sequence
 from uuid import UUID
 
 from sqlalchemy import select
@@ -16,6 +16,9 @@ from waypost.users.rights import Principal
 async def lock_permitted_tasks(
     session: AsyncSession, *, principal: Principal, task_ids: Collection[UUID]
 ) -> Sequence[Task]:
+    if not task_ids:
+        return []
+
     result = await session.scalars(
         select(Task)
         .where(build_status_change_filter(principal), Task.id.in_(task_ids))
@@ -55,21 +58,26 @@ async def complete_task(session: AsyncSession, *, principal: Principal, task_id:
 
 
 async def complete_linked_tasks(
-    session: AsyncSession, *, principal: Principal, submission_ids_by_task_id: dict[UUID, UUID]
+    session: AsyncSession,
+    *,
+    principal: Principal,
+    locked_tasks: Sequence[Task],
+    submission_ids_by_task_id: Mapping[UUID | None, UUID],
 ) -> None:
     """Runs in the transaction that creates the submissions.
 
     A task that is deleted, closed or reassigned is skipped, so that it rejects no submission.
     """
-    if not submission_ids_by_task_id:
+    tasks = [
+        task
+        for task in locked_tasks
+        if task.status in OPEN_STATUSES and task.id in submission_ids_by_task_id
+    ]
+    if not tasks:
         return
 
-    tasks = await lock_permitted_tasks(
-        session, principal=principal, task_ids=list(submission_ids_by_task_id)
-    )
-    open_tasks = [task for task in tasks if task.status in OPEN_STATUSES]
-    for task in open_tasks:
+    for task in tasks:
         task.status = TaskStatus.DONE
         task.completed_by = principal.user_id
         task.submission_id = submission_ids_by_task_id[task.id]
-    await publish_task_refresh(session, org_id=principal.org_id, tasks=open_tasks)
+    await publish_task_refresh(session, org_id=principal.org_id, tasks=tasks)

@@ -7,11 +7,14 @@ from uuid import UUID
 from sqlalchemy import Row, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from waypost.core.driver_statements import DriverRow
 from waypost.core.errors import NotFoundError
 from waypost.organisations.licence import require_active_licence
 from waypost.organisations.models import Organisation
 from waypost.users.models import ApiKey, Group, GroupMembership, User
 from waypost.users.rights import Principal, Right
+
+PrincipalRow = Row[*tuple[Any, ...]] | DriverRow
 
 users = User.__table__
 organisations = Organisation.__table__
@@ -49,7 +52,7 @@ SELECT_API_KEY_PRINCIPALS = (
 )
 
 
-def build_principal(row: Row[*tuple[Any, ...]]) -> Principal:
+def build_principal(row: PrincipalRow) -> Principal:
     """Build from a row of SELECT_ACTIVE_PRINCIPALS. Raises 403 for an expired licence."""
     require_active_licence(
         status=row.licence_status, ends=row.licence_ends, time_zone=row.time_zone
@@ -63,7 +66,7 @@ def build_principal(row: Row[*tuple[Any, ...]]) -> Principal:
     )
 
 
-def build_api_key_principal(row: Row[*tuple[Any, ...]]) -> Principal:
+def build_api_key_principal(row: PrincipalRow) -> Principal:
     """Build from a row of SELECT_API_KEY_PRINCIPALS, within the creator's current rights."""
     creator = build_principal(row)
     rights = creator.rights.intersection(map(Right, row.api_key_rights))
