@@ -5,6 +5,7 @@ const globals = require('globals');
 // A layer may import only from its own row and the rows below it.
 const LAYERS = [
   ['screens'],
+  ['pdf'],
   ['fields'],
   ['components', 'hooks'],
   ['sync'],

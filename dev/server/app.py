@@ -1,10 +1,12 @@
 """The production application, plus the routes that the preview's panel and e2e tests use."""
 
+import subprocess
 from email.message import EmailMessage
-from typing import Any
+from pathlib import Path
+from typing import Annotated, Any
 from uuid import UUID
 
-from fastapi import APIRouter, FastAPI, Request
+from fastapi import APIRouter, Body, FastAPI, Request, Response
 from fastapi.middleware.cors import CORSMiddleware
 
 from dev.server.demo.organisations import DEMO_ORGANISATIONS
@@ -20,6 +22,8 @@ from waypost.core.settings import Settings
 from waypost.organisations.licence import LicenceStatus
 from waypost.organisations.service import update_licence
 from waypost.users.service import find_user_by_email
+
+PRINT_SCRIPT_PATH = Path(__file__).parents[1] / "scripts" / "printHtml.mjs"
 
 router = APIRouter(prefix="/dev", include_in_schema=False)
 
@@ -82,6 +86,14 @@ async def create_test_organisation(request: Request) -> dict[str, Any]:
 @router.put("/organisations/{org_id}/licence", status_code=204)
 async def set_licence(org_id: UUID, status: LicenceStatus, session: DatabaseSession) -> None:
     await update_licence(session, org_id=org_id, status=status, ends=None)
+
+
+@router.post("/pdf")
+def print_html(html: Annotated[str, Body(embed=True)]) -> Response:
+    """Stands in for the phone's web view."""
+    command = ["node", str(PRINT_SCRIPT_PATH)]
+    content = subprocess.check_output(command, input=html.encode())
+    return Response(content, media_type="application/pdf")
 
 
 def create_dev_app(settings: Settings, mailer: MemoryMailer) -> FastAPI:

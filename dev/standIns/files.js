@@ -1,3 +1,4 @@
+import { fromByteArray } from 'base64-js';
 import { createStore, delMany, get, keys, set } from 'idb-keyval';
 import { getSimulation } from './simulation';
 
@@ -5,7 +6,9 @@ import { getSimulation } from './simulation';
 const store = createStore('waypost-files', 'files');
 const objectUrlsByPath = new Map();
 
-const fetchBlob = async uri => (await fetch(uri)).blob();
+// With force-cache, a bundled font is also readable while the browser itself is offline.
+const fetchBlob = async uri =>
+  (await fetch(uri, { cache: 'force-cache' })).blob();
 
 const findBlob = async path => (await get(path, store))?.blob;
 
@@ -71,6 +74,9 @@ export default {
     (await findBlob(path)).slice(offset, offset + length).arrayBuffer(),
 
   readArrayBuffer: async uri => (await fetchBlob(uri)).arrayBuffer(),
+
+  readBase64: async uri =>
+    fromByteArray(new Uint8Array(await (await fetchBlob(uri)).arrayBuffer())),
 
   listFiles: async directory =>
     Promise.all(

@@ -12,6 +12,7 @@ import keychain from './keychain';
 import map from './map';
 import notifications from './notifications';
 import passkeys from './passkeys';
+import pdf from './pdf';
 import permissions from './permissions';
 import pushChannel from './pushChannel';
 import { createSafeAreaProvider } from './safeArea';
@@ -39,6 +40,7 @@ export default {
   map,
   notifications,
   passkeys,
+  pdf,
   pushChannel,
   scanner,
   sharing,

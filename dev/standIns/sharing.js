@@ -6,5 +6,9 @@ const downloadUri = (uri, fileName) =>
 
 /** Sharing is a browser download. */
 export default {
-  shareFile: async ({ uri, fileName }) => downloadUri(uri, fileName),
+  shareFile: async ({ uri, fileName }) => {
+    // The PDF stand-in returns HTML when it cannot print.
+    const { type } = await (await fetch(uri)).blob();
+    downloadUri(uri, type === 'text/html' ? `${fileName}.html` : fileName);
+  },
 };

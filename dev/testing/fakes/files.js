@@ -48,6 +48,7 @@ export const createFakeFiles = api => {
     readRange: async (path, { offset, length }) =>
       copyToArrayBuffer(getContent(path).subarray(offset, offset + length)),
     readArrayBuffer: async uri => copyToArrayBuffer(getContent(parseUri(uri))),
+    readBase64: async uri => getContent(parseUri(uri)).toString('base64'),
 
     listFiles: async directory =>
       [...filesByPath]

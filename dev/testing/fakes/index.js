@@ -12,6 +12,7 @@ import { createFakeKeychain } from './keychain';
 import { createFakeMap } from './map';
 import { createFakeNotifications } from './notifications';
 import { createFakePasskeys } from './passkeys';
+import { createFakePdf } from './pdf';
 import { createFakePermissions } from './permissions';
 import { createFakePushChannel } from './pushChannel';
 import { createFakeScanner } from './scanner';
@@ -40,6 +41,7 @@ export const createFakeDevice = api => {
     map: createFakeMap(),
     notifications: createFakeNotifications(),
     passkeys: createFakePasskeys(),
+    pdf: createFakePdf(files),
     pushChannel: createFakePushChannel(),
     scanner: createFakeScanner(),
     sharing: createFakeSharing(),

@@ -37,6 +37,8 @@ const removePath = async path => {
   }
 };
 
+const readBase64 = uri => FileSystem.readFile(convertUriToPath(uri), 'base64');
+
 const findContentType = headers =>
   Object.entries(headers).find(
     ([name]) => name.toLowerCase() === 'content-type',
@@ -102,9 +104,9 @@ export default {
     ).buffer,
 
   /** Resolves to a whole picked file as an ArrayBuffer, for an upload in one request. */
-  readArrayBuffer: async uri =>
-    toByteArray(await FileSystem.readFile(convertUriToPath(uri), 'base64'))
-      .buffer,
+  readArrayBuffer: async uri => toByteArray(await readBase64(uri)).buffer,
+
+  readBase64,
 
   /** Resolves to `{ name, path, bytes, modifiedAt }` for each file directly in `directory`. */
   listFiles: async directory => {

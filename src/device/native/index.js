@@ -16,6 +16,7 @@ import keychain from './keychain';
 import map from './map';
 import notifications from './notifications';
 import passkeys from './passkeys';
+import pdf from './pdf';
 import permissions from './permissions';
 import pushChannel from './pushChannel';
 import scanner from './scanner';
@@ -41,6 +42,7 @@ export default {
   map,
   notifications,
   passkeys,
+  pdf,
   pushChannel,
   scanner,
   sharing,

@@ -66,3 +66,23 @@ test('syncs a rejected submission after its correction', async () => {
     { values: { store: 'Mill Lane' } },
   ]);
 });
+
+test('omits the form’s name from the subtitle when it is the title', async () => {
+  const phone = await TestPhone.createSignedIn();
+  await phone.submitDraft({ values: { store: 'Store visit' } });
+  await renderApp(phone);
+
+  await pressElement(/^Store visit/);
+
+  expect(screen.getByText('Version 1')).toBeOnTheScreen();
+});
+
+test('moves Share PDF into the menu of a rejected submission', async () => {
+  await openRejectedSubmission();
+  const barButton = screen.queryByRole('button', { name: 'Share PDF' });
+
+  await pressElement('More actions');
+
+  expect(barButton).toBeNull();
+  expect(screen.getByRole('button', { name: 'Share PDF' })).toBeOnTheScreen();
+});

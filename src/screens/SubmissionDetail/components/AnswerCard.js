@@ -7,7 +7,11 @@ import Text from '../../../components/Text';
 import { isAnswered } from '../../../domain/forms/layout';
 import { getAnswerErrorMessage } from '../../../fields/answerErrorMessages';
 import AnswerValue from '../../../fields/AnswerValue';
+import { FIELD_TYPES, formatAnswer } from '../../../fields/registry';
+import useIsTextLarge from '../../../hooks/useIsTextLarge';
 import { makeStyles } from '../../../theme';
+
+const MAX_INLINE_ANSWER_LENGTH = 12;
 
 const QuestionValue = ({ question, submission }) => {
   const { t } = useTranslation();
@@ -21,14 +25,14 @@ const QuestionValue = ({ question, submission }) => {
       />
     );
   }
-  if (submission.erasedAt && question.field.isPersonal) {
+  if (question.redaction === 'erased') {
     return (
       <Row>
         <Tag icon="eraser" label={t('privacy.erasedValue')} />
       </Row>
     );
   }
-  if (question.isWithheld) {
+  if (question.redaction === 'withheld') {
     return (
       <Row>
         <Tag icon="lock-outline" label={t('submission.withheld')} />
@@ -36,6 +40,38 @@ const QuestionValue = ({ question, submission }) => {
     );
   }
   return <Text color="textMuted">{t('fields.notAnswered')}</Text>;
+};
+
+const isShortAnswer = question =>
+  isAnswered(question) &&
+  !FIELD_TYPES[question.field.type].Display &&
+  formatAnswer(question.value, question.field).length <=
+    MAX_INLINE_ANSWER_LENGTH;
+
+/** A short answer is beside its label, so that a checklist is quick to read. */
+const AnswerRow = ({ question, submission }) => {
+  const styles = useStyles();
+  const isInline = !useIsTextLarge() && isShortAnswer(question);
+  const { field, path } = question;
+  const errorCode = submission.fieldErrors?.[path];
+
+  return (
+    <Column testID={`answer-${path}`} gap="xs" style={styles.row}>
+      <Column gap="xs" style={isInline && styles.inline}>
+        <Text
+          variant="caption"
+          color="textMuted"
+          style={isInline && styles.inlineLabel}
+        >
+          {field.label}
+        </Text>
+        <QuestionValue question={question} submission={submission} />
+      </Column>
+      <InputError
+        message={errorCode && getAnswerErrorMessage(errorCode, field)}
+      />
+    </Column>
+  );
 };
 
 const AnswerCard = ({ card: { rowNumber, questions }, submission }) => {
@@ -54,33 +90,21 @@ const AnswerCard = ({ card: { rowNumber, questions }, submission }) => {
           {t('submission.noRows')}
         </Text>
       )}
-      {questions.map(question => {
-        const errorCode = submission.fieldErrors?.[question.path];
-        return (
-          <Column
-            key={question.path}
-            testID={`answer-${question.path}`}
-            gap="xs"
-            style={styles.row}
-          >
-            <Text variant="caption" color="textMuted">
-              {question.field.label}
-            </Text>
-            <QuestionValue question={question} submission={submission} />
-            <InputError
-              message={
-                errorCode && getAnswerErrorMessage(errorCode, question.field)
-              }
-            />
-          </Column>
-        );
-      })}
+      {questions.map(question => (
+        <AnswerRow
+          key={question.path}
+          question={question}
+          submission={submission}
+        />
+      ))}
     </DividedCard>
   );
 };
 
 const useStyles = makeStyles(({ spacing }) => ({
   row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  inline: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  inlineLabel: { flex: 1 },
 }));
 
 export default AnswerCard;

@@ -9,10 +9,13 @@ import useSheet from '../../../components/sheets/useSheet';
 import QueryContent from '../../../components/states/QueryContent';
 import useAsyncAction from '../../../hooks/useAsyncAction';
 import useTemplateVersion from '../../../hooks/useTemplateVersion';
+import { formatVersionSubtitle } from '../../../i18n/formatVersionSubtitle';
 import { ROUTES } from '../../../navigation/routes';
 import useSubmissionActions from '../hooks/useSubmissionActions';
 import AnswerList from './AnswerList';
 import SubmissionSummary from './SubmissionSummary';
+
+const MAX_BAR_ACTIONS = 2;
 
 const ActionButton = ({ action, variant }) => {
   const [runAction, isRunning] = useAsyncAction(action.onPress);
@@ -22,7 +25,7 @@ const ActionButton = ({ action, variant }) => {
       variant={variant}
       icon={action.icon}
       label={action.label}
-      isBusy={isRunning}
+      isBusy={isRunning || action.isBusy}
       onPress={runAction}
     />
   );
@@ -34,7 +37,11 @@ const SubmissionDetail = ({ submission }) => {
   const versionQuery = useTemplateVersion(submission);
   const actionSheet = useSheet();
   const confirmSheet = useSheet();
-  const actions = useSubmissionActions(submission, confirmSheet);
+  const actions = useSubmissionActions({
+    submission,
+    version: versionQuery.currentData,
+    confirmSheet,
+  });
   const { id, title, templateId, templateVersion } = submission;
 
   const historyAction = {
@@ -48,19 +55,18 @@ const SubmissionDetail = ({ submission }) => {
         templateVersion,
       }),
   };
-  const barActions = actions.filter(action => !action.isDestructive);
+  const barActions = actions
+    .filter(action => !action.isDestructive)
+    .slice(-MAX_BAR_ACTIONS);
   const menuActions = [
     ...(submission.status === 'synced' ? [historyAction] : []),
-    ...actions.filter(action => action.isDestructive),
+    ...actions.filter(action => !barActions.includes(action)),
   ];
 
   return (
     <Screen
       title={title}
-      subtitle={t('submission.versionSubtitle', {
-        name: submission.templateName,
-        version: templateVersion,
-      })}
+      subtitle={formatVersionSubtitle(submission)}
       action={
         menuActions.length > 0 && {
           icon: 'dots-horizontal',

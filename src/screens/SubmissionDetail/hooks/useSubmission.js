@@ -11,9 +11,13 @@ const selectLocalCopy = (state, id) => {
     : selectCachedSubmission(state, id);
 };
 
-/** The pending write, else the cached copy, else the server's. The result suits QueryContent. */
+/** The pending write, else the cached copy, else undefined. */
+export const useLocalSubmission = id =>
+  useSelector(state => selectLocalCopy(state, id));
+
+/** The phone's copy, else the server's. The result suits QueryContent. */
 const useSubmission = id => {
-  const localCopy = useSelector(state => selectLocalCopy(state, id));
+  const localCopy = useLocalSubmission(id);
   // While the screen closes after a deletion, the submission is gone and must not be requested.
   const isFocused = useIsFocused();
   const query = useGetSubmissionQuery(id, {

@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { getDay } from '../../../domain/days';
-import { REPORT_CONTENT_TYPES } from '../../../domain/reports';
 import { canDeleteSubmission, canEditSubmission } from '../../../domain/rights';
 import { ROUTES } from '../../../navigation/routes';
+import usePdfAction from '../../../pdf/usePdfAction';
 import { selectUser } from '../../../store/sessionSlice';
-import { shareServerFile } from '../../../sync/sharing';
 import {
   discardRecord,
   queueSubmissionDeletion,
@@ -35,7 +33,7 @@ const buildRemovalAction = (
 });
 
 const listSyncedActions = context => {
-  const { t, dispatch, navigation, user, submission } = context;
+  const { t, dispatch, navigation, user, submission, pdfAction } = context;
 
   const editSubmission = async () => {
     const isUnchangedCopy = await dispatch(startSubmissionEdit(submission));
@@ -45,25 +43,13 @@ const listSyncedActions = context => {
     });
   };
 
-  const sharePdf = () =>
-    dispatch(
-      shareServerFile({
-        url: `/submissions/${submission.id}/pdf`,
-        fileName: t('reports.submissionFileName', {
-          title: submission.title,
-          day: getDay(submission.createdAt),
-        }),
-        contentType: REPORT_CONTENT_TYPES.pdf,
-      }),
-    );
-
   return [
     canEditSubmission(user, submission) && {
       icon: 'pencil-outline',
       label: t('common.edit'),
       onPress: editSubmission,
     },
-    { icon: 'export-variant', label: t('reports.sharePdf'), onPress: sharePdf },
+    pdfAction,
     canDeleteSubmission(user, submission) &&
       buildRemovalAction(context, {
         label: t('common.delete'),
@@ -115,23 +101,32 @@ const listChangeActions = context => {
 
 const listPendingActions = context => {
   const { t, dispatch, submission } = context;
+  const retryAction = submission.status === 'failed' && {
+    icon: 'refresh',
+    label: t('submission.retry'),
+    onPress: () => dispatch(retryRecord(submission.id)),
+  };
+  const changeActions = submission.isOutcomeUnknown
+    ? []
+    : listChangeActions(context);
+  const pdfAction =
+    submission.operation !== 'deleteSubmission' && context.pdfAction;
 
-  return [
-    submission.status === 'failed' && {
-      icon: 'refresh',
-      label: t('submission.retry'),
-      onPress: () => dispatch(retryRecord(submission.id)),
-    },
-    ...(submission.isOutcomeUnknown ? [] : listChangeActions(context)),
-  ];
+  return submission.failureKind === 'rejected'
+    ? [pdfAction, retryAction, ...changeActions]
+    : [...changeActions, retryAction, pdfAction];
 };
 
-/** What the user may do with a submission. Each action is `{ icon, label, isDestructive, onPress }`. */
-const useSubmissionActions = (submission, confirmSheet) => {
+/**
+ * What the user may do with a submission, with the main action last.
+ * Each action is `{ icon, label, isDestructive, isBusy, onPress }`.
+ */
+const useSubmissionActions = ({ submission, version, confirmSheet }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const user = useSelector(selectUser);
+  const pdfAction = usePdfAction({ submission, version, confirmSheet });
 
   const listActions =
     submission.status === 'synced' ? listSyncedActions : listPendingActions;
@@ -142,6 +137,7 @@ const useSubmissionActions = (submission, confirmSheet) => {
     user,
     submission,
     confirmSheet,
+    pdfAction,
   }).filter(Boolean);
 };
 
