@@ -36,8 +36,9 @@ class FormEvaluation {
   hiddenPaths = new Set();
   scopesByRepeatId = new Map();
 
-  constructor(layout, rawValues) {
+  constructor(layout, rawValues, resultCache) {
     this.layout = layout;
+    this.resultCache = resultCache;
     this.scopesByRepeatId.set(null, [
       { pathPrefix: '', repeatId: null, rawValues, values: this.values },
     ]);
@@ -64,7 +65,7 @@ class FormEvaluation {
       return;
     }
 
-    const { value = null, errorCode } = this.computeValue(field, scope);
+    const { value = null, errorCode } = this.computeValue(field, scope, path);
     if (errorCode) {
       this.errors[path] = errorCode;
     } else if (value !== null) {
@@ -80,16 +81,34 @@ class FormEvaluation {
     );
   }
 
-  computeValue(field, scope) {
+  computeValue(field, scope, path) {
     if (field.type === 'calculated') {
-      return {
-        value: evaluateFormula(field.formula, id => this.getOperand(id, scope)),
-      };
+      const getOperand = id => this.getOperand(id, scope);
+      const operands = this.layout.operandIdsByFieldId
+        .get(field.id)
+        .map(getOperand);
+      return this.getCachedResult(path, operands.join(), () => ({
+        value: evaluateFormula(field.formula, getOperand),
+      }));
     }
     if (field.type === 'section') {
       return field.isRepeating ? this.parseRows(field, scope) : {};
     }
-    return parseAnswer(field, scope.rawValues[field.id]);
+    const rawValue = scope.rawValues[field.id];
+    return this.getCachedResult(path, rawValue, () =>
+      parseAnswer(field, rawValue),
+    );
+  }
+
+  /** Calls `computeResult` unless the cached result at `path` came from the same `input`. */
+  getCachedResult(path, input, computeResult) {
+    const cached = this.resultCache.get(path);
+    if (cached && cached.input === input) {
+      return cached.result;
+    }
+    const result = computeResult();
+    this.resultCache.set(path, { input, result });
+    return result;
   }
 
   parseRows(section, scope) {
@@ -125,16 +144,21 @@ class FormEvaluation {
     }
 
     const value = this.getAnswer(fieldId, scope);
-    return typeof value === 'number' ? Big(value) : null;
+    return typeof value === 'number' ? value : null;
   }
 }
 
 /**
  * Turns raw input into stored values. `values` holds the valid, visible answers,
  * `errors` maps an answer path to its code, and `questions` lists the visible questions.
+ * Calls with one `layout` can share a `resultCache`, and then compute only what has changed.
  */
-export const evaluateForm = (layout, rawValues) => {
-  const { values, errors, hiddenPaths } = new FormEvaluation(layout, rawValues);
+export const evaluateForm = (layout, rawValues, resultCache = new Map()) => {
+  const { values, errors, hiddenPaths } = new FormEvaluation(
+    layout,
+    rawValues,
+    resultCache,
+  );
   const questions = listQuestions(layout, values).filter(
     ({ path }) => !hiddenPaths.has(path),
   );

@@ -70,11 +70,14 @@ const evaluateToken = (token, stack, getOperand) => {
     const [left, right] = stack.splice(-2);
     return OPERATIONS[token](left, right);
   }
-  return token.startsWith('{') ? getOperand(token.slice(1, -1)) : Big(token);
+  const operand = token.startsWith('{')
+    ? getOperand(token.slice(1, -1))
+    : token;
+  return operand === null ? null : Big(operand);
 };
 
 /**
- * `getOperand(fieldId)` returns a Big or null. The result is null for an empty
+ * `getOperand(fieldId)` returns a number, a Big or null. The result is null for an empty
  * operand, a division by zero or a value that is too large.
  */
 export const evaluateFormula = (formula, getOperand) => {

@@ -26,14 +26,21 @@ const groupIntoSections = fields => {
 };
 
 /** The ids of the fields that decide a field's visibility or value. */
-const getDependencyIds = (field, section) => [
-  ...(field.visibilityCondition?.rules.map(rule => rule.fieldId) ?? []),
-  ...(field.type === 'calculated' ? getReferencedIds(field.formula) : []),
-  ...(section?.header ? [section.header.id] : []),
-];
+const getDependencyIds = (
+  field,
+  { sectionsByFieldId, operandIdsByFieldId },
+) => {
+  const header = sectionsByFieldId.get(field.id)?.header;
+  return [
+    ...(field.visibilityCondition?.rules.map(rule => rule.fieldId) ?? []),
+    ...(operandIdsByFieldId.get(field.id) ?? []),
+    ...(header ? [header.id] : []),
+  ];
+};
 
 /** Depth-first topological sort. */
-const sortByDependencies = (fieldsById, sectionsByFieldId) => {
+const sortByDependencies = indexes => {
+  const { fieldsById } = indexes;
   const sortedFields = new Set();
   const cycleIds = new Set();
   const ancestorIds = [];
@@ -49,7 +56,7 @@ const sortByDependencies = (fieldsById, sectionsByFieldId) => {
       return;
     }
     ancestorIds.push(field.id);
-    for (const id of getDependencyIds(field, sectionsByFieldId.get(field.id))) {
+    for (const id of getDependencyIds(field, indexes)) {
       visitField(fieldsById.get(id));
     }
     ancestorIds.pop();
@@ -69,14 +76,19 @@ export const buildLayout = (fields, consentNotice = '') => {
       section.fields.map(field => [field.id, section]),
     ),
   );
+  const operandIdsByFieldId = new Map(
+    fields
+      .filter(field => field.type === 'calculated')
+      .map(field => [field.id, getReferencedIds(field.formula)]),
+  );
+  const indexes = { fieldsById, sectionsByFieldId, operandIdsByFieldId };
 
   return {
     consentNotice,
     sections,
-    fieldsById,
-    sectionsByFieldId,
+    ...indexes,
     getRepeatId: fieldId => sectionsByFieldId.get(fieldId)?.repeatId ?? null,
-    ...sortByDependencies(fieldsById, sectionsByFieldId),
+    ...sortByDependencies(indexes),
   };
 };
 

@@ -6,10 +6,12 @@ import { buildLayout } from '../../domain/forms/layout';
 import { buildInputValues } from './inputValues';
 
 /** Memoised by the serialised values, so the resolver and the live evaluation share one result. */
-const createEvaluator = layout =>
-  lruMemoize(serializedValues =>
-    evaluateForm(layout, JSON.parse(serializedValues)),
+const createEvaluator = layout => {
+  const resultCache = new Map();
+  return lruMemoize(serializedValues =>
+    evaluateForm(layout, JSON.parse(serializedValues), resultCache),
   );
+};
 
 const createResolver = evaluateValues => rawValues => {
   const errors = {};

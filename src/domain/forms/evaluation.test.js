@@ -1,0 +1,44 @@
+import { buildField } from '../../../dev/testing/builders';
+import { evaluateForm } from './evaluation';
+import { FIELD_RULES } from './fieldRules';
+import { buildLayout } from './layout';
+
+const LAYOUT = buildLayout([
+  buildField('price', 'number'),
+  buildField('total', 'calculated', { formula: '{price} * {quantity}' }),
+  buildField('parts', 'section', { isRepeating: true }),
+  buildField('quantity', 'number'),
+]);
+
+const buildValues = (price, quantities) => ({
+  price,
+  parts: quantities.map(quantity => ({
+    rowId: `row${quantity}`,
+    values: { quantity },
+  })),
+});
+
+let resultCache;
+
+beforeEach(() => {
+  resultCache = new Map();
+  evaluateForm(LAYOUT, buildValues('2', ['3', '4']), resultCache);
+});
+
+test.each([
+  ['an operand changes', buildValues('5', ['3', '4']), 35],
+  ['an operand becomes invalid', buildValues('x', ['3', '4']), undefined],
+  ['a row is removed', buildValues('2', ['4']), 8],
+])('recomputes a cached formula when %s', (_, rawValues, expectedTotal) => {
+  const { values } = evaluateForm(LAYOUT, rawValues, resultCache);
+
+  expect(values.total).toBe(expectedTotal);
+});
+
+test('parses only the answer that differs from the cached one', () => {
+  const parseValue = jest.spyOn(FIELD_RULES.number, 'parseValue');
+
+  evaluateForm(LAYOUT, buildValues('5', ['3', '4']), resultCache);
+
+  expect(parseValue.mock.calls.map(([rawValue]) => rawValue)).toEqual(['5']);
+});
