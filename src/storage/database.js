@@ -10,6 +10,7 @@ const PART_COUNT_PREFIX = 'parts:';
 const MAX_KEYS_PER_CALL = 500;
 
 const getPartKey = (key, index) => `${key}${PART_SEPARATOR}${index}`;
+const isPartKey = key => key.includes(PART_SEPARATOR);
 
 const encodeEntry = ([key, value]) => {
   const json = JSON.stringify(value);
@@ -29,7 +30,8 @@ const encodeEntry = ([key, value]) => {
 export const openDatabase = (device, name) => {
   const storage = device.createStorage(name);
   const mutex = new Mutex();
-  let partKeys = null;
+  // Listing reads every key of the database, so the result is kept and updated on each write.
+  let storedKeys = null;
 
   const runInOrder = async (errorCode, operation) => {
     try {
@@ -55,20 +57,21 @@ export const openDatabase = (device, name) => {
     return JSON.parse(parts.join(''));
   };
 
-  const listPartKeys = async ownerKeys => {
-    partKeys ??= new Set(
-      (await storage.getAllKeys()).filter(key => key.includes(PART_SEPARATOR)),
-    );
-    return [...partKeys].filter(key =>
-      ownerKeys.includes(key.split(PART_SEPARATOR)[0]),
-    );
+  const listAllKeys = async () => {
+    storedKeys ??= new Set(await storage.getAllKeys());
+    return [...storedKeys];
   };
+
+  const listPartKeys = async ownerKeys =>
+    (await listAllKeys()).filter(
+      key => isPartKey(key) && ownerKeys.includes(key.split(PART_SEPARATOR)[0]),
+    );
 
   const removeKeys = async keys => {
     for (const batch of splitList(keys, MAX_KEYS_PER_CALL)) {
       await storage.removeMany(batch);
+      batch.forEach(key => storedKeys.delete(key));
     }
-    keys.forEach(key => partKeys.delete(key));
   };
 
   const writeEntries = async valuesByKey => {
@@ -79,15 +82,13 @@ export const openDatabase = (device, name) => {
 
     await storage.setMany(texts);
 
-    Object.keys(texts)
-      .filter(key => key.includes(PART_SEPARATOR))
-      .forEach(key => partKeys.add(key));
+    Object.keys(texts).forEach(key => storedKeys.add(key));
     await removeKeys(previousPartKeys.filter(key => !(key in texts)));
   };
 
   const listKeys = async prefix =>
-    (await storage.getAllKeys()).filter(
-      key => key.startsWith(prefix) && !key.includes(PART_SEPARATOR),
+    (await listAllKeys()).filter(
+      key => key.startsWith(prefix) && !isPartKey(key),
     );
 
   const readEntries = async prefix => {

@@ -38,6 +38,16 @@ test('leaves no parts behind when a large value is replaced', async () => {
   expect([...storage.getEntries('test').keys()]).toEqual(['record/1']);
 });
 
+test('lists the keys as they are after writes and removals', async () => {
+  await database.writeValues({ 'record/1': 'first' });
+  await database.listKeys('record/');
+
+  await database.writeValues({ 'record/2': 'second' });
+  await database.removeValues(['record/1']);
+
+  expect(await database.listKeys('record/')).toEqual(['record/2']);
+});
+
 test('runs only the migrations after the stored version', async () => {
   const migrations = [jest.fn(), jest.fn()];
   await database.writeValues({ schemaVersion: 2 });
