@@ -1,11 +1,22 @@
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../theme';
+import { makeStyles } from '../theme';
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   wrap: { flexWrap: 'wrap' },
   fill: { flex: 1, minWidth: 0 },
 });
+
+const useLayoutStyles = makeStyles(
+  ({ spacing }, gap, padding, align, justify) => ({
+    layout: {
+      gap: spacing[gap],
+      padding: spacing[padding],
+      alignItems: align,
+      justifyContent: justify,
+    },
+  }),
+);
 
 /** `gap` and `padding` are keys of theme.spacing. `fill` takes the parent's remaining space. */
 export const Column = ({
@@ -17,13 +28,7 @@ export const Column = ({
   style,
   ...props
 }) => {
-  const { spacing } = useTheme();
-  const layout = {
-    gap: spacing[gap],
-    padding: spacing[padding],
-    alignItems: align,
-    justifyContent: justify,
-  };
+  const { layout } = useLayoutStyles(gap, padding, align, justify);
 
   return <View style={[layout, fill && styles.fill, style]} {...props} />;
 };

@@ -1,5 +1,5 @@
 import { Text as NativeText } from 'react-native';
-import { useTheme } from '../theme';
+import { makeStyles } from '../theme';
 
 export const MAX_FONT_SCALE = 2;
 // Large variants scale less, as the system's own do, so that a long word still fits on a line.
@@ -13,22 +13,19 @@ const Text = ({
   style,
   ...overrides
 }) => {
-  const { typography, colors } = useTheme();
+  const styles = useStyles(variant, color, align);
   const props = {
     maxFontSizeMultiplier: MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE,
     ...overrides,
   };
 
-  return (
-    <NativeText
-      style={[
-        typography[variant],
-        { color: colors[color], textAlign: align },
-        style,
-      ]}
-      {...props}
-    />
-  );
+  return <NativeText style={[styles.text, style]} {...props} />;
 };
+
+const useStyles = makeStyles(
+  ({ colors, typography }, variant, color, align) => ({
+    text: { ...typography[variant], color: colors[color], textAlign: align },
+  }),
+);
 
 export default Text;
