@@ -20,6 +20,8 @@ const buildOptions = ({
   sourcemap: isWatching,
   jsx: 'automatic',
   alias: { 'react-native': 'react-native-web' },
+  // By default, a single require() of a package selects its CommonJS build for every importer.
+  mainFields: ['browser', 'module', 'main'],
   resolveExtensions: ['.web.js', '.js', '.json'],
   loader: {
     '.js': 'jsx',

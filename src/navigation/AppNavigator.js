@@ -48,8 +48,8 @@ const AppNavigator = () => {
         screenOptions={isMotionReduced ? STILL_SCREEN_OPTIONS : SCREEN_OPTIONS}
       >
         <Stack.Screen name={ROUTES.drawer} component={HomeDrawer} />
-        {Object.entries(STACK_SCREENS).map(([name, component]) => (
-          <Stack.Screen key={name} name={name} component={component} />
+        {Object.entries(STACK_SCREENS).map(([name, getComponent]) => (
+          <Stack.Screen key={name} name={name} getComponent={getComponent} />
         ))}
       </Stack.Navigator>
       {isReady && <NotificationObserver navigation={navigationRef} />}

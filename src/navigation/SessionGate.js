@@ -2,9 +2,6 @@ import { useEffect } from 'react';
 import { StatusBar, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { ToastHost } from '../components/Toast';
-import LicenceExpiredScreen from '../screens/SignIn/LicenceExpiredScreen';
-import SignInScreen from '../screens/SignIn/SignInScreen';
-import StartFailedScreen from '../screens/SignIn/StartFailedScreen';
 import { selectSessionStatus } from '../store/sessionSlice';
 import { clearNotificationsIfSignedOut } from '../sync/notifications/localNotifications';
 import {
@@ -17,11 +14,12 @@ import { makeStyles, useTheme } from '../theme';
 import AppNavigator from './AppNavigator';
 
 // While starting, only the neutral background shows: the brand is not known yet.
-const SCREENS_BY_STATUS = {
-  startFailed: StartFailedScreen,
-  signedOut: SignInScreen,
-  licenceExpired: LicenceExpiredScreen,
-  signedIn: AppNavigator,
+const SCREEN_GETTERS_BY_STATUS = {
+  startFailed: () => require('../screens/SignIn/StartFailedScreen').default,
+  signedOut: () => require('../screens/SignIn/SignInScreen').default,
+  licenceExpired: () =>
+    require('../screens/SignIn/LicenceExpiredScreen').default,
+  signedIn: () => AppNavigator,
 };
 
 /** Starts the app and its sync, and shows the screens that the session's status allows. */
@@ -31,7 +29,7 @@ const SessionGate = () => {
   const dispatch = useDispatch();
   const hasUser = useSelector(selectHasUser);
   const status = useSelector(selectSessionStatus);
-  const StatusScreen = SCREENS_BY_STATUS[status];
+  const StatusScreen = SCREEN_GETTERS_BY_STATUS[status]?.();
 
   useEffect(() => {
     dispatch(startApp());

@@ -20,7 +20,7 @@ import settings from '../screens/Settings';
 import submissionDetail from '../screens/SubmissionDetail';
 import tasks from '../screens/Tasks';
 
-/** Screen components by route name. */
+/** Each route's `getComponent`, which evaluates the screen and its libraries on first use. */
 export const STACK_SCREENS = {
   ...admin,
   ...apiKeys,

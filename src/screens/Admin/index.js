@@ -1,6 +1,5 @@
 import { ROUTES } from '../../navigation/routes';
-import AdminScreen from './AdminScreen';
 
 export default {
-  [ROUTES.admin]: AdminScreen,
+  [ROUTES.admin]: () => require('./AdminScreen').default,
 };

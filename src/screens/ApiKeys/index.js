@@ -1,8 +1,6 @@
 import { ROUTES } from '../../navigation/routes';
-import ApiKeyEditorScreen from './ApiKeyEditorScreen';
-import ApiKeysScreen from './ApiKeysScreen';
 
 export default {
-  [ROUTES.apiKeyEditor]: ApiKeyEditorScreen,
-  [ROUTES.apiKeys]: ApiKeysScreen,
+  [ROUTES.apiKeyEditor]: () => require('./ApiKeyEditorScreen').default,
+  [ROUTES.apiKeys]: () => require('./ApiKeysScreen').default,
 };

@@ -1,6 +1,5 @@
 import { ROUTES } from '../../navigation/routes';
-import BrandingScreen from './BrandingScreen';
 
 export default {
-  [ROUTES.branding]: BrandingScreen,
+  [ROUTES.branding]: () => require('./BrandingScreen').default,
 };

@@ -1,6 +1,5 @@
 import { ROUTES } from '../../navigation/routes';
-import CalendarScreen from './CalendarScreen';
 
 export default {
-  [ROUTES.calendar]: CalendarScreen,
+  [ROUTES.calendar]: () => require('./CalendarScreen').default,
 };

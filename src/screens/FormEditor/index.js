@@ -1,10 +1,7 @@
 import { ROUTES } from '../../navigation/routes';
-import FormEditorNavigator from './FormEditorNavigator';
-import TemplateListScreen from './TemplateListScreen';
-import TemplatePresetsScreen from './TemplatePresetsScreen';
 
 export default {
-  [ROUTES.formEditor]: FormEditorNavigator,
-  [ROUTES.templateList]: TemplateListScreen,
-  [ROUTES.templatePresets]: TemplatePresetsScreen,
+  [ROUTES.formEditor]: () => require('./FormEditorNavigator').default,
+  [ROUTES.templateList]: () => require('./TemplateListScreen').default,
+  [ROUTES.templatePresets]: () => require('./TemplatePresetsScreen').default,
 };

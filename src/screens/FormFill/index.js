@@ -1,6 +1,5 @@
 import { ROUTES } from '../../navigation/routes';
-import FormFillScreen from './FormFillScreen';
 
 export default {
-  [ROUTES.formFill]: FormFillScreen,
+  [ROUTES.formFill]: () => require('./FormFillScreen').default,
 };

@@ -1,6 +1,5 @@
 import { ROUTES } from '../../navigation/routes';
-import FormListScreen from './FormListScreen';
 
 export default {
-  [ROUTES.formList]: FormListScreen,
+  [ROUTES.formList]: () => require('./FormListScreen').default,
 };

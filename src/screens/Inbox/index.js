@@ -1,6 +1,5 @@
 import { ROUTES } from '../../navigation/routes';
-import InboxScreen from './InboxScreen';
 
 export default {
-  [ROUTES.inbox]: InboxScreen,
+  [ROUTES.inbox]: () => require('./InboxScreen').default,
 };

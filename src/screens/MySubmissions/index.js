@@ -1,6 +1,5 @@
 import { ROUTES } from '../../navigation/routes';
-import MySubmissionsScreen from './MySubmissionsScreen';
 
 export default {
-  [ROUTES.mySubmissions]: MySubmissionsScreen,
+  [ROUTES.mySubmissions]: () => require('./MySubmissionsScreen').default,
 };

@@ -1,6 +1,5 @@
 import { ROUTES } from '../../navigation/routes';
-import PasskeysScreen from './PasskeysScreen';
 
 export default {
-  [ROUTES.passkeys]: PasskeysScreen,
+  [ROUTES.passkeys]: () => require('./PasskeysScreen').default,
 };

@@ -1,8 +1,6 @@
 import { ROUTES } from '../../navigation/routes';
-import PrivacyLogScreen from './PrivacyLogScreen';
-import PrivacyScreen from './PrivacyScreen';
 
 export default {
-  [ROUTES.privacy]: PrivacyScreen,
-  [ROUTES.privacyLog]: PrivacyLogScreen,
+  [ROUTES.privacy]: () => require('./PrivacyScreen').default,
+  [ROUTES.privacyLog]: () => require('./PrivacyLogScreen').default,
 };

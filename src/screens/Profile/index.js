@@ -1,8 +1,6 @@
 import { ROUTES } from '../../navigation/routes';
-import DataCollectionScreen from './DataCollectionScreen';
-import ProfileScreen from './ProfileScreen';
 
 export default {
-  [ROUTES.dataCollection]: DataCollectionScreen,
-  [ROUTES.profile]: ProfileScreen,
+  [ROUTES.dataCollection]: () => require('./DataCollectionScreen').default,
+  [ROUTES.profile]: () => require('./ProfileScreen').default,
 };

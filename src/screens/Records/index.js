@@ -1,4 +1,3 @@
 import { ROUTES } from '../../navigation/routes';
-import RecordsScreen from './RecordsScreen';
 
-export default { [ROUTES.records]: RecordsScreen };
+export default { [ROUTES.records]: () => require('./RecordsScreen').default };

@@ -1,12 +1,9 @@
 import { ROUTES } from '../../navigation/routes';
-import LayoutEditorScreen from './LayoutEditorScreen';
-import ReportRequestScreen from './ReportRequestScreen';
-import ReportsScreen from './ReportsScreen';
-import ScheduleEditorScreen from './ScheduleEditorScreen';
 
 export default {
-  [ROUTES.reportLayoutEditor]: LayoutEditorScreen,
-  [ROUTES.reportRequest]: ReportRequestScreen,
-  [ROUTES.reportScheduleEditor]: ScheduleEditorScreen,
-  [ROUTES.reports]: ReportsScreen,
+  [ROUTES.reportLayoutEditor]: () => require('./LayoutEditorScreen').default,
+  [ROUTES.reportRequest]: () => require('./ReportRequestScreen').default,
+  [ROUTES.reportScheduleEditor]: () =>
+    require('./ScheduleEditorScreen').default,
+  [ROUTES.reports]: () => require('./ReportsScreen').default,
 };

@@ -1,4 +1,3 @@
 import { ROUTES } from '../../navigation/routes';
-import SearchScreen from './SearchScreen';
 
-export default { [ROUTES.search]: SearchScreen };
+export default { [ROUTES.search]: () => require('./SearchScreen').default };

@@ -1,6 +1,5 @@
 import { ROUTES } from '../../navigation/routes';
-import SettingsScreen from './SettingsScreen';
 
 export default {
-  [ROUTES.settings]: SettingsScreen,
+  [ROUTES.settings]: () => require('./SettingsScreen').default,
 };

@@ -1,8 +1,7 @@
 import { ROUTES } from '../../navigation/routes';
-import SubmissionDetailScreen from './SubmissionDetailScreen';
-import SubmissionHistoryScreen from './SubmissionHistoryScreen';
 
 export default {
-  [ROUTES.submissionDetail]: SubmissionDetailScreen,
-  [ROUTES.submissionHistory]: SubmissionHistoryScreen,
+  [ROUTES.submissionDetail]: () => require('./SubmissionDetailScreen').default,
+  [ROUTES.submissionHistory]: () =>
+    require('./SubmissionHistoryScreen').default,
 };

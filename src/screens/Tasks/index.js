@@ -1,10 +1,7 @@
 import { ROUTES } from '../../navigation/routes';
-import TaskDetailScreen from './TaskDetailScreen';
-import TaskEditorScreen from './TaskEditorScreen';
-import TasksScreen from './TasksScreen';
 
 export default {
-  [ROUTES.taskDetail]: TaskDetailScreen,
-  [ROUTES.taskEditor]: TaskEditorScreen,
-  [ROUTES.tasks]: TasksScreen,
+  [ROUTES.taskDetail]: () => require('./TaskDetailScreen').default,
+  [ROUTES.taskEditor]: () => require('./TaskEditorScreen').default,
+  [ROUTES.tasks]: () => require('./TasksScreen').default,
 };
