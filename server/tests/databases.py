@@ -40,19 +40,19 @@ def build_alembic_config(database_url: str) -> Config:
     return Config(ALEMBIC_INI_PATH, attributes={"settings": settings})
 
 
-def prepare_database(database_url: str) -> None:
-    """Create the database if it is absent, and apply the migrations."""
+def prepare_database(database_url: str, *, revision: str = "head") -> None:
+    """Create the database if it is absent, and apply the migrations up to `revision`."""
     name = make_url(database_url).database
     with suppress(asyncpg.DuplicateDatabaseError):
         asyncio.run(execute_on_server(database_url, f'CREATE DATABASE "{name}"'))
-    command.upgrade(build_alembic_config(database_url), "head")
+    command.upgrade(build_alembic_config(database_url), revision)
 
 
 @contextmanager
-def create_temporary_database() -> Iterator[str]:
+def create_temporary_database(*, revision: str = "head") -> Iterator[str]:
     name = f"waypost_test_{uuid4().hex[:12]}"
     database_url = replace_database_name(get_database_url(), name)
-    prepare_database(database_url)
+    prepare_database(database_url, revision=revision)
     try:
         yield database_url
     finally:

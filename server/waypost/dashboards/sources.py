@@ -42,22 +42,14 @@ class TemplateHistory:
     layouts_by_version: Mapping[int, FormLayout]
 
     def find_fields(self, field_id: str, types: tuple[type, ...]) -> dict[int, FieldDef]:
-        """Map each version in which the field can be aggregated to the field, oldest first.
-
-        The field's latest definition must qualify. Marking a field as personal therefore also
-        withdraws its earlier answers, while unmarking it does not publish them.
-        """
-        fields = {
-            version: layout.fields_by_id[field_id]
-            for version, layout in self.layouts_by_version.items()
-            if field_id in layout.fields_by_id
-        }
-        usable_fields = {
+        """Map each version in which the field can be aggregated to the field, oldest first."""
+        return {
             version: field
-            for version, field in fields.items()
-            if isinstance(field, types) and not field.is_personal
+            for version, layout in self.layouts_by_version.items()
+            if (field := layout.fields_by_id.get(field_id))
+            and isinstance(field, types)
+            and not field.is_personal
         }
-        return usable_fields if max(fields, default=0) in usable_fields else {}
 
     def find_path(self, fields: Mapping[int, FieldDef]) -> AnswerPath:
         version = max(fields)

@@ -3,6 +3,7 @@
 from collections import Counter
 from collections.abc import Iterable, Iterator
 from typing import Any
+from uuid import UUID
 
 from waypost.forms.fields.media import MEDIA_FIELD_TYPES
 from waypost.forms.layout import Answer
@@ -14,6 +15,10 @@ def iterate_media_items(answers: Iterable[Answer]) -> Iterator[tuple[Answer, dic
     for answer in answers:
         if answer.field.type in MEDIA_FIELD_TYPES:
             yield from ((answer, item) for item in answer.value)
+
+
+def list_media_ids(answers: Iterable[Answer]) -> list[UUID]:
+    return [UUID(item["mediaId"]) for _, item in iterate_media_items(answers)]
 
 
 def find_media_limit_errors(answers: Iterable[Answer]) -> dict[str, str]:

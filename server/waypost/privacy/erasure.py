@@ -10,7 +10,7 @@ from sqlalchemy.orm.attributes import flag_modified
 from waypost.core.clock import get_now
 from waypost.core.file_store import FileStore
 from waypost.core.resources import Resources
-from waypost.forms.media_items import iterate_media_items
+from waypost.forms.media_items import list_media_ids
 from waypost.media.deletion import delete_media
 from waypost.media.models import Media
 from waypost.notifications.service import publish_refresh
@@ -22,7 +22,7 @@ from waypost.privacy.personal_answers import (
     load_version,
 )
 from waypost.reports.removal import remove_reports_with_submissions
-from waypost.submissions.changes import record_change
+from waypost.submissions.changes import record_changes
 from waypost.submissions.models import Submission, SubmissionRevision
 
 SELECT_MEDIA_IDS = select(func.unnest(Submission.media_ids)).where(
@@ -59,7 +59,7 @@ async def erase_submission(
     media_ids: set[UUID] = set()
     for copy in copies:
         answers = list_personal_answers(layout, copy.answers, row_ids)
-        media_ids.update(UUID(item["mediaId"]) for _, item in iterate_media_items(answers))
+        media_ids.update(list_media_ids(answers))
         for answer in answers:
             del answer.container[answer.field.id]
         flag_modified(copy, "answers")
@@ -71,7 +71,7 @@ async def erase_submission(
         list_personal_answers(layout, copy.answers, None) for copy in copies
     )
     submission.erased_at = get_now()
-    await record_change(session, submission_id=submission.id)
+    await record_changes(session, submission_ids=[submission.id])
     return media_ids
 
 

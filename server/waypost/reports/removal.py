@@ -1,7 +1,7 @@
 """Removes stored reports after an erasure, on request, and when they expire."""
 
 import asyncio
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 from datetime import timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -46,15 +46,15 @@ def may_hold_personal_values(job: ReportJob, submission: Submission) -> bool:
     )
 
 
-async def remove_reports_with_submissions(
-    session: AsyncSession, *, file_store: FileStore, submissions: Sequence[Submission]
+async def remove_reports(
+    session: AsyncSession,
+    *,
+    file_store: FileStore,
+    template_ids: set[UUID],
+    should_remove: Callable[[ReportJob], bool],
 ) -> None:
-    """Runs in the transaction that erases the personal values of `submissions`.
-
-    A ready report loses its file and can be retried. A running one loses its lease and restarts.
-    """
-    template_ids = sorted({submission.template_id for submission in submissions})
-    for template_id in template_ids:
+    """A ready report loses its file and can be retried. A running one restarts."""
+    for template_id in sorted(template_ids):
         await acquire_lock(session, build_erasure_lock_name(template_id), is_shared=True)
 
     jobs = await session.scalars(
@@ -64,7 +64,7 @@ async def remove_reports_with_submissions(
         .with_for_update()
     )
     for job in jobs.all():
-        if not any(may_hold_personal_values(job, submission) for submission in submissions):
+        if not should_remove(job):
             continue
         # A job in any status has a file if its worker crashed between the write and the commit.
         await asyncio.to_thread(file_store.delete_file, job.file_key)
@@ -74,6 +74,30 @@ async def remove_reports_with_submissions(
         elif job.status == ReportStatus.RUNNING:
             job.attempt_count = 0
             job.mark_pending(get_now())
+
+
+async def remove_reports_with_submissions(
+    session: AsyncSession, *, file_store: FileStore, submissions: Sequence[Submission]
+) -> None:
+    """Runs in the transaction that erases the personal values of `submissions`."""
+    await remove_reports(
+        session,
+        file_store=file_store,
+        template_ids={submission.template_id for submission in submissions},
+        should_remove=lambda job: any(may_hold_personal_values(job, row) for row in submissions),
+    )
+
+
+async def remove_unrestricted_reports(
+    session: AsyncSession, *, file_store: FileStore, template_id: UUID
+) -> None:
+    """They may hold answers that have become personal, and an erasure would not find them."""
+    await remove_reports(
+        session,
+        file_store=file_store,
+        template_ids={template_id},
+        should_remove=lambda job: Right.VIEW_PERSONAL_DATA not in job.required_rights,
+    )
 
 
 async def delete_job(session: AsyncSession, *, file_store: FileStore, job: ReportJob) -> None:

@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypost.core.clock import get_now
 from waypost.core.errors import ApiError, NotFoundError
-from waypost.submissions.changes import record_change
+from waypost.submissions.changes import record_changes
 from waypost.submissions.models import Submission, SubmissionRevision
 from waypost.submissions.validation import ValidWrite
 from waypost.users.rights import Principal, Right
@@ -72,7 +72,7 @@ async def add_revision(
         replaced.is_conflict = True
     for column_name, value in columns.items():
         setattr(submission, column_name, value)
-    await record_change(session, submission_id=submission.id)
+    await record_changes(session, submission_ids=[submission.id])
 
 
 async def delete_submission(
@@ -89,5 +89,5 @@ async def delete_submission(
     if submission.deleted_at is None:
         principal.require_right(Right.DELETE_OWN_SYNCED)
         submission.deleted_at = get_now()
-        await record_change(session, submission_id=submission.id)
+        await record_changes(session, submission_ids=[submission.id])
     return submission.deleted_at

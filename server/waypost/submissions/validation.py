@@ -16,14 +16,14 @@ from waypost.core.driver_statements import DriverRow, DriverStatement
 from waypost.core.errors import ApiError, NotFoundError
 from waypost.forms.evaluation import FormEvaluation
 from waypost.forms.layout import Answer
-from waypost.forms.media_items import iterate_media_items
+from waypost.forms.media_items import list_media_ids
 from waypost.forms.scoring import calculate_score
 from waypost.forms.search_text import build_search_text
 from waypost.forms.titles import find_location, find_title
 from waypost.submissions.schemas import SubmissionWrite
 from waypost.templates.access import is_in_allowed_groups
 from waypost.templates.models import Template
-from waypost.templates.version_cache import ParsedVersion, VersionKey, load_versions
+from waypost.templates.version_cache import ParsedVersion, VersionKey, load_versions_as_of
 from waypost.users.rights import Principal, Right
 
 MAX_AGE_BEFORE_TEMPLATE = timedelta(days=365)
@@ -31,9 +31,9 @@ MAX_AGE_BEFORE_TEMPLATE = timedelta(days=365)
 templates = Template.__table__
 
 SELECT_TEMPLATES = DriverStatement(
-    select(templates.c.id, templates.c.allowed_group_ids, templates.c.created_at).where(
-        templates.c.org_id == bindparam("org_id"), templates.c.id == any_(bindparam("ids"))
-    )
+    select(
+        templates.c.id, templates.c.version, templates.c.allowed_group_ids, templates.c.created_at
+    ).where(templates.c.org_id == bindparam("org_id"), templates.c.id == any_(bindparam("ids")))
 )
 
 
@@ -62,17 +62,16 @@ async def load_write_context(
 ) -> WriteContext:
     template_ids = list({write.template_id for write in writes})
     rows = await SELECT_TEMPLATES.fetch_rows(session, org_id=principal.org_id, ids=template_ids)
-    own_templates = {row.id: row for row in rows}
-    version_keys = [
-        (write.template_id, write.template_version)
-        for write in writes
-        if write.template_id in own_templates
-    ]
+    versions = await load_versions_as_of(
+        session,
+        keys=[(write.template_id, write.template_version) for write in writes],
+        latest_numbers={row.id: row.version for row in rows},
+    )
     return WriteContext(
         principal=principal,
         received_at=get_now(),
-        templates=own_templates,
-        versions=await load_versions(session, keys=version_keys),
+        templates={row.id: row for row in rows},
+        versions=versions,
     )
 
 
@@ -95,7 +94,7 @@ def derive_columns(answers: list[Answer], version: ParsedVersion) -> dict[str, A
     return {
         "title": find_title(answers) or version.name,
         "score": calculate_score(answers),
-        "media_ids": [UUID(item["mediaId"]) for _, item in iterate_media_items(answers)],
+        "media_ids": list_media_ids(answers),
         "lat": location.get("lat"),
         "lng": location.get("lng"),
         "place_id": UUID(location["placeId"]) if "placeId" in location else None,
@@ -113,8 +112,8 @@ def validate_write(write: SubmissionWrite, context: WriteContext) -> ValidWrite:
         message = f"submission_id={write.id} has {len(evaluation.errors)} invalid answer(s)"
         raise ApiError(422, "invalid_answers", message, evaluation.errors)
 
-    derived_columns = derive_columns(evaluation.answers, version)
-    if version.consent_notice and derived_columns["has_personal_values"] and not write.consented_at:
+    answered_ids = {answer.field.id for answer in evaluation.answers}
+    if answered_ids & version.consent_field_ids and not write.consented_at:
         message = f"submission_id={write.id} has personal answers but no consentedAt"
         raise ApiError(422, "consent_required", message)
 
@@ -139,7 +138,7 @@ def validate_write(write: SubmissionWrite, context: WriteContext) -> ValidWrite:
         revision_columns={
             "revision_id": write.revision_id,
             "answers": evaluation.values,
-            **derived_columns,
+            **derive_columns(evaluation.answers, version),
             "consented_at": write.consented_at and correct_time(write.consented_at),
             "updated_at": correct_time(write.updated_at),
             "received_at": context.received_at,

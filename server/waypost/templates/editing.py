@@ -1,7 +1,7 @@
 """Changes a template's working copy and status."""
 
 from collections.abc import Sequence
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import select
@@ -12,10 +12,14 @@ from waypost.core.clock import get_now
 from waypost.core.errors import ApiError, NotFoundError
 from waypost.forms.definition import find_compatibility_errors, find_definition_errors
 from waypost.forms.fields.registry import FIELD_LIST, FieldDef
+from waypost.forms.layout import FormLayout
 from waypost.templates.models import Template, TemplateStatus, TemplateVersion
 from waypost.templates.schemas import TemplateCreate, TemplateUpdate
 from waypost.templates.version_cache import load_versions
 from waypost.users.service import list_groups
+
+# Writes that were validated before the publication have committed by then.
+RECLASSIFICATION_DELAY = timedelta(seconds=30)
 
 
 async def lock_template(session: AsyncSession, *, org_id: UUID, template_id: UUID) -> Template:
@@ -72,15 +76,28 @@ async def update_template(
     )
 
 
-async def find_publishing_errors(
-    session: AsyncSession, *, template: Template, fields: Sequence[FieldDef]
+async def load_published_layouts(session: AsyncSession, *, template: Template) -> list[FormLayout]:
+    """Oldest first."""
+    keys = [(template.id, version) for version in range(1, template.version + 1)]
+    versions = await load_versions(session, keys=keys)
+    return [versions[key].layout for key in keys]
+
+
+def find_publishing_errors(
+    fields: Sequence[FieldDef], published_layouts: Sequence[FormLayout]
 ) -> dict[str, str]:
     """Every version counts, because a field that the latest one lacks still has answers."""
-    keys = [(template.id, version) for version in range(1, template.version + 1)]
     errors: dict[str, str] = {}
-    for published in (await load_versions(session, keys=keys)).values():
-        errors |= find_compatibility_errors(fields, published.layout.fields)
+    for layout in published_layouts:
+        errors |= find_compatibility_errors(fields, layout.fields)
     return errors | find_definition_errors(fields)
+
+
+def has_changed_personal_mark(
+    fields: Sequence[FieldDef], published_layouts: Sequence[FormLayout]
+) -> bool:
+    marks = {field.id: field.is_personal for layout in published_layouts for field in layout.fields}
+    return any(field.id in marks and field.is_personal != marks[field.id] for field in fields)
 
 
 async def publish_template(session: AsyncSession, *, template: Template) -> None:
@@ -88,9 +105,12 @@ async def publish_template(session: AsyncSession, *, template: Template) -> None
     fields = FIELD_LIST.validate_python(template.fields)
     if not fields:
         raise ApiError(422, "template_empty", f"template_id={template.id} has no fields")
-    if errors := await find_publishing_errors(session, template=template, fields=fields):
+    published_layouts = await load_published_layouts(session, template=template)
+    if errors := find_publishing_errors(fields, published_layouts):
         raise ApiError(422, "template_invalid", f"{len(errors)} field(s) have errors", errors)
 
+    if has_changed_personal_mark(fields, published_layouts):
+        template.reclassification_due_at = get_now() + RECLASSIFICATION_DELAY
     if template.has_unpublished_changes:
         template.version += 1
         session.add(

@@ -38,12 +38,14 @@ class Template(TemplateContent, Base):
     has_unpublished_changes: Mapped[bool] = mapped_column(default=True)
     allowed_group_ids: Mapped[list[UUID]]
     retention_days: Mapped[int | None]
+    # Set while the submissions' derived columns predate a change of a field's personal mark.
+    reclassification_due_at: Mapped[datetime | None]
     created_at: Mapped[datetime] = mapped_column(default=get_now)
     updated_at: Mapped[datetime] = mapped_column(default=get_now)
 
 
 class TemplateVersion(TemplateContent, Base):
-    """Never updated or deleted, so phones and server processes cache it indefinitely."""
+    """Never updated or deleted, so phones cache it indefinitely."""
 
     __tablename__ = "template_versions"
 
