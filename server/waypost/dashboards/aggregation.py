@@ -13,6 +13,7 @@ from sqlalchemy import (
     Select,
     Text,
     cast,
+    column,
     func,
     label,
     literal,
@@ -61,10 +62,6 @@ class Subtotal:
         return float(self.total / self.count) if self.count else None
 
 
-def query_answers(json_path: str) -> Function[Any]:
-    return func.jsonb_path_query(submissions.c.answers, cast(json_path, JSONPATH), type_=JSONB)
-
-
 class AnswerRows:
     """One row per submission, or per entry of the repeating section that a widget measures."""
 
@@ -74,14 +71,14 @@ class AnswerRows:
         self.containers: dict[str | None, ColumnElement[Any]] = {None: submissions.c.answers}
 
         if leading_path and leading_path.repeat_id:
-            entries = query_answers(f'$."{leading_path.repeat_id}"[*]."values"')
-            self.containers[leading_path.repeat_id] = self.join_rows(select(entries))
+            entries = submissions.c.answers[leading_path.repeat_id]
+            entry = self.join_elements(func.jsonb_array_elements(entries))
+            self.containers[leading_path.repeat_id] = entry["values"]
 
-    def join_rows(self, statement: Select[Any]) -> ColumnElement[Any]:
-        """A set-returning function in a select list streams its rows; in FROM it buffers them."""
-        rows = statement.correlate_except(None).lateral()
-        self.from_clause = self.from_clause.join(rows, true())
-        return rows.c[0]
+    def join_elements(self, function: Function[Any]) -> ColumnElement[Any]:
+        elements = function.table_valued(column("value", JSONB)).lateral()
+        self.from_clause = self.from_clause.join(elements, true())
+        return elements.c.value
 
     def get_answer(self, path: AnswerPath) -> ColumnElement[Any]:
         return self.containers[path.repeat_id][path.field_id]
@@ -91,13 +88,18 @@ class AnswerRows:
         if path.repeat_id not in self.containers:
             return self.join_distinct_options(path)
         if path.is_list:
-            return self.join_rows(select(func.jsonb_array_elements_text(self.get_answer(path))))
+            return self.join_elements(func.jsonb_array_elements_text(self.get_answer(path)))
         return self.containers[path.repeat_id].op("->>", return_type=Text)(path.field_id)
 
     def join_distinct_options(self, path: AnswerPath) -> ColumnElement[Any]:
         """An option that several entries select must not multiply a value from outside them."""
-        option = query_answers(f'$."{path.repeat_id}"[*]."values"."{path.field_id}"[*]')
-        return self.join_rows(select(option[()].astext).distinct())
+        json_path = f'$."{path.repeat_id}"[*]."values"."{path.field_id}"[*]'
+        option = func.jsonb_path_query(
+            submissions.c.answers, cast(json_path, JSONPATH), type_=JSONB
+        )
+        options = select(option[()].astext.label("id")).distinct().correlate(submissions).lateral()
+        self.from_clause = self.from_clause.join(options, true())
+        return options.c.id
 
 
 @dataclass(frozen=True)
