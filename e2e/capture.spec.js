@@ -158,7 +158,7 @@ test('discarding a new signature keeps the previous one', async ({
   await pad.getInput('Name of the person signing').fill('Kim Lee');
   await pad.drawSignature();
 
-  await pad.sheet.getByRole('button', { name: 'Back' }).click();
+  await pad.sheet.getByRole('button', { name: 'Close' }).click();
   await pad.chooseInSheet('Discard');
 
   await expect(pad.sheet).toBeHidden();

@@ -1,4 +1,5 @@
 import { makeStyles, useTheme } from '../theme';
+import Button from './Button';
 import Icon from './Icon';
 import { Column, Row } from './Layout';
 import Text from './Text';
@@ -10,11 +11,12 @@ const DEFAULT_ICONS = {
   error: 'alert-circle-outline',
 };
 
-/** An inline message. `children` go under the text, such as a link button. */
+/** An inline message. `children` go under the text, and `action` holds the props of a link Button below them. */
 const Notice = ({
   message,
   tone = 'accent',
   icon = DEFAULT_ICONS[tone],
+  action,
   children,
 }) => {
   const styles = useStyles();
@@ -25,7 +27,11 @@ const Notice = ({
       gap="md"
       padding="md"
       align="flex-start"
-      style={[styles.box, { backgroundColor: colors[`${tone}Tint`] }]}
+      style={[
+        styles.box,
+        action && styles.boxWithAction,
+        { backgroundColor: colors[`${tone}Tint`] },
+      ]}
     >
       <Icon name={icon} size={22} color={tone} />
       <Column fill align="flex-start">
@@ -33,6 +39,7 @@ const Notice = ({
           {message}
         </Text>
         {children}
+        {action && <Button variant="link" {...action} />}
       </Column>
     </Row>
   );
@@ -40,6 +47,8 @@ const Notice = ({
 
 const useStyles = makeStyles(({ radii }) => ({
   box: { borderRadius: radii.button },
+  // The link's touch target already provides the bottom padding.
+  boxWithAction: { paddingBottom: 0 },
 }));
 
 export default Notice;

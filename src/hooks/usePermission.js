@@ -2,9 +2,17 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useDevice } from '../device/DeviceContext';
 
+// Android reports a refusal as undetermined. After a grant, undetermined means that "Allow once" expired.
+const mergeStatus = (previousStatus, checkedStatus) => {
+  if (checkedStatus !== 'undetermined') {
+    return checkedStatus;
+  }
+  return previousStatus === 'denied' ? 'denied' : null;
+};
+
 /**
- * `status` is null until `requestPermission` has run. It is checked again whenever
- * the app returns to the foreground, as it does from the system settings.
+ * `status` is null until `requestPermission` has run, and after a grant has expired. It is
+ * checked again whenever the app returns to the foreground, as it does from the system settings.
  */
 const usePermission = name => {
   const { permissions } = useDevice();
@@ -17,9 +25,8 @@ const usePermission = name => {
     }
     const subscription = AppState.addEventListener('change', async appState => {
       if (appState === 'active') {
-        const currentStatus = await permissions.checkPermission(name);
-        // Android's check cannot tell a refusal from a question that was never asked.
-        setStatus(currentStatus === 'undetermined' ? 'denied' : currentStatus);
+        const checkedStatus = await permissions.checkPermission(name);
+        setStatus(previousStatus => mergeStatus(previousStatus, checkedStatus));
       }
     });
     return () => subscription.remove();

@@ -7,8 +7,8 @@ import IconButton from '../IconButton';
 import { Column, Row } from '../Layout';
 import Text from '../Text';
 
-/** `action` holds the props of the one IconButton on the right. */
-const Header = ({ title, subtitle, action, onBack }) => {
+/** `action` holds the props of the one IconButton on the right. A modal passes `onClose`, which replaces Back. */
+const Header = ({ title, subtitle, action, onClose }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -17,13 +17,22 @@ const Header = ({ title, subtitle, action, onBack }) => {
   return (
     <View style={[styles.header, { paddingTop: insets.top }]}>
       <Row style={styles.row}>
-        <IconButton
-          icon="chevron-left"
-          size={30}
-          color="onBrand"
-          label={t('common.back')}
-          onPress={onBack ?? navigation.goBack}
-        />
+        {onClose ? (
+          <IconButton
+            icon="close"
+            color="onBrand"
+            label={t('common.close')}
+            onPress={onClose}
+          />
+        ) : (
+          <IconButton
+            icon="chevron-left"
+            size={30}
+            color="onBrand"
+            label={t('common.back')}
+            onPress={navigation.goBack}
+          />
+        )}
         <Column fill align="center">
           <Text
             role="heading"

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../../i18n/errorMessages';
-import Button from '../Button';
 import Notice from '../Notice';
 
 /** Reports a failure beside content that stays visible. */
@@ -8,9 +7,11 @@ export const RetryNotice = ({ message, onRetry }) => {
   const { t } = useTranslation();
 
   return (
-    <Notice tone="warning" message={message}>
-      <Button variant="link" label={t('common.retry')} onPress={onRetry} />
-    </Notice>
+    <Notice
+      tone="warning"
+      message={message}
+      action={{ label: t('common.retry'), onPress: onRetry }}
+    />
   );
 };
 

@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import Button from '../../components/Button';
 import { Column, Row } from '../../components/Layout';
-import { sanitizeText } from '../../domain/text';
 import CameraDeniedNotice from '../common/CameraDeniedNotice';
 import TypedInput from '../common/TypedInput';
 import useCameraAccess from '../common/useCameraAccess';
 import { useFormContext } from '../FormContext';
 import ScannerModal from './ScannerModal';
+
+// Android opens no keyboard until the scanner's window has given the focus back.
+const FOCUS_DELAY_MS = 250;
 
 const BarcodeInput = props => {
   const { t } = useTranslation();
@@ -17,11 +19,12 @@ const BarcodeInput = props => {
   const [isManualEntry, setIsManualEntry] = useState(false);
   const { field, onChange, onBlur } = props;
 
-  // The input can take the focus only after the scanner has unmounted.
   useEffect(() => {
-    if (isManualEntry) {
-      inputRef.current.focus();
+    if (!isManualEntry) {
+      return undefined;
     }
+    const timeout = setTimeout(() => inputRef.current.focus(), FOCUS_DELAY_MS);
+    return () => clearTimeout(timeout);
   }, [isManualEntry]);
 
   const openScanner = () => {
@@ -30,9 +33,9 @@ const BarcodeInput = props => {
     cameraAccess.openCamera();
   };
 
-  const acceptCode = text => {
+  const acceptCode = code => {
     cameraAccess.closeCamera();
-    onChange(sanitizeText(text));
+    onChange(code);
     onBlur();
   };
 

@@ -42,3 +42,11 @@ test('accepts a typed code when the camera is denied', async () => {
   expect(screen.getByText('Allow camera in settings')).toBeOnTheScreen();
   expect(getDraftValues(phone)).toEqual({ code: '00123' });
 });
+
+test('keeps scanning after a code that has no storable character', async () => {
+  const phone = await openForm(FIELDS);
+
+  await scanCodes(phone, ['\u0000 ', '00123']);
+
+  expect(getDraftValues(phone)).toEqual({ code: '00123' });
+});

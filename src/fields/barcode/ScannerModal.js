@@ -9,6 +9,7 @@ import Viewfinder from '../../components/media/camera/Viewfinder';
 import DarkModal from '../../components/media/DarkModal';
 import Text from '../../components/Text';
 import { useDevice } from '../../device/DeviceContext';
+import { sanitizeText } from '../../domain/text';
 import { useTheme } from '../../theme';
 
 const CORNERS_PATH =
@@ -44,9 +45,10 @@ const ScannerModal = ({ title, onScan, onManualEntry, onClose }) => {
   const hasScannedRef = useRef(false);
 
   const handleScan = text => {
-    if (!hasScannedRef.current) {
+    const code = sanitizeText(text);
+    if (code && !hasScannedRef.current) {
       hasScannedRef.current = true;
-      onScan(text);
+      onScan(code);
     }
   };
 

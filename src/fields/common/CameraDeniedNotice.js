@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/Button';
-import Notice from '../../components/Notice';
+import PermissionNotice from './PermissionNotice';
 
 /** `access` comes from useCameraAccess. */
 const CameraDeniedNotice = ({ access }) => {
@@ -8,17 +7,10 @@ const CameraDeniedNotice = ({ access }) => {
 
   return (
     access.isDenied && (
-      <Notice
-        tone="warning"
+      <PermissionNotice
         icon="camera-off-outline"
         message={t('capture.cameraDenied')}
-      >
-        <Button
-          variant="link"
-          label={t('common.openSettings')}
-          onPress={access.openSettings}
-        />
-      </Notice>
+      />
     )
   );
 };

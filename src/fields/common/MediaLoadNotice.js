@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import { getErrorMessage } from '../../i18n/errorMessages';
 
@@ -18,9 +17,11 @@ const MediaLoadNotice = ({ file: { errorCode, retry } }) => {
   }
   return (
     Boolean(errorCode) && (
-      <Notice tone="error" message={getErrorMessage(errorCode)}>
-        <Button variant="link" label={t('common.retry')} onPress={retry} />
-      </Notice>
+      <Notice
+        tone="error"
+        message={getErrorMessage(errorCode)}
+        action={{ label: t('common.retry'), onPress: retry }}
+      />
     )
   );
 };

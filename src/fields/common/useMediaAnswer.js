@@ -12,8 +12,12 @@ const useMediaAnswer = ({ field, path, value, onChange }) => {
   const quota = useMediaQuota(field, value);
 
   // Reads the form, because `value` is stale once a capture has awaited anything.
-  const changeItems = async transformItems => {
-    const items = transformItems(answerForm.form.getValues(path) ?? []);
+  const getItems = () => answerForm.form.getValues(path) ?? [];
+
+  const getItemsWithReplacement = ({ mediaId }, replacement) =>
+    getItems().map(item => (item.mediaId === mediaId ? replacement : item));
+
+  const saveItems = async items => {
     onChange(items.length > 0 ? items : null);
     await saveNow();
   };
@@ -35,13 +39,15 @@ const useMediaAnswer = ({ field, path, value, onChange }) => {
       dispatch(storeMedia({ submissionId, kind: field.type, ...file })),
 
     trackImport: answerForm.trackImport,
-    addItem: item => changeItems(items => [...items, item]),
-    replaceItem: ({ mediaId }, replacement) =>
-      changeItems(items =>
-        items.map(item => (item.mediaId === mediaId ? replacement : item)),
-      ),
+    addItem: item => saveItems([...getItems(), item]),
+    replaceItem: (item, replacement) =>
+      saveItems(getItemsWithReplacement(item, replacement)),
     removeItem: ({ mediaId }) =>
-      changeItems(items => items.filter(item => item.mediaId !== mediaId)),
+      saveItems(getItems().filter(item => item.mediaId !== mediaId)),
+
+    /** For typed details, which the form's autosave stores like any typed answer. */
+    updateItem: (item, changes) =>
+      onChange(getItemsWithReplacement(item, { ...item, ...changes })),
   };
 };
 

@@ -1,14 +1,14 @@
-import { Column } from '../../components/Layout';
 import MediaCount from '../common/MediaCount';
+import MediaDisplay from '../common/MediaDisplay';
 import FileInput from './FileInput';
 import FileRow, { getFileName } from './FileRow';
 
 const Display = ({ value }) => (
-  <Column gap="sm">
+  <MediaDisplay>
     {value.map(item => (
       <FileRow key={item.mediaId} item={item} />
     ))}
-  </Column>
+  </MediaDisplay>
 );
 
 export default {

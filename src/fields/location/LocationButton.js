@@ -1,18 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import Button from '../../components/Button';
-import Notice from '../../components/Notice';
 import useSheet from '../../components/sheets/useSheet';
 import useAsyncAction from '../../hooks/useAsyncAction';
 import usePermission from '../../hooks/usePermission';
 import { isLocationPermitted } from '../../hooks/usePositionWatch';
+import PermissionNotice from '../common/PermissionNotice';
 import LocationSheet from './sheet/LocationSheet';
 
 /** Asks for the permission and opens the location sheet. `onCapture` receives a location value. */
 const LocationButton = ({ label, ...sheetProps }) => {
   const { t } = useTranslation();
   const sheet = useSheet();
-  const { status, requestPermission, openSettings } = usePermission('location');
+  const { status, requestPermission } = usePermission('location');
 
   const [openSheet] = useAsyncAction(async () => {
     if (isLocationPermitted(await requestPermission())) {
@@ -23,17 +23,10 @@ const LocationButton = ({ label, ...sheetProps }) => {
   return (
     <>
       {status === 'denied' && (
-        <Notice
-          tone="warning"
+        <PermissionNotice
           icon="map-marker-off-outline"
           message={t('location.denied', { context: Platform.OS })}
-        >
-          <Button
-            variant="link"
-            label={t('common.openSettings')}
-            onPress={openSettings}
-          />
-        </Notice>
+        />
       )}
       <Button
         variant="outline"

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { emitAppState } from '../../../dev/testing/appState';
 import { buildField } from '../../../dev/testing/builders';
 import { buildPlace } from '../../../dev/testing/places';
 import {
@@ -28,7 +28,6 @@ const openLocationSheet = async ({ permission = 'granted', field } = {}) => {
   await renderApp(phone);
   await pressElement('Forms');
   await pressElement(/^Store visit/);
-  AppState.addEventListener.mockClear();
   await pressElement('Add location');
   return phone;
 };
@@ -154,11 +153,7 @@ test('stops the GPS when the sheet closes', async () => {
 test('stops the GPS in the background', async () => {
   const { geolocation } = (await openLocationSheet()).device;
 
-  await act(async () =>
-    AppState.addEventListener.mock.calls.forEach(([, listener]) =>
-      listener('background'),
-    ),
-  );
+  await emitAppState('background');
 
   expect(geolocation.countWatchers()).toBe(0);
 });
@@ -172,4 +167,33 @@ test('shows the coordinates in a build without a map key', async () => {
 
   expect(screen.queryByTestId('map')).toBeNull();
   expect(screen.getByText('51.45021, -2.59785')).toBeOnTheScreen();
+});
+
+test('searches for a fix again after a return from the background', async () => {
+  await openLocationSheet();
+  await emitAppState('background');
+  await settleApp(FIX_TIMEOUT_MS);
+
+  await emitAppState('active');
+
+  expect(screen.getByText('Locating…')).toBeOnTheScreen();
+});
+
+test('reports no refusal when a one-time permission has expired', async () => {
+  const phone = await openLocationSheet();
+  await pressElement('Close');
+  phone.device.permissions.statuses.location = 'undetermined';
+
+  await emitAppState('active');
+
+  expect(screen.queryByText(/^Allow location in settings/)).toBeNull();
+});
+
+test('keeps reporting a refusal that the system calls undetermined', async () => {
+  const phone = await openLocationSheet({ permission: 'denied' });
+  phone.device.permissions.statuses.location = 'undetermined';
+
+  await emitAppState('active');
+
+  expect(screen.getByText(/^Allow location in settings/)).toBeOnTheScreen();
 });

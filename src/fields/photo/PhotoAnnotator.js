@@ -29,11 +29,6 @@ const PhotoAnnotator = ({ uri, onSave, onClose }) => {
   const [brush, setBrush] = useState(INITIAL_BRUSH);
   const [containerSize, handleContainerLayout] = useLayoutSize();
   const [imageSize, handleImageLayout] = useLayoutSize();
-  const { closeSheet, requestClose } = useCloseConfirmation({
-    hasUnsavedWork: !drawing.isEmpty,
-    title: t('capture.annotation.discardTitle'),
-    onClose,
-  });
 
   const [saveDrawing, isSaving] = useAsyncAction(async () => {
     const overlayUri = await viewCapture.captureView(canvasRef, {
@@ -42,6 +37,13 @@ const PhotoAnnotator = ({ uri, onSave, onClose }) => {
     });
     await onSave(overlayUri);
     onClose();
+  });
+
+  const { closeSheet, requestClose } = useCloseConfirmation({
+    hasUnsavedWork: !drawing.isEmpty,
+    isSaving,
+    title: t('capture.annotation.discardTitle'),
+    onClose,
   });
 
   return (

@@ -5,7 +5,7 @@ import {
   ReviewControls,
   ShutterControls,
 } from '../../components/media/camera/CameraControls';
-import ReviewCover from '../../components/media/camera/ReviewCover';
+import ReviewOverlay from '../../components/media/camera/ReviewOverlay';
 import useCaptureCleanup from '../../components/media/camera/useCaptureCleanup';
 import useViewfinder from '../../components/media/camera/useViewfinder';
 import Viewfinder from '../../components/media/camera/Viewfinder';
@@ -42,7 +42,7 @@ const PhotoReview = ({ uri }) => {
   const { t } = useTranslation();
 
   return (
-    <ReviewCover>
+    <ReviewOverlay>
       <Image
         accessible
         aria-label={t('capture.photo.review')}
@@ -50,7 +50,7 @@ const PhotoReview = ({ uri }) => {
         resizeMode="contain"
         style={StyleSheet.absoluteFill}
       />
-    </ReviewCover>
+    </ReviewOverlay>
   );
 };
 
@@ -62,11 +62,6 @@ const PhotoCamera = ({ title, answer, onClose }) => {
   const viewfinder = useViewfinder();
   const cameraRef = useRef(null);
   const [photo, setPhoto] = useState(null);
-  const { closeSheet, requestClose } = useCloseConfirmation({
-    hasUnsavedWork: photo !== null,
-    title: t('capture.photo.discardTitle'),
-    onClose,
-  });
   const lastItem = answer.items.at(-1);
   useCaptureCleanup(photo?.uri);
 
@@ -88,6 +83,13 @@ const PhotoCamera = ({ title, answer, onClose }) => {
     if (isLastPhoto) {
       onClose();
     }
+  });
+
+  const { closeSheet, requestClose } = useCloseConfirmation({
+    hasUnsavedWork: isCapturing || photo !== null,
+    isSaving,
+    title: t('capture.photo.discardTitle'),
+    onClose,
   });
 
   return (
@@ -118,7 +120,9 @@ const PhotoCamera = ({ title, answer, onClose }) => {
           isBusy={isCapturing}
           onPress={takePhoto}
           trailing={
-            lastItem && <DoneButton lastItem={lastItem} onPress={onClose} />
+            lastItem && (
+              <DoneButton lastItem={lastItem} onPress={requestClose} />
+            )
           }
         />
       )}

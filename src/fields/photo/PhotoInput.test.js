@@ -14,6 +14,8 @@ const FIELDS = [
   buildField('shelf', 'photo'),
 ];
 
+const PENDING_PROMISE = new Promise(() => {});
+
 /** Does not advance the clock, so no autosave can run. */
 const pressWithoutDelay = async name => {
   fireEvent.press(screen.getAllByRole('button', { name })[0]);
@@ -183,4 +185,40 @@ test('switches the torch off when the camera is flipped', async () => {
     position: 'front',
     isTorchOn: false,
   });
+});
+
+test('asks before Done discards a photo that is still being taken', async () => {
+  const phone = await openForm(FIELDS);
+  await pressElement('Camera');
+  await addPhoto();
+  phone.device.camera.takePhoto.mockReturnValueOnce(PENDING_PROMISE);
+  await pressElement('Take photo');
+
+  await pressElement('Done');
+
+  expect(screen.getByText('Discard this photo?')).toBeOnTheScreen();
+});
+
+test('does not offer to discard a photo that is being stored', async () => {
+  const phone = await openForm(FIELDS);
+  await pressElement('Camera');
+  phone.device.images.resizeImage.mockReturnValueOnce(PENDING_PROMISE);
+  await addPhoto();
+
+  await pressElement('Close');
+
+  expect(screen.queryByText('Discard this photo?')).toBeNull();
+  expect(screen.getByRole('button', { name: 'Use photo' })).toBeBusy();
+});
+
+test('saves a caption while its sheet is still open', async () => {
+  const phone = await openForm(FIELDS);
+  await pickPhotos(phone, 1);
+  await pressElement('Open photo 1');
+  await pressElement('Caption');
+
+  fireEvent.changeText(screen.getByPlaceholderText(/^What does/), 'Aisle 4');
+  await settleApp();
+
+  expect(getDraftValues(phone).shelf).toMatchObject([{ caption: 'Aisle 4' }]);
 });

@@ -1,18 +1,16 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import i18next from '../../i18n';
-import { useTheme } from '../../theme';
 import MediaCount from '../common/MediaCount';
+import MediaDisplay from '../common/MediaDisplay';
 import PhotoGrid from './PhotoGrid';
 import PhotoInput from './PhotoInput';
 import PhotoViewer from './PhotoViewer';
 
 const Display = ({ field, value }) => {
-  const { spacing } = useTheme();
   const [viewedIndex, setViewedIndex] = useState(null);
 
   return (
-    <View style={{ marginTop: spacing.xs }}>
+    <MediaDisplay>
       <PhotoGrid items={value} onOpen={setViewedIndex} />
       {viewedIndex !== null && (
         <PhotoViewer
@@ -22,7 +20,7 @@ const Display = ({ field, value }) => {
           onClose={() => setViewedIndex(null)}
         />
       )}
-    </View>
+    </MediaDisplay>
   );
 };
 

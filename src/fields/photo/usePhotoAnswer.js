@@ -39,8 +39,7 @@ const usePhotoAnswer = inputProps => {
       await answer.replaceItem(item, { ...item, ...file, isAnnotated: true });
     },
 
-    setCaption: (item, caption) =>
-      answer.replaceItem(item, { ...item, caption }),
+    setCaption: (item, caption) => answer.updateItem(item, { caption }),
   };
 };
 

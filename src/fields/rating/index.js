@@ -3,6 +3,7 @@ import Icon from '../../components/Icon';
 import IconButton from '../../components/IconButton';
 import { Row } from '../../components/Layout';
 import i18next from '../../i18n';
+import toggleAnswer from '../common/toggleAnswer';
 
 const listStarCounts = field =>
   Array.from({ length: field.max }, (_, index) => index + 1);
@@ -24,9 +25,7 @@ const Input = ({ field, value, onChange }) => {
           icon={count <= value ? 'star' : 'star-outline'}
           color={count <= value ? 'secondary' : 'inputBorder'}
           size={38}
-          onPress={() =>
-            onChange(count === value && !field.required ? null : count)
-          }
+          onPress={() => onChange(toggleAnswer(field, value, count))}
         />
       ))}
     </Row>

@@ -4,6 +4,7 @@ import Button from '../../components/Button';
 import LabelledInput from '../../components/inputs/LabelledInput';
 import TextInput from '../../components/inputs/TextInput';
 import { Column } from '../../components/Layout';
+import { isDot } from '../../components/media/drawing/strokes';
 import useDrawing from '../../components/media/drawing/useDrawing';
 import FullScreenModal from '../../components/media/FullScreenModal';
 import useCloseConfirmation from '../../components/media/useCloseConfirmation';
@@ -13,7 +14,7 @@ import ConfirmSheet from '../../components/sheets/ConfirmSheet';
 import { useDevice } from '../../device/DeviceContext';
 import useAsyncAction from '../../hooks/useAsyncAction';
 import { MAX_ITEM_TEXT_LENGTH, parseItemText } from '../common/itemText';
-import SignaturePaper from './SignaturePaper';
+import SignatureCanvas from './SignatureCanvas';
 
 const SIGNATURE_PIXEL_SIZE = { width: 750, height: 300 };
 
@@ -24,17 +25,12 @@ const SignaturePad = ({ field, initialName = '', onSave, onClose }) => {
   const drawing = useDrawing();
   const exportRef = useRef(null);
   const [name, setName] = useState(initialName);
-  const [isChecked, setIsChecked] = useState(false);
-  const { closeSheet, requestClose } = useCloseConfirmation({
-    hasUnsavedWork: !drawing.isEmpty,
-    title: t('capture.signature.discardTitle'),
-    onClose,
-  });
+  const [hasSubmitted, setHasSubmitted] = useState(false);
   const signerName = parseItemText(name);
-  const isNameMissing = isChecked && !signerName;
+  const isNameMissing = hasSubmitted && !signerName;
 
   const [saveSignature, isSaving] = useAsyncAction(async () => {
-    setIsChecked(true);
+    setHasSubmitted(true);
     if (signerName) {
       const uri = await viewCapture.captureView(
         exportRef,
@@ -45,11 +41,18 @@ const SignaturePad = ({ field, initialName = '', onSave, onClose }) => {
     }
   });
 
+  const { closeSheet, requestClose } = useCloseConfirmation({
+    hasUnsavedWork: !drawing.isEmpty || name !== initialName,
+    isSaving,
+    title: t('capture.signature.discardTitle'),
+    onClose,
+  });
+
   return (
     <FullScreenModal label={field.label} onClose={requestClose}>
       <Screen
         title={field.label}
-        onBack={requestClose}
+        onClose={requestClose}
         action={{
           icon: 'undo',
           label: t('common.undo'),
@@ -76,7 +79,7 @@ const SignaturePad = ({ field, initialName = '', onSave, onClose }) => {
               onChangeText={setName}
             />
           </LabelledInput>
-          <SignaturePaper drawing={drawing} exportRef={exportRef} />
+          <SignatureCanvas drawing={drawing} exportRef={exportRef} />
         </Column>
         <BottomBar>
           <Button
@@ -88,7 +91,7 @@ const SignaturePad = ({ field, initialName = '', onSave, onClose }) => {
           <Button
             icon="check"
             label={t('capture.signature.save')}
-            disabled={drawing.isEmpty}
+            disabled={drawing.strokes.every(isDot)}
             isBusy={isSaving}
             onPress={saveSignature}
           />

@@ -1,7 +1,12 @@
+import MediaDisplay from '../common/MediaDisplay';
 import SignatureInput from './SignatureInput';
 import SignaturePreview, { formatSigner } from './SignaturePreview';
 
-const Display = ({ value: [item] }) => <SignaturePreview item={item} />;
+const Display = ({ value: [item] }) => (
+  <MediaDisplay>
+    <SignaturePreview item={item} />
+  </MediaDisplay>
+);
 
 export default {
   icon: 'draw',

@@ -5,6 +5,7 @@ import PlatformPicker from '../../components/inputs/PlatformPicker';
 import { Select } from '../../components/inputs/Select';
 import { MAX_OPTIONS_WITHOUT_SEARCH } from '../../components/sheets/OptionSheet';
 import { formatOptionLabels } from '../../domain/forms/fieldRules/choice';
+import toggleAnswer from '../common/toggleAnswer';
 
 const MAX_INLINE_OPTIONS = 5;
 const MAX_BUTTON_OPTIONS = 3;
@@ -12,9 +13,8 @@ const MAX_BUTTON_LABEL_LENGTH = 8;
 
 const Input = ({ field, value, hasError, onChange }) => {
   const { label, options } = field;
-  // A second tap clears an optional answer.
   const selectOption = optionId =>
-    onChange(optionId === value && !field.required ? null : optionId);
+    onChange(toggleAnswer(field, value, optionId));
 
   if (options.length > MAX_INLINE_OPTIONS) {
     const Picker =

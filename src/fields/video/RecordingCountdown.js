@@ -5,9 +5,9 @@ import ProgressBar from '../../components/ProgressBar';
 import Text from '../../components/Text';
 import { MAX_VIDEO_SECONDS } from '../../domain/forms/fieldRules/media';
 import useNow from '../../hooks/useNow';
+import { formatDuration } from '../../i18n/formatDuration';
 import { makeStyles } from '../../theme';
 import { RECORDING_COLOR } from '../../theme/drawingColors';
-import { formatDuration } from './formatDuration';
 
 const REFRESH_INTERVAL_MS = 250;
 const WARNING_SECONDS = 10;

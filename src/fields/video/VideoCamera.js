@@ -1,65 +1,43 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/Button';
 import { Column } from '../../components/Layout';
 import {
   ReviewControls,
   ShutterControls,
 } from '../../components/media/camera/CameraControls';
-import ReviewCover from '../../components/media/camera/ReviewCover';
-import useCaptureCleanup from '../../components/media/camera/useCaptureCleanup';
+import ReviewOverlay from '../../components/media/camera/ReviewOverlay';
 import useViewfinder from '../../components/media/camera/useViewfinder';
 import Viewfinder from '../../components/media/camera/Viewfinder';
 import DarkModal from '../../components/media/DarkModal';
 import useCloseConfirmation from '../../components/media/useCloseConfirmation';
-import Notice from '../../components/Notice';
 import ConfirmSheet from '../../components/sheets/ConfirmSheet';
 import { useDevice } from '../../device/DeviceContext';
 import { MAX_VIDEO_SECONDS } from '../../domain/forms/fieldRules/media';
 import useAsyncAction from '../../hooks/useAsyncAction';
 import usePermission from '../../hooks/usePermission';
 import usePositionWatch from '../../hooks/usePositionWatch';
+import PermissionNotice from '../common/PermissionNotice';
 import RecordingCountdown from './RecordingCountdown';
 import useVideoRecorder from './useVideoRecorder';
 import VideoPlayback from './VideoPlayback';
 
-const MicrophoneDeniedNotice = ({ onOpenSettings }) => {
-  const { t } = useTranslation();
-
-  return (
-    <Column padding="lg">
-      <Notice
-        tone="warning"
-        icon="microphone-off"
-        message={t('capture.video.microphoneDenied')}
-      >
-        <Button
-          variant="link"
-          label={t('common.openSettings')}
-          onPress={onOpenSettings}
-        />
-      </Notice>
-    </Column>
-  );
-};
-
-const RecorderModal = ({ title, microphone, onAccept, onClose }) => {
+const RecorderModal = ({ title, hasAudio, onAccept, onClose }) => {
   const { t } = useTranslation();
   const { VideoView } = useDevice().camera;
   const viewfinder = useViewfinder();
   const recorder = useVideoRecorder(usePositionWatch(true).position);
   const { video, isRecording } = recorder;
-  const hasAudio = microphone.status === 'granted';
-  const { closeSheet, requestClose } = useCloseConfirmation({
-    hasUnsavedWork: isRecording || Boolean(video),
-    title: t('capture.video.discardTitle'),
-    onClose,
-  });
-  useCaptureCleanup(video?.uri);
 
   const [acceptVideo, isSaving] = useAsyncAction(async () => {
     await onAccept(video);
     onClose();
+  });
+
+  const { closeSheet, requestClose } = useCloseConfirmation({
+    hasUnsavedWork: isRecording || Boolean(video),
+    isSaving,
+    title: t('capture.video.discardTitle'),
+    onClose,
   });
 
   return (
@@ -76,9 +54,9 @@ const RecorderModal = ({ title, microphone, onAccept, onClose }) => {
         isPaused={Boolean(video)}
         review={
           video && (
-            <ReviewCover>
+            <ReviewOverlay>
               <VideoPlayback uri={video.uri} />
-            </ReviewCover>
+            </ReviewOverlay>
           )
         }
       >
@@ -86,7 +64,12 @@ const RecorderModal = ({ title, microphone, onAccept, onClose }) => {
           <RecordingCountdown startedAtMs={recorder.startedAtMs} />
         )}
         {!isRecording && !hasAudio && (
-          <MicrophoneDeniedNotice onOpenSettings={microphone.openSettings} />
+          <Column padding="lg">
+            <PermissionNotice
+              icon="microphone-off"
+              message={t('capture.video.microphoneDenied')}
+            />
+          </Column>
         )}
       </Viewfinder>
       {video ? (
@@ -114,14 +97,15 @@ const RecorderModal = ({ title, microphone, onAccept, onClose }) => {
 const VideoCamera = props => {
   const microphone = usePermission('microphone');
   const requestMicrophone = useEffectEvent(microphone.requestPermission);
+  const [hasRequested, setHasRequested] = useState(false);
 
   useEffect(() => {
-    requestMicrophone();
+    requestMicrophone().finally(() => setHasRequested(true));
   }, []);
 
   return (
-    microphone.status !== null && (
-      <RecorderModal microphone={microphone} {...props} />
+    hasRequested && (
+      <RecorderModal hasAudio={microphone.status === 'granted'} {...props} />
     )
   );
 };

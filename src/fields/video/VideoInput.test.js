@@ -60,3 +60,15 @@ test('keeps a video whose poster cannot be made', async () => {
 
   expect(getDraftValues(phone).tour).toHaveLength(1);
 });
+
+test('removes the file of a recording that is discarded before it ends', async () => {
+  const phone = await openForm(FIELDS);
+  await pressElement('Record');
+  await pressElement('Start recording');
+
+  await pressElement('Close');
+  await pressElement('Discard');
+  await settleApp(60000);
+
+  expect(phone.device.camera.removeCapture).toHaveBeenCalledTimes(1);
+});

@@ -8,10 +8,10 @@ import MediaThumbnail from '../../components/MediaThumbnail';
 import Tag from '../../components/Tag';
 import Touchable from '../../components/Touchable';
 import useMediaUri from '../../hooks/useMediaUri';
+import { formatDuration } from '../../i18n/formatDuration';
 import { makeStyles, useTheme } from '../../theme';
 import CaptureDetails from '../common/CaptureDetails';
 import MediaLoadNotice from '../common/MediaLoadNotice';
-import { formatDuration } from './formatDuration';
 import VideoPlayback from './VideoPlayback';
 
 const VideoViewer = ({ item }) => {

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import Text from '../../components/Text';
 import { MAX_VIDEO_SECONDS } from '../../domain/forms/fieldRules/media';
 import i18next from '../../i18n';
+import MediaDisplay from '../common/MediaDisplay';
 import VideoInput from './VideoInput';
 import VideoPreview from './VideoPreview';
 
@@ -16,7 +17,9 @@ const Badge = () => {
 };
 
 const Display = ({ field, value: [item] }) => (
-  <VideoPreview title={field.label} item={item} />
+  <MediaDisplay>
+    <VideoPreview title={field.label} item={item} />
+  </MediaDisplay>
 );
 
 export default {

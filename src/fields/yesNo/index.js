@@ -1,5 +1,6 @@
 import ChoiceButtons from '../../components/inputs/ChoiceButtons';
 import i18next from '../../i18n';
+import toggleAnswer from '../common/toggleAnswer';
 
 const formatValue = value =>
   value ? i18next.t('common.yes') : i18next.t('common.no');
@@ -10,9 +11,7 @@ const Input = ({ field, value, hasError, onChange }) => (
     options={[true, false].map(id => ({ id, label: formatValue(id) }))}
     value={value}
     hasError={hasError}
-    onChange={answer =>
-      onChange(answer === value && !field.required ? null : answer)
-    }
+    onChange={answer => onChange(toggleAnswer(field, value, answer))}
   />
 );
 

@@ -71,13 +71,11 @@ const InboxScreen = () => {
                 tone="warning"
                 icon="bell-off-outline"
                 message={t('notifications.permission.notice')}
-              >
-                <Button
-                  variant="link"
-                  label={t('notifications.permission.turnOn')}
-                  onPress={enableNotifications}
-                />
-              </Notice>
+                action={{
+                  label: t('notifications.permission.turnOn'),
+                  onPress: enableNotifications,
+                }}
+              />
             )
           }
           footer={

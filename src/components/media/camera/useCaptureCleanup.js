@@ -4,6 +4,9 @@ import { useDevice } from '../../../device/DeviceContext';
 // The system empties the temporary directory itself, so a file that stays does no harm.
 const ignoreRemovalError = () => {};
 
+export const discardCapture = (camera, uri) =>
+  camera.removeCapture(uri).catch(ignoreRemovalError);
+
 /** Removes the camera's temporary file at `uri`, if any, once its review is over. */
 const useCaptureCleanup = uri => {
   const { camera } = useDevice();
@@ -11,7 +14,7 @@ const useCaptureCleanup = uri => {
   useEffect(
     () => () => {
       if (uri) {
-        camera.removeCapture(uri).catch(ignoreRemovalError);
+        discardCapture(camera, uri);
       }
     },
     [camera, uri],

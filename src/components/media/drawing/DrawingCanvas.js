@@ -13,6 +13,7 @@ const DrawingCanvas = ({ ref, label, drawing, brush }) => {
     drawing.startStroke(brush, [x, y]);
   };
   const gesture = usePanGesture({
+    testID: 'drawing',
     disableReanimated: true,
     minDistance: 0,
     maxPointers: 1,

@@ -2,7 +2,7 @@
 
 const ARROW_HEAD_LENGTH = 22;
 const ARROW_HEAD_RADIANS = Math.PI / 6;
-const MIN_ARROW_LENGTH = 8;
+const MIN_LINE_LENGTH = 8;
 
 const buildPolyline = points => `M${points.join('L')}`;
 
@@ -48,7 +48,7 @@ export const buildStrokePath = ({ tool, points }) =>
 
 /** A tap is a dot with the pen, and nothing with the arrow. */
 export const isStrokeComplete = ({ tool, points }) =>
-  tool !== 'arrow' || measureArrow(points).length >= MIN_ARROW_LENGTH;
+  tool !== 'arrow' || measureArrow(points).length >= MIN_LINE_LENGTH;
 
 /** The smallest rectangle around `strokes`, which must not be empty. */
 export const getStrokeBounds = strokes => {
@@ -63,4 +63,9 @@ export const getStrokeBounds = strokes => {
     width: Math.max(...xValues) - x,
     height: Math.max(...yValues) - y,
   };
+};
+
+export const isDot = stroke => {
+  const { width, height } = getStrokeBounds([stroke]);
+  return Math.hypot(width, height) < MIN_LINE_LENGTH;
 };

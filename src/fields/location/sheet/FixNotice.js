@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import Button from '../../../components/Button';
 import Notice from '../../../components/Notice';
-import { useDevice } from '../../../device/DeviceContext';
+import PermissionNotice from '../../common/PermissionNotice';
 
 /** The most important reason, if any, why there is no good fix. */
 const FixNotice = ({ status, isMocked, isApproximate, hasPlaces }) => {
   const { t } = useTranslation();
-  const { permissions } = useDevice();
 
   if (status === 'serviceDisabled') {
     return (
@@ -21,15 +19,7 @@ const FixNotice = ({ status, isMocked, isApproximate, hasPlaces }) => {
     return <Notice tone="error" message={t('location.mocked')} />;
   }
   if (isApproximate && status !== 'accurate') {
-    return (
-      <Notice tone="warning" message={t('location.approximate')}>
-        <Button
-          variant="link"
-          label={t('common.openSettings')}
-          onPress={permissions.openSettings}
-        />
-      </Notice>
-    );
+    return <PermissionNotice message={t('location.approximate')} />;
   }
   if (status === 'noFix') {
     return (

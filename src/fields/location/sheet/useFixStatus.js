@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import useIsInForeground from '../../../hooks/useIsInForeground';
 import usePositionWatch from '../../../hooks/usePositionWatch';
 
 export const FIX_TIMEOUT_MS = 15000;
@@ -9,15 +10,17 @@ export const FIX_TIMEOUT_MS = 15000;
  */
 const useFixStatus = ({ targetAccuracyMeters, isApproximate }) => {
   const { position, isServiceDisabled, restartWatch } = usePositionWatch(true);
+  const isInForeground = useIsInForeground();
   const [hasTimedOut, setHasTimedOut] = useState(false);
 
+  // The watch restarts after the background or a disabled service, and so does its timeout.
   useEffect(() => {
     const timeout = setTimeout(() => setHasTimedOut(true), FIX_TIMEOUT_MS);
     return () => {
       clearTimeout(timeout);
       setHasTimedOut(false);
     };
-  }, [isServiceDisabled]);
+  }, [isInForeground, isServiceDisabled]);
 
   const getStatus = () => {
     if (isServiceDisabled) {

@@ -26,7 +26,7 @@ const buildFitTransform = strokes => {
 };
 
 /** The area to sign on. `exportRef` receives a cropped copy of the signature, hidden behind it. */
-const SignaturePaper = ({ drawing, exportRef }) => {
+const SignatureCanvas = ({ drawing, exportRef }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const { strokes, isEmpty } = drawing;
@@ -86,4 +86,4 @@ const useStyles = makeStyles(({ colors, radii, spacing }) => ({
   guideText: { color: SIGNATURE_COLORS.guide },
 }));
 
-export default SignaturePaper;
+export default SignatureCanvas;

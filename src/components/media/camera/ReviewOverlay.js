@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../../theme';
 
 /** Hides the live picture behind what was just captured. */
-const ReviewCover = ({ children }) => (
+const ReviewOverlay = ({ children }) => (
   <View
     style={[
       StyleSheet.absoluteFill,
@@ -13,4 +13,4 @@ const ReviewCover = ({ children }) => (
   </View>
 );
 
-export default ReviewCover;
+export default ReviewOverlay;
