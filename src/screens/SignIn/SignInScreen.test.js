@@ -24,6 +24,18 @@ test('opens Home after a pasted code', async () => {
   expect(screen.getByText(/^Good \w+, Ana$/)).toBeOnTheScreen();
 });
 
+test('opens Home when the code is pasted after a wrong one', async () => {
+  const code = await requestCode('ana@example.com');
+  const wrongCode = code === '000000' ? '111111' : '000000';
+  await enterText('6-digit code', wrongCode);
+  await settleApp();
+
+  await enterText('6-digit code', wrongCode + code);
+  await settleApp();
+
+  expect(screen.getByText(/^Good \w+, Ana$/)).toBeOnTheScreen();
+});
+
 test('explains an address without @', async () => {
   await requestCode('ana.example.com');
 

@@ -20,6 +20,15 @@ const styles = StyleSheet.create({
   },
 });
 
+/** Digits that do not fit after `previousCode` replace it, so a new code can be typed or pasted over a wrong one. */
+const parseCode = (text, previousCode) => {
+  const digits = normalizeDigits(text).replace(/\D/g, '');
+  const isOverflow =
+    digits.length > CODE_LENGTH && digits.startsWith(previousCode);
+  const start = isOverflow ? previousCode.length : 0;
+  return digits.slice(start, start + CODE_LENGTH);
+};
+
 /** One invisible input over six boxes, so that paste and one-time-code autofill work. */
 const CodeInput = ({ value, hasError, onChange }) => {
   const { t } = useTranslation();
@@ -46,11 +55,7 @@ const CodeInput = ({ value, hasError, onChange }) => {
       <TextInput
         aria-label={t('signIn.codeLabel')}
         value={value}
-        onChangeText={text =>
-          onChange(
-            normalizeDigits(text).replace(/\D/g, '').slice(0, CODE_LENGTH),
-          )
-        }
+        onChangeText={text => onChange(parseCode(text, value))}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         autoFocus

@@ -5,10 +5,9 @@ import Button from '../../../components/Button';
 import InputError from '../../../components/inputs/InputError';
 import { Column, Row } from '../../../components/Layout';
 import Text from '../../../components/Text';
-import useAsyncAction from '../../../hooks/useAsyncAction';
 import useHardwareBack from '../../../hooks/useHardwareBack';
-import { getErrorMessage } from '../../../i18n/errorMessages';
 import { signInWithCode } from '../../../sync/session';
+import useSignInAction from '../hooks/useSignInAction';
 import CodeInput, { CODE_LENGTH } from './CodeInput';
 import PasskeyButton from './PasskeyButton';
 import ResendButton from './ResendButton';
@@ -21,27 +20,23 @@ const CodeStep = ({ email, onChangeEmail, onLicenceExpired }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const [code, setCode] = useState('');
-  const [errorMessage, setErrorMessage] = useState(null);
+  const { signIn, isSigningIn, errorMessage, setErrorMessage } =
+    useSignInAction(
+      enteredCode => dispatch(signInWithCode({ email, code: enteredCode })),
+      onLicenceExpired,
+    );
   useHardwareBack(onChangeEmail);
 
-  const handleError = error =>
-    error.code === 'licence_expired'
-      ? onLicenceExpired()
-      : setErrorMessage(getErrorMessage(error.code));
-
-  const [verifyCode, isVerifying] = useAsyncAction(
-    enteredCode =>
-      enteredCode.length === CODE_LENGTH
-        ? dispatch(signInWithCode({ email, code: enteredCode }))
-        : setErrorMessage(t('signIn.codeIncomplete')),
-    { onError: handleError },
-  );
+  const submitCode = () =>
+    code.length === CODE_LENGTH
+      ? signIn(code)
+      : setErrorMessage(t('signIn.codeIncomplete'));
 
   const changeCode = nextCode => {
     setCode(nextCode);
     setErrorMessage(null);
     if (nextCode.length === CODE_LENGTH && nextCode !== code) {
-      verifyCode(nextCode);
+      signIn(nextCode);
     }
   };
 
@@ -63,8 +58,8 @@ const CodeStep = ({ email, onChangeEmail, onLicenceExpired }) => {
       </Column>
       <Button
         label={t('signIn.submit')}
-        isBusy={isVerifying}
-        onPress={() => verifyCode(code)}
+        isBusy={isSigningIn}
+        onPress={submitCode}
       />
       <PasskeyButton email={email} onLicenceExpired={onLicenceExpired} />
       <Row wrap justify="space-between">

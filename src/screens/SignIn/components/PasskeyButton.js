@@ -1,30 +1,18 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import Button from '../../../components/Button';
 import Notice from '../../../components/Notice';
 import { useDevice } from '../../../device/DeviceContext';
-import useAsyncAction from '../../../hooks/useAsyncAction';
-import { getErrorMessage } from '../../../i18n/errorMessages';
 import { signInWithPasskey } from '../../../sync/passkeySignIn';
+import useSignInAction from '../hooks/useSignInAction';
 
 const PasskeyButton = ({ email, onLicenceExpired }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { passkeys } = useDevice();
-  const [errorMessage, setErrorMessage] = useState(null);
-
-  const handleError = error =>
-    error.code === 'licence_expired'
-      ? onLicenceExpired()
-      : setErrorMessage(getErrorMessage(error.code));
-
-  const [signIn, isSigningIn] = useAsyncAction(
-    () => {
-      setErrorMessage(null);
-      return dispatch(signInWithPasskey(email));
-    },
-    { onError: handleError },
+  const { signIn, isSigningIn, errorMessage } = useSignInAction(
+    () => dispatch(signInWithPasskey(email)),
+    onLicenceExpired,
   );
 
   if (!passkeys.isSupported()) {

@@ -1,4 +1,3 @@
-import moment from 'moment';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
@@ -7,6 +6,7 @@ import Text from '../../../components/Text';
 import { showToast } from '../../../components/Toast';
 import useAsyncAction from '../../../hooks/useAsyncAction';
 import useNow from '../../../hooks/useNow';
+import { formatDuration } from '../../../i18n/formatDuration';
 import { requestSignInCode } from '../../../sync/session';
 
 const RESEND_DELAY_MS = 30000;
@@ -27,7 +27,7 @@ const ResendButton = ({ email, onSent }) => {
   if (remainingMs > 0) {
     return (
       <Text color="textMuted">
-        {t('signIn.resendIn', { time: moment.utc(remainingMs).format('m:ss') })}
+        {t('signIn.resendIn', { time: formatDuration(remainingMs / 1000) })}
       </Text>
     );
   }
