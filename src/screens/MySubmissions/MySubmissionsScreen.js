@@ -17,7 +17,7 @@ import StatusList from './components/StatusList';
 
 /**
  * Route params: `tab`, and `trackedId` for a record that was just submitted.
- * The active tab follows that record's status until the user picks a tab.
+ * The active tab follows that record's status, and offers the next task, until the user picks a tab.
  */
 const MySubmissionsScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
@@ -56,7 +56,11 @@ const MySubmissionsScreen = ({ navigation, route }) => {
           navigation.setParams({ tab: key, trackedId: undefined })
         }
         renderTab={status => (
-          <StatusList status={status} onRefresh={startSync} />
+          <StatusList
+            status={status}
+            trackedId={status === trackedStatus ? trackedId : null}
+            onRefresh={startSync}
+          />
         )}
       />
       {canFillForms && (

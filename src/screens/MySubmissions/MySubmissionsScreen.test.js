@@ -1,15 +1,39 @@
 import { screen } from '@testing-library/react-native';
+import { buildErrorResponse } from '../../../dev/fakeApi/responses';
 import {
   captureMedia,
   createMediaPhone,
 } from '../../../dev/testing/mediaRecords';
-import { pressElement, renderApp } from '../../../dev/testing/renderApp';
+import {
+  enterText,
+  pressElement,
+  renderApp,
+} from '../../../dev/testing/renderApp';
+import { addTask } from '../../../dev/testing/taskBuilders';
+import TestPhone from '../../../dev/testing/TestPhone';
 import { MEBIBYTE } from '../../domain/media';
 import { savePreferences } from '../../store/preferencesSlice';
+import { selectQueuedRecords } from '../../store/queueSlice';
 
 const openQueuedTab = async phone => {
   await renderApp(phone);
   await pressElement(/waiting to sync/);
+};
+
+const openFailedTab = async rejection => {
+  const phone = await TestPhone.createSignedIn();
+  const id = await phone.saveDraft();
+  phone.api.data.rejectionsById.set(id, rejection);
+  await phone.submitDraft({ id });
+  phone.api.data.rejectionsById.clear();
+  await renderApp(phone);
+  await pressElement(/^1 item wasn’t sent/);
+};
+
+const submitNextTask = async store => {
+  await pressElement('Start');
+  await enterText('Store', store);
+  await pressElement('Submit');
 };
 
 test('shows the thumbnails and the size of a waiting record', async () => {
@@ -49,4 +73,39 @@ test('says that a video is waiting for Wi-Fi', async () => {
   await openQueuedTab(phone);
 
   expect(screen.getByText(/^Waiting for Wi-Fi/)).toBeOnTheScreen();
+});
+
+test('starts the next task of the day directly after a submission', async () => {
+  const phone = await TestPhone.create();
+  const { templateId } = phone.version;
+  addTask(phone, { templateId });
+  const secondTask = addTask(phone, { templateId });
+  await phone.signIn(phone.user);
+  await phone.setOnline(false);
+  await renderApp(phone);
+  await submitNextTask('Quayside Market');
+
+  await submitNextTask('Station Road');
+
+  expect(phone.selectState(selectQueuedRecords)).toContainEqual(
+    expect.objectContaining({ title: 'Station Road', taskId: secondTask.id }),
+  );
+});
+
+test('opens the form to correct an answer that the server refused', async () => {
+  await openFailedTab(
+    buildErrorResponse(422, 'invalid_answers', { store: 'too_long' }),
+  );
+
+  await pressElement('Correct');
+
+  expect(screen.getByDisplayValue('Quayside Market')).toBeOnTheScreen();
+});
+
+test('retries a record that was refused for no particular answer', async () => {
+  await openFailedTab(buildErrorResponse(422, 'invalid_request'));
+
+  await pressElement('Retry');
+
+  expect(screen.getByText('Nothing has failed')).toBeOnTheScreen();
 });

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import Button from '../../../components/Button';
@@ -7,15 +8,39 @@ import { getFailureMessage } from '../../../components/submissions/failureMessag
 import SubmissionRow from '../../../components/submissions/SubmissionRow';
 import Text from '../../../components/Text';
 import useAsyncAction from '../../../hooks/useAsyncAction';
+import { ROUTES } from '../../../navigation/routes';
 import { selectMediaReferences } from '../../../store/selectors/media';
+import { reopenRecord } from '../../../sync/submissionChanges';
 import { retryRecord } from '../../../sync/synchronize';
 import { makeStyles } from '../../../theme';
+
+/** Correct if the server refused particular answers, which a retry would send again. Otherwise Retry. */
+const RecoveryButton = ({ record }) => {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const { id, failureKind, fieldErrors } = record;
+  const isCorrectable =
+    failureKind === 'rejected' && Object.keys(fieldErrors).length > 0;
+
+  const [retrySending] = useAsyncAction(() => dispatch(retryRecord(id)));
+  const [correctAnswers] = useAsyncAction(async () => {
+    await dispatch(reopenRecord(id));
+    navigation.navigate(ROUTES.formFill, { draftId: id });
+  });
+
+  return (
+    <Button
+      variant="link"
+      label={t(isCorrectable ? 'submission.correct' : 'submission.retry')}
+      onPress={isCorrectable ? correctAnswers : retrySending}
+    />
+  );
+};
 
 const FailedCard = ({ record }) => {
   const { t } = useTranslation();
   const styles = useStyles();
-  const dispatch = useDispatch();
-  const [retrySending] = useAsyncAction(() => dispatch(retryRecord(record.id)));
   const label = useSelector(
     state =>
       selectMediaReferences(state, record).find(
@@ -35,11 +60,7 @@ const FailedCard = ({ record }) => {
               : message}
           </Text>
         </Column>
-        <Button
-          variant="link"
-          label={t('submission.retry')}
-          onPress={retrySending}
-        />
+        <RecoveryButton record={record} />
       </Row>
     </DividedCard>
   );

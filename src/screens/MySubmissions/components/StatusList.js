@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import Card from '../../../components/Card';
-import Notice from '../../../components/Notice';
 import List from '../../../components/screen/List';
 import CachedContent from '../../../components/states/CachedContent';
 import EmptyState from '../../../components/states/EmptyState';
@@ -10,13 +9,12 @@ import {
   selectDrafts,
   selectFailedRecords,
   selectQueuedRecords,
-  selectUnreadableCount,
 } from '../../../store/queueSlice';
 import { selectSyncedSubmissions } from '../../../store/selectors/submissions';
 import DraftCard from './DraftCard';
 import FailedCard from './FailedCard';
+import ListHeader from './ListHeader';
 import QueuedCard from './QueuedCard';
-import QueueSummary from './QueueSummary';
 
 const SyncedCard = ({ record }) => (
   <Card>
@@ -47,33 +45,23 @@ const STATUSES = {
   },
 };
 
-const StatusList = ({ status, onRefresh }) => {
+const StatusList = ({ status, trackedId, onRefresh }) => {
   const { t } = useTranslation();
   const { selectItems, ItemCard, emptyIcon } = STATUSES[status];
   const items = useSelector(selectItems);
-  const unreadableCount = useSelector(selectUnreadableCount);
-
-  const renderHeader = () => {
-    if (status === 'queued') {
-      return (
-        items.length > 0 && <QueueSummary records={items} onSync={onRefresh} />
-      );
-    }
-    return (
-      unreadableCount > 0 && (
-        <Notice
-          tone="warning"
-          message={t('mySubmissions.unreadable', { count: unreadableCount })}
-        />
-      )
-    );
-  };
 
   const list = (
     <List
       items={items}
       renderItem={record => <ItemCard record={record} />}
-      header={renderHeader()}
+      ListHeaderComponent={
+        <ListHeader
+          status={status}
+          records={items}
+          trackedId={trackedId}
+          onSync={onRefresh}
+        />
+      }
       empty={
         <EmptyState
           icon={emptyIcon}
