@@ -1,6 +1,7 @@
 import { requestApi } from '../support/api';
 import { downloadMedia } from '../support/media';
 import { PHOTO_FORM_FIELDS, submitPhotoRecord } from '../support/photoRecords';
+import { createDemoSession } from './demoOrganisations';
 import { test } from './fixtures';
 
 const PHOTO_COUNTS = {
@@ -10,10 +11,7 @@ const PHOTO_COUNTS = {
 };
 
 const downloadDemoPhotos = async brand => {
-  const { email } = (await requestApi('GET', '/dev/logins')).find(
-    login => login.brand === brand && login.groupName === 'Admins',
-  );
-  const session = await requestApi('POST', `/dev/sessions?email=${email}`);
+  const session = await createDemoSession(brand, 'Admins');
   const { items } = await requestApi('GET', '/submissions', session);
   return Promise.all(
     items
@@ -24,7 +22,7 @@ const downloadDemoPhotos = async brand => {
 };
 
 /** The first record gets a wrong checksum, the second a dropped connection, and the third stalls. */
-const disturbUploads = async page => {
+const injectUploadFaults = async page => {
   let mediaIds = null;
   await page.route('**/media', route => {
     const { items } = route.request().postDataJSON();
@@ -67,7 +65,7 @@ test('media in the queue and in storage', async ({
   const submissions = await home.openMySubmissions('Queued');
   await captureScreen('media-queue-offline');
 
-  await disturbUploads(phone.page);
+  await injectUploadFaults(phone.page);
   await phone.goOnline();
   await submissions.getText('Photo 4 of 5').waitFor();
   await captureScreen('media-queue-sending');

@@ -18,6 +18,7 @@ const CONTENT_COLORS = {
 const Button = ({
   label,
   variant = 'primary',
+  color = CONTENT_COLORS[variant],
   icon,
   trailingIcon,
   isBusy = false,
@@ -27,7 +28,6 @@ const Button = ({
 }) => {
   const styles = useStyles();
   const { colors } = useTheme();
-  const color = CONTENT_COLORS[variant];
 
   return (
     <Touchable

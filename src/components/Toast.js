@@ -41,11 +41,22 @@ const ToastBody = ({ message, tone, action }) => {
   return (
     <Row gap="md" role="status" style={styles.toast}>
       <IconBadge icon={ICONS[tone]} tone={tone} size={32} />
-      <Text variant="label" maxFontSizeMultiplier={1.5} style={styles.message}>
+      <Text
+        variant="label"
+        color="onInverseSurface"
+        maxFontSizeMultiplier={1.5}
+        style={styles.message}
+      >
         {message}
       </Text>
       {action && (
-        <Button variant="link" label={action.label} onPress={runAction} />
+        <Button
+          variant="link"
+          color="onInverseSurface"
+          label={action.label}
+          onPress={runAction}
+          style={styles.action}
+        />
       )}
     </Row>
   );
@@ -72,18 +83,20 @@ export const ToastHost = () => {
 };
 
 const useStyles = makeStyles(
-  ({ colors, floatingShadow, mode, radii, sizes, spacing }) => ({
+  ({ colors, floatingShadow, radii, sizes, spacing }) => ({
     toast: {
       alignSelf: 'stretch',
       minHeight: sizes.header,
       marginHorizontal: spacing.lg,
       paddingHorizontal: spacing.md,
-      borderWidth: 1,
-      // A shadow does not separate the toast from the dark cards under it.
-      borderColor: mode === 'dark' ? colors.inputBorder : colors.border,
       borderRadius: radii.card,
-      backgroundColor: colors.surface,
+      backgroundColor: colors.inverseSurface,
       boxShadow: floatingShadow,
+    },
+    action: {
+      paddingStart: spacing.md,
+      borderStartWidth: 1,
+      borderColor: colors.inputBorder,
     },
     message: { flex: 1, paddingVertical: spacing.md },
   }),

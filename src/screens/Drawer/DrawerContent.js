@@ -35,16 +35,18 @@ const DrawerContent = ({ navigation }) => {
     { route: ROUTES.settings, icon: 'tune', label: t('settings.title') },
   ];
 
+  const openRoute = route => {
+    navigation.closeDrawer();
+    navigation.navigate(route);
+  };
+
   const renderItem = ({ route, icon, label, count }) => (
     <DrawerItem
       key={route}
       icon={icon}
       label={label}
       count={count}
-      onPress={() => {
-        navigation.closeDrawer();
-        navigation.navigate(route);
-      }}
+      onPress={() => openRoute(route)}
     />
   );
 
@@ -81,7 +83,7 @@ const DrawerContent = ({ navigation }) => {
         <Column padding="sm">{fixedItems.map(renderItem)}</Column>
       </ScrollView>
       <Divider />
-      <DrawerUser />
+      <DrawerUser onPress={() => openRoute(ROUTES.profile)} />
     </View>
   );
 };

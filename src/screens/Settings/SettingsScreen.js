@@ -13,8 +13,8 @@ import { formatDate } from '../../i18n/format';
 import { selectOrganisation } from '../../store/sessionSlice';
 import AppearanceSection from './components/AppearanceSection';
 import NotificationSection from './components/NotificationSection';
-import PasskeySection from './components/PasskeySection';
 import ProfileSection from './components/ProfileSection';
+import SecuritySection from './components/SecuritySection';
 import StorageSection from './components/StorageSection';
 import SyncSection from './components/SyncSection';
 
@@ -32,7 +32,7 @@ const SettingsScreen = () => {
         <StorageSection />
         <AppearanceSection />
         <NotificationSection />
-        <PasskeySection />
+        <SecuritySection />
         <Card>
           <ListRow
             icon="logout"

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import DividedCard from '../../../components/DividedCard';
 import ListRow from '../../../components/ListRow';
+import FailedCountRow from '../../../components/submissions/FailedCountRow';
 import useSyncSummary from '../../../hooks/useSyncSummary';
 import { ROUTES } from '../../../navigation/routes';
 import {
@@ -11,27 +11,18 @@ import {
 } from '../../../store/queueSlice';
 
 const SyncCard = () => {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const summary = useSyncSummary();
   const queuedCount = useSelector(selectQueuedCount);
   const failedCount = useSelector(selectFailedCount);
-  const openTab = tab => navigation.navigate(ROUTES.mySubmissions, { tab });
+  const tab = queuedCount > 0 ? 'queued' : 'synced';
 
   return (
     <DividedCard>
-      {failedCount > 0 && (
-        <ListRow
-          icon="alert-circle-outline"
-          tone="error"
-          title={t('sync.failedCount', { count: failedCount })}
-          subtitle={t('sync.failedHint')}
-          onPress={() => openTab('failed')}
-        />
-      )}
+      {failedCount > 0 && <FailedCountRow count={failedCount} />}
       <ListRow
         {...summary}
-        onPress={() => openTab(queuedCount > 0 ? 'queued' : 'synced')}
+        onPress={() => navigation.navigate(ROUTES.mySubmissions, { tab })}
       />
     </DividedCard>
   );

@@ -5,7 +5,7 @@ import ListRow from '../../../components/ListRow';
 import SectionHeading from '../../../components/SectionHeading';
 import { ROUTES } from '../../../navigation/routes';
 
-const PasskeySection = () => {
+const SecuritySection = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -30,4 +30,4 @@ const PasskeySection = () => {
   );
 };
 
-export default PasskeySection;
+export default SecuritySection;
