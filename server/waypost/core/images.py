@@ -39,11 +39,15 @@ def open_image(source: IO[bytes]) -> Image.Image:
 def decode_image(source: IO[bytes], *, max_dimension: int) -> Image.Image:
     """Return an upright RGB or RGBA image without metadata, at most `max_dimension` a side."""
     image = open_image(source)
+    # Image.thumbnail can round the short side of a very thin image to 0.
+    scale = min(max_dimension / max(image.size), 1)
+    size = (max(round(image.width * scale), 1), max(round(image.height * scale), 1))
+
     with translate_decoder_errors():
         # A JPEG is decoded at a reduced scale, which is several times faster.
-        image.draft("RGB", (max_dimension, max_dimension))
+        image.draft("RGB", size)
         image = image.convert("RGBA" if image.has_transparency_data else "RGB")
-        image.thumbnail((max_dimension, max_dimension), Image.Resampling.LANCZOS)
+        image = image.resize(size, Image.Resampling.LANCZOS, reducing_gap=2)
         ImageOps.exif_transpose(image, in_place=True)
     image.info.clear()
     return image
