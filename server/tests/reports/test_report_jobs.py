@@ -189,6 +189,7 @@ async def test_hides_a_report_from_everyone_but_its_requester(tenant, other_tena
     [
         ("MAX_DOCUMENT_SUBMISSIONS", "report_too_many_submissions"),
         ("MAX_DOCUMENT_MEDIA", "report_too_many_media"),
+        ("MAX_DOCUMENT_ANSWER_BYTES", "report_too_much_text"),
     ],
 )
 async def test_refuses_a_large_document_and_points_to_xlsx(

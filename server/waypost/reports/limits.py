@@ -2,7 +2,7 @@
 
 from typing import NamedTuple
 
-from sqlalchemy import func, select
+from sqlalchemy import Text, cast, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypost.core.errors import ApiError
@@ -12,14 +12,16 @@ from waypost.submissions.filters import SubmissionFilters
 from waypost.submissions.visibility import submissions
 from waypost.users.rights import Principal
 
-# The app's texts for the two error codes quote these limits.
+# The app's texts for the error codes quote these limits.
 MAX_DOCUMENT_SUBMISSIONS = 2000
 MAX_DOCUMENT_MEDIA = 3000
+MAX_DOCUMENT_ANSWER_BYTES = 10_000_000
 
 
 class DocumentSize(NamedTuple):
     submission_count: int
     media_count: int
+    answer_bytes: int
 
 
 def build_job_filters(job: ReportJob) -> SubmissionFilters:
@@ -33,12 +35,15 @@ async def measure_document(
 ) -> DocumentSize:
     """Counts no further than the first submission above the limit."""
     rows = (
-        select(func.cardinality(submissions.c.media_ids).label("media_count"))
+        select(
+            func.cardinality(submissions.c.media_ids).label("media_count"),
+            func.octet_length(cast(submissions.c.answers, Text)).label("answer_bytes"),
+        )
         .where(*build_report_conditions(principal, filters))
         .limit(MAX_DOCUMENT_SUBMISSIONS + 1)
         .subquery()
     )
-    statement = select(func.count(), func.coalesce(func.sum(rows.c.media_count), 0))
+    statement = select(func.count(), *(func.coalesce(func.sum(column), 0) for column in rows.c))
     return DocumentSize(*(await session.execute(statement)).one())
 
 
@@ -56,3 +61,6 @@ async def require_renderable_size(
     if size.media_count > MAX_DOCUMENT_MEDIA:
         message = f"format={job.format} holds at most {MAX_DOCUMENT_MEDIA} media files"
         raise ApiError(422, "report_too_many_media", f"{message}; {advice}")
+    if size.answer_bytes > MAX_DOCUMENT_ANSWER_BYTES:
+        message = f"format={job.format} holds at most {MAX_DOCUMENT_ANSWER_BYTES} bytes of answers"
+        raise ApiError(422, "report_too_much_text", f"{message}; {advice}")

@@ -53,7 +53,6 @@ async def render_report(
     principal, filters = request.principal, request.filters
     async with session_factory() as session:
         branding = await load_branding(session, file_store=file_store, org_id=principal.org_id)
-        size = await measure_document(session, principal=principal, filters=filters)
         template = await load_published_template(
             session, org_id=principal.org_id, template_id=request.template_id
         )
@@ -82,6 +81,8 @@ async def render_report(
         )
         return result
 
+    async with session_factory() as session:
+        size = await measure_document(session, principal=principal, filters=filters)
     submissions = [submission async for batch in read_batches() for submission in batch]
     time_zone = ZoneInfo(principal.time_zone)
     loader = PictureLoader(file_store, principal.org_id, time_zone, size.media_count)
