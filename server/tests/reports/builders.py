@@ -89,3 +89,9 @@ def read_docx_text(content):
 
 
 TEXT_READERS = {"pdf": read_pdf_text, "docx": read_docx_text}
+
+
+async def generate_text(tenant, template, file_format, **attributes):
+    """Return the text of a new document, with its whitespace collapsed."""
+    content = await generate_file(tenant, template, file_format, **attributes)
+    return " ".join(TEXT_READERS[file_format](content).split())

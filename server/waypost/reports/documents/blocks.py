@@ -14,7 +14,10 @@ class Heading:
 
 @dataclass(frozen=True)
 class Subheading:
+    """`details` is a short text at the right margin."""
+
     text: str
+    details: str = ""
 
 
 @dataclass(frozen=True)
@@ -24,9 +27,12 @@ class Note:
 
 @dataclass(frozen=True)
 class SubmissionHeading:
+    """`running_title` identifies the submission on the pages onto which it continues."""
+
     title: str
     subtitle: str
     score: str
+    running_title: str
 
 
 class Figure(NamedTuple):
@@ -39,12 +45,19 @@ class FigureRow:
     figures: Sequence[Figure]
 
 
+class Cell(NamedTuple):
+    """With `highlight_color`, the text has that colour on a tint of it."""
+
+    text: str
+    highlight_color: str | None = None
+
+
 @dataclass(frozen=True)
 class TextTable:
     """`widths` are fractions of the page. Without `header`, the first column holds labels."""
 
     widths: Sequence[float]
-    rows: Sequence[Sequence[str]]
+    rows: Sequence[Sequence[Cell]]
     header: Sequence[str] = ()
     right_aligned_indexes: Sequence[int] = ()
 
@@ -53,6 +66,7 @@ class Bar(NamedTuple):
     label: str
     fraction: float
     value: str
+    color: str | None
 
 
 @dataclass(frozen=True)
@@ -76,6 +90,7 @@ class PictureRow:
 
     label: str
     pictures: Sequence[Picture]
+    is_last: bool
 
 
 Block = (

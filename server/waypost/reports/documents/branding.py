@@ -16,6 +16,11 @@ from waypost.organisations.models import Organisation
 TEXT_COLOR = "#141A24"
 MUTED_COLOR = "#586274"
 BORDER_COLOR = "#E0E3EB"
+SUCCESS_COLOR = "#14703A"
+WARNING_COLOR = "#8A5A00"
+ERROR_COLOR = "#C22B1D"
+# A fill whose channels all exceed this is invisible on white paper.
+MAX_VISIBLE_CHANNEL = 235
 
 PAGE_WIDTH = 595.3
 PAGE_HEIGHT = 841.9
@@ -23,6 +28,8 @@ MARGIN = 46
 CONTENT_WIDTH = PAGE_WIDTH - 2 * MARGIN
 CELL_PADDING = 6
 ANSWER_WIDTHS = (0.32, 0.68)
+CHECKLIST_WIDTHS = (0.68, 0.32)
+BAND_WIDTHS = (0.8, 0.2)
 BAR_WIDTHS = (0.32, 0.5, 0.18)
 PICTURES_PER_ROW = 2
 PICTURE_CELL_WIDTH = CONTENT_WIDTH * ANSWER_WIDTHS[1] / PICTURES_PER_ROW
@@ -34,6 +41,10 @@ def mix_colors(color: str, other_color: str, other_fraction: float) -> str:
     return "#" + "".join(
         f"{round(value + (other - value) * other_fraction):02X}" for value, other in channels
     )
+
+
+def get_tint(color: str) -> str:
+    return mix_colors(color, WHITE, 0.9)
 
 
 def fit_image(content: bytes, bounds: tuple[float, float]) -> tuple[float, float]:
@@ -51,8 +62,13 @@ class Branding:
     secondary_color: str
 
     @cached_property
-    def on_primary_color(self) -> str:
-        return get_text_color_on(self.primary_color)
+    def fill_color(self) -> str:
+        is_visible = min(ImageColor.getrgb(self.primary_color)) <= MAX_VISIBLE_CHANNEL
+        return self.primary_color if is_visible else BORDER_COLOR
+
+    @cached_property
+    def on_fill_color(self) -> str:
+        return get_text_color_on(self.fill_color)
 
     @cached_property
     def accent_color(self) -> str:
@@ -64,7 +80,7 @@ class Branding:
 
     @cached_property
     def tint_color(self) -> str:
-        return mix_colors(self.accent_color, WHITE, 0.92)
+        return get_tint(self.accent_color)
 
 
 async def load_branding(session: AsyncSession, *, file_store: FileStore, org_id: UUID) -> Branding:

@@ -5,14 +5,11 @@ from typing import Any
 from zoneinfo import ZoneInfo
 
 from waypost.core.clock import get_now
-from waypost.reports.documents.answers import (
-    iterate_answer_blocks,
-    list_form_sections,
-    list_layout_sections,
-)
+from waypost.reports.documents.answers import iterate_answer_blocks
 from waypost.reports.documents.blocks import Block, Note, SubmissionHeading
-from waypost.reports.documents.formatting import format_score, format_timestamp
+from waypost.reports.documents.formatting import format_score, format_timestamp, join_details
 from waypost.reports.documents.pictures import PictureLoader
+from waypost.reports.documents.sections import list_form_sections, list_layout_sections
 from waypost.reports.documents.summary import iterate_summary_blocks
 from waypost.reports.source import PublishedTemplate, ReportSubmission
 from waypost.reports.tables.columns import AUTHOR, SCORE, TITLE, Column, select_columns
@@ -61,11 +58,12 @@ def iterate_report_blocks(
 
     yield from iterate_summary_blocks(template, columns, submissions)
     for number, submission in enumerate(submissions, start=1):
-        details = [submission.author_name, format_timestamp(submission.created_at)]
+        title = f"{number}. {submission.title}"
         yield SubmissionHeading(
-            title=f"{number}. {submission.title}",
-            subtitle=" · ".join(filter(None, details)),
+            title=title,
+            subtitle=join_details(format_timestamp(submission.created_at), submission.author_name),
             score=format_score(submission.score),
+            running_title=title,
         )
         sections = sections_by_version[submission.template_version]
         yield from iterate_answer_blocks(sections, submission.values, loader)
@@ -74,10 +72,12 @@ def iterate_report_blocks(
 def iterate_submission_blocks(
     submission: SubmissionRead, version: ParsedVersion, loader: PictureLoader
 ) -> Iterator[Block]:
+    created_at = format_timestamp(submission.created_at.astimezone(loader.time_zone))
     yield SubmissionHeading(
         title=f"Filled in by {submission.author_name}",
-        subtitle=format_timestamp(submission.created_at.astimezone(loader.time_zone)),
+        subtitle=created_at,
         score=format_score(submission.score),
+        running_title=join_details(created_at, submission.title),
     )
     if submission.deleted_at:
         deleted_at = format_timestamp(submission.deleted_at.astimezone(loader.time_zone))
@@ -86,3 +86,6 @@ def iterate_submission_blocks(
     yield from iterate_answer_blocks(list_form_sections(version.layout), submission.values, loader)
     if submission.withheld_field_ids:
         yield Note("Personal details are left out of this copy.")
+    if submission.erased_at:
+        erased_at = format_timestamp(submission.erased_at.astimezone(loader.time_zone))
+        yield Note(f"Personal details were erased on {erased_at}.")

@@ -1,6 +1,7 @@
 """Resolves the direction of text with the Unicode bidirectional algorithm."""
 
 import unicodedata
+from functools import lru_cache
 from itertools import groupby
 from typing import NamedTuple
 
@@ -32,6 +33,7 @@ def substitute_character(character: str) -> str:
     return " " if bidi_class in {"", "B", "S"} else character
 
 
+@lru_cache(maxsize=2000)
 def split_by_direction(line: str, *, base_level: int) -> list[DirectionRun]:
     """Return the runs of `line` in logical order. `base_level` is 1 for right to left."""
     if not line or (line.isascii() and base_level == 0):

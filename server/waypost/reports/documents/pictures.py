@@ -14,13 +14,13 @@ from waypost.media.models import Media
 from waypost.media.thumbnails import THUMBNAIL_DIMENSION, read_file
 from waypost.reports.documents.blocks import Picture
 from waypost.reports.documents.branding import CELL_PADDING, PICTURE_CELL_WIDTH, fit_image
-from waypost.reports.documents.formatting import format_timestamp
+from waypost.reports.documents.formatting import describe_source, format_timestamp, join_details
 
 # A document with more media uses thumbnails, which print at over 200 dpi in PICTURE_BOUNDS.
 MAX_DETAILED_MEDIA_COUNT = 60
 DETAILED_DIMENSION = 1200
 PICTURE_WIDTH = PICTURE_CELL_WIDTH - 2 * CELL_PADDING
-PICTURE_BOUNDS = {"photo": (PICTURE_WIDTH, 165), "signature": (PICTURE_WIDTH, 64)}
+PICTURE_BOUNDS = {"photo": (PICTURE_WIDTH, 165), "signature": (PICTURE_WIDTH, 52)}
 
 
 @dataclass(frozen=True)
@@ -50,11 +50,7 @@ class PictureLoader:
                 details.append(format_timestamp(captured_at.astimezone(self.time_zone)))
         if "lat" in item and "lng" in item:
             details.append(f"{item['lat']:.4f}, {item['lng']:.4f}")
-        if item.get("isMocked"):
-            details.append("Simulated location")
-        if item.get("captureSource") == "gallery":
-            details.append("From the gallery")
-        return " · ".join(details)
+        return join_details(*details, describe_source(item))
 
     def load_picture(self, kind: str, item: dict[str, Any]) -> Picture | None:
         """Return None if the file is missing or cannot be decoded."""

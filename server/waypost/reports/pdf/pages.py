@@ -2,6 +2,7 @@
 
 from waypost.reports.documents.blocks import Document
 from waypost.reports.documents.branding import (
+    BAND_WIDTHS,
     CONTENT_WIDTH,
     LOGO_BOUNDS,
     MARGIN,
@@ -11,14 +12,15 @@ from waypost.reports.documents.branding import (
     fit_image,
 )
 from waypost.reports.pdf.painter import Painter
-from waypost.reports.pdf.wrapping import Line, TextStyle, truncate_text
+from waypost.reports.pdf.wrapping import Line, TextStyle, measure_height, truncate_text
 
 HEADER_TOP = 28
 CONTENT_TOP = 78
 CONTENT_BOTTOM = PAGE_HEIGHT - 56
 FOOTER_TOP = PAGE_HEIGHT - 40
 BAND_HEIGHT = 8
-RUNNING_TITLE_WIDTH = 170
+RUNNING_TITLE_WIDTH = 190
+HEADER_GAP = 10
 MASTER_FORM_NAME = "master"
 
 ORGANISATION_STYLE = TextStyle(11, is_bold=True)
@@ -27,13 +29,14 @@ RIGHT_STYLE = FOOTER_STYLE._replace(is_right_aligned=True)
 
 
 class PageFlow:
-    """`top` is where the next block starts on the current page."""
+    """`top` is where the next block starts. `running_title` heads the pages after this one."""
 
     def __init__(self, painter: Painter, document: Document) -> None:
         self.painter = painter
         self.canvas = painter.canvas
         self.document = document
         self.top: float = CONTENT_TOP
+        self.running_title = document.title
 
     @property
     def remaining_height(self) -> float:
@@ -45,34 +48,39 @@ class PageFlow:
 
     def reserve_height(self, height: float) -> None:
         if height > self.remaining_height and self.top > CONTENT_TOP:
-            self.finish_page()
+            self.start_next_page()
+
+    def start_next_page(self) -> None:
+        self.finish_page()
+        self.top = CONTENT_TOP
+        title = truncate_text(self.running_title, RIGHT_STYLE, RUNNING_TITLE_WIDTH)
+        self.painter.draw_lines(title, MARGIN, HEADER_TOP + 9, CONTENT_WIDTH)
 
     def finish_page(self) -> None:
         self.canvas.doForm(MASTER_FORM_NAME)
         self.canvas.doForm(f"page-number-{self.canvas.getPageNumber()}")
         self.canvas.showPage()
-        self.top = CONTENT_TOP
 
     def define_master(self) -> None:
         painter, branding = self.painter, self.document.branding
         self.canvas.beginForm(MASTER_FORM_NAME)
-        painter.fill_box(0, 0, PAGE_WIDTH, BAND_HEIGHT, branding.primary_color)
-        painter.fill_box(
-            PAGE_WIDTH * 0.8, 0, PAGE_WIDTH * 0.2, BAND_HEIGHT, branding.secondary_color
-        )
+        primary_width, secondary_width = (PAGE_WIDTH * fraction for fraction in BAND_WIDTHS)
+        painter.fill_box(0, 0, PAGE_WIDTH, BAND_HEIGHT, branding.fill_color)
+        painter.fill_box(primary_width, 0, secondary_width, BAND_HEIGHT, branding.secondary_color)
 
         name_offset = 0.0
         if branding.logo_png:
             width, height = fit_image(branding.logo_png, LOGO_BOUNDS)
             logo_top = HEADER_TOP + (LOGO_BOUNDS[1] - height) / 2
             painter.draw_image(branding.logo_png, MARGIN, logo_top, width, height)
-            name_offset = width + 10
+            name_offset = width + HEADER_GAP
 
-        name_width = CONTENT_WIDTH - name_offset - RUNNING_TITLE_WIDTH
-        name = truncate_text(branding.organisation_name, ORGANISATION_STYLE, name_width)
-        title = truncate_text(self.document.title, RIGHT_STYLE, RUNNING_TITLE_WIDTH)
-        painter.draw_lines(name, MARGIN + name_offset, HEADER_TOP + 6, name_width)
-        painter.draw_lines(title, MARGIN, HEADER_TOP + 9, CONTENT_WIDTH)
+        name_width = CONTENT_WIDTH - name_offset - HEADER_GAP - RUNNING_TITLE_WIDTH
+        name = truncate_text(
+            branding.organisation_name, ORGANISATION_STYLE, name_width, max_line_count=2
+        )
+        name_top = HEADER_TOP + (LOGO_BOUNDS[1] - measure_height(name)) / 2
+        painter.draw_lines(name, MARGIN + name_offset, name_top, name_width)
         footer = Line(self.document.footer, FOOTER_STYLE)
         painter.draw_lines([footer], MARGIN, FOOTER_TOP, CONTENT_WIDTH)
         self.canvas.endForm()

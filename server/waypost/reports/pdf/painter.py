@@ -3,6 +3,7 @@
 from codecs import BOM_UTF16_BE
 from functools import lru_cache
 from io import BytesIO
+from pathlib import Path
 from typing import IO, Final
 
 import uharfbuzz
@@ -21,6 +22,7 @@ from waypost.reports.pdf.wrapping import Line, measure_text
 rl_config.useA85 = 0
 
 BASELINE_OFFSET_EM = 1.06
+HIGHLIGHT_PADDING = 4
 GLYPH_BOUND_EM = 12
 INVISIBLE_RENDER_MODE: Final = 3
 FILL_NON_ZERO: Final = 1
@@ -44,6 +46,7 @@ class Painter:
             pagesize=(PAGE_WIDTH, PAGE_HEIGHT),
             initialFontName=load_bundled_font(False).name,
         )
+        self.glyph_form_names: dict[tuple[Path, int], str] = {}
 
     def fill_box(
         self, x: float, top: float, width: float, height: float, color: str, radius: float = 0
@@ -59,6 +62,11 @@ class Painter:
         image = ImageReader(BytesIO(content))
         self.canvas.drawImage(image, x, PAGE_HEIGHT - top - height, width, height)
 
+    def draw_highlight(self, line: Line, x: float, top: float, color: str) -> None:
+        width = measure_text(line.text, line.style) + 2 * HIGHLIGHT_PADDING
+        height = line.style.line_height
+        self.fill_box(x - HIGHLIGHT_PADDING, top, width, height, color, HIGHLIGHT_PADDING)
+
     def draw_lines(self, lines: list[Line], x: float, top: float, width: float) -> None:
         for line in lines:
             style = line.style
@@ -66,6 +74,8 @@ class Painter:
             baseline = PAGE_HEIGHT - top - style.size * BASELINE_OFFSET_EM
             font = load_bundled_font(style.is_bold)
 
+            if style.background_color:
+                self.draw_highlight(line, left, top, style.background_color)
             self.canvas.setFillColor(parse_color(style.color))
             if font.is_plain_text(line.text):
                 text_object = self.canvas.beginText(left, baseline)
@@ -81,13 +91,16 @@ class Painter:
         shaped = shape_text(line.text, is_bold=line.style.is_bold, base_level=line.base_level)
         self.canvas.saveState()
         self.canvas.transform(line.style.size, 0, 0, line.style.size, x, baseline)
+        self.draw_searchable_text(line.text, shaped.width)
+        # Each translation is relative to the previous glyph, which avoids a saveState per glyph.
+        pen_x = pen_y = 0.0
         for glyph in shaped.glyphs:
             form_name = self.define_glyph(glyph)
-            self.canvas.saveState()
-            self.canvas.translate(glyph.x, glyph.y)
+            self.canvas.addLiteral(
+                f"1 0 0 1 {pen_x + glyph.x_offset:.4f} {pen_y + glyph.y_offset:.4f} cm"
+            )
             self.canvas.doForm(form_name)
-            self.canvas.restoreState()
-        self.draw_searchable_text(line.text, shaped.width)
+            pen_x, pen_y = glyph.advance - glyph.x_offset, -glyph.y_offset
         self.canvas.restoreState()
 
     def draw_searchable_text(self, text: str, width: float) -> None:
@@ -108,9 +121,10 @@ class Painter:
 
     def define_glyph(self, glyph: Glyph) -> str:
         """Store the glyph once per document, at a size of 1, and return its form's name."""
-        form_name = f"{glyph.font_path.stem}-{glyph.glyph_id}"
-        if self.canvas.hasForm(form_name):
-            return form_name
+        key = (glyph.font_path, glyph.glyph_id)
+        if key in self.glyph_form_names:
+            return self.glyph_form_names[key]
+        form_name = self.glyph_form_names[key] = f"g{len(self.glyph_form_names)}"
 
         font = load_font(glyph.font_path)
         extents = font.get_glyph_extents(glyph.glyph_id)

@@ -3,13 +3,15 @@
 import re
 import unicodedata
 from collections.abc import Iterator
+from functools import lru_cache
 from itertools import groupby
+from operator import itemgetter
 from pathlib import Path
 from typing import NamedTuple
 
 import uharfbuzz
 
-from waypost.reports.documents.direction import reorder_runs, split_by_direction
+from waypost.reports.documents.direction import DirectionRun, reorder_runs, split_by_direction
 from waypost.reports.pdf.font_catalog import (
     find_font_path,
     is_combining,
@@ -19,6 +21,7 @@ from waypost.reports.pdf.font_catalog import (
 
 ZERO_WIDTH_JOINER = "\u200d"
 VIRAMA_COMBINING_CLASS = 9
+MARKER_PREFIX = "[U+"
 # Joiners, direction controls, variation selectors and tags, which have no glyph of their own.
 INVISIBLE_CHARACTERS = re.compile(
     "[\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060-\u206f\ufe00-\ufe0f\ufeff\U000e0000-\U000e0fff]"
@@ -29,8 +32,9 @@ SKIN_TONE_MODIFIERS = frozenset(map(chr, range(0x1F3FB, 0x1F400)))
 class Glyph(NamedTuple):
     font_path: Path
     glyph_id: int
-    x: float
-    y: float
+    x_offset: float
+    y_offset: float
+    advance: float
 
 
 class ShapedText(NamedTuple):
@@ -69,34 +73,49 @@ def assign_fonts(text: str, is_bold: bool) -> Iterator[tuple[Path, str]]:
             if path := find_font_path(character, is_bold):
                 yield path, character
             else:
-                yield load_bundled_font(is_bold).path, f"[U+{ord(character):04X}]"
+                yield load_bundled_font(is_bold).path, f"{MARKER_PREFIX}{ord(character):04X}]"
 
 
-def iterate_buffers(
-    line: str, is_bold: bool, base_level: int
-) -> Iterator[tuple[Path, uharfbuzz.Buffer]]:
-    """Yield a shaped buffer for each run of one font and direction, from left to right."""
-    for run in reorder_runs(split_by_direction(line, base_level=base_level)):
-        font_runs = [
-            (path, "".join(text for _, text in group))
-            for path, group in groupby(assign_fonts(run.text, is_bold), key=lambda pair: pair[0])
-        ]
-        for path, text in reversed(font_runs) if run.is_right_to_left else font_runs:
-            buffer = uharfbuzz.Buffer()
-            buffer.add_str(text)
-            buffer.guess_segment_properties()
-            buffer.direction = "rtl" if run.is_right_to_left and "[U+" not in text else "ltr"
-            uharfbuzz.shape(load_font(path), buffer)
-            yield path, buffer
+@lru_cache(maxsize=10_000)
+def shape_run(text: str, font_path: Path, direction: str) -> ShapedText:
+    buffer = uharfbuzz.Buffer()
+    buffer.add_str(text)
+    buffer.guess_segment_properties()
+    buffer.direction = direction
+    font = load_font(font_path)
+    uharfbuzz.shape(font, buffer)
+
+    units_per_em = font.face.upem
+    glyphs = [
+        Glyph(
+            font_path=font_path,
+            glyph_id=info.codepoint,
+            x_offset=position.x_offset / units_per_em,
+            y_offset=position.y_offset / units_per_em,
+            advance=position.x_advance / units_per_em,
+        )
+        for info, position in zip(buffer.glyph_infos, buffer.glyph_positions or [], strict=True)
+    ]
+    return ShapedText(glyphs, sum(glyph.advance for glyph in glyphs))
 
 
+def shape_direction_run(run: DirectionRun, is_bold: bool) -> list[ShapedText]:
+    """Return the shaped text for each font of `run`, from left to right."""
+    shaped_runs = []
+    for path, group in groupby(assign_fonts(run.text, is_bold), key=itemgetter(0)):
+        text = "".join(cluster for _, cluster in group)
+        is_reversed = run.is_right_to_left and MARKER_PREFIX not in text
+        shaped_runs.append(shape_run(text, path, "rtl" if is_reversed else "ltr"))
+    return shaped_runs[::-1] if run.is_right_to_left else shaped_runs
+
+
+# Labels and options recur in each submission.
+@lru_cache(maxsize=2000)
 def shape_text(line: str, *, is_bold: bool, base_level: int = 0) -> ShapedText:
-    glyphs = []
-    x = 0.0
-    for path, buffer in iterate_buffers(line, is_bold, base_level):
-        scale = 1 / load_font(path).face.upem
-        for info, position in zip(buffer.glyph_infos, buffer.glyph_positions or [], strict=True):
-            x_offset, y_offset = position.x_offset * scale, position.y_offset * scale
-            glyphs.append(Glyph(path, info.codepoint, x + x_offset, y_offset))
-            x += position.x_advance * scale
-    return ShapedText(glyphs, x)
+    shaped_runs = [
+        shaped_run
+        for run in reorder_runs(split_by_direction(line, base_level=base_level))
+        for shaped_run in shape_direction_run(run, is_bold)
+    ]
+    glyphs = [glyph for shaped_run in shaped_runs for glyph in shaped_run.glyphs]
+    return ShapedText(glyphs, sum(shaped_run.width for shaped_run in shaped_runs))

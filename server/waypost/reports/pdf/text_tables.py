@@ -2,13 +2,14 @@
 
 from itertools import accumulate
 
-from waypost.reports.documents.blocks import TextTable
+from waypost.reports.documents.blocks import Cell, TextTable
 from waypost.reports.documents.branding import (
     BORDER_COLOR,
     CELL_PADDING,
     CONTENT_WIDTH,
     MARGIN,
     MUTED_COLOR,
+    get_tint,
 )
 from waypost.reports.pdf.pages import PageFlow
 from waypost.reports.pdf.wrapping import Line, TextStyle, wrap_text
@@ -21,14 +22,14 @@ RULE_THICKNESS = 0.5
 # A row with more lines may continue on the next page.
 MAX_UNSPLIT_LINE_COUNT = 6
 
-Cells = list[list[Line]]
+WrappedCells = list[list[Line]]
 
 
 def draw_rule(flow: PageFlow) -> None:
     flow.painter.fill_box(MARGIN, flow.top, CONTENT_WIDTH, RULE_THICKNESS, BORDER_COLOR)
 
 
-def measure_row(cells: Cells) -> float:
+def measure_row(cells: WrappedCells) -> float:
     return max(map(len, cells)) * BODY_STYLE.line_height + 2 * ROW_PADDING
 
 
@@ -40,15 +41,18 @@ class TablePainter:
         self.widths = [width - 2 * CELL_PADDING for width in outer_widths]
         self.lefts = list(accumulate(outer_widths[:-1], initial=MARGIN + CELL_PADDING))
         self.header = [
-            self.wrap_cell(index, text, HEADER_STYLE) for index, text in enumerate(table.header)
+            self.wrap_cell(index, Cell(text), HEADER_STYLE)
+            for index, text in enumerate(table.header)
         ]
 
-    def wrap_cell(self, index: int, text: str, style: TextStyle) -> list[Line]:
+    def wrap_cell(self, index: int, cell: Cell, style: TextStyle) -> list[Line]:
+        if color := cell.highlight_color:
+            style = style._replace(color=color, is_bold=True, background_color=get_tint(color))
         if index in self.table.right_aligned_indexes:
             style = style._replace(is_right_aligned=True)
-        return wrap_text(text, style, self.widths[index])
+        return wrap_text(cell.text, style, self.widths[index])
 
-    def draw_cells(self, cells: Cells) -> None:
+    def draw_cells(self, cells: WrappedCells) -> None:
         for lines, left, width in zip(cells, self.lefts, self.widths, strict=True):
             self.flow.painter.draw_lines(lines, left, self.flow.top + ROW_PADDING, width)
         self.flow.top += measure_row(cells)
@@ -62,11 +66,11 @@ class TablePainter:
         self.flow.painter.fill_box(MARGIN, self.flow.top, CONTENT_WIDTH, height, color, radius=3)
         self.draw_cells(self.header)
 
-    def draw_row(self, cells: Cells) -> None:
+    def draw_row(self, cells: WrappedCells) -> None:
         while any(cells):
             unsplit_height = measure_row([lines[:MAX_UNSPLIT_LINE_COUNT] for lines in cells])
             if unsplit_height > self.flow.remaining_height:
-                self.flow.finish_page()
+                self.flow.start_next_page()
                 self.draw_header()
             text_height = self.flow.remaining_height - 2 * ROW_PADDING
             line_count = max(int(text_height / BODY_STYLE.line_height), MAX_UNSPLIT_LINE_COUNT)
@@ -80,7 +84,7 @@ class TablePainter:
         for row in self.table.rows:
             self.draw_row(
                 [
-                    self.wrap_cell(index, text, BODY_STYLE if index else first_style)
-                    for index, text in enumerate(row)
+                    self.wrap_cell(index, cell, BODY_STYLE if index else first_style)
+                    for index, cell in enumerate(row)
                 ]
             )

@@ -17,6 +17,7 @@ class TextStyle(NamedTuple):
     color: str = TEXT_COLOR
     is_bold: bool = False
     is_right_aligned: bool = False
+    background_color: str | None = None
 
     @property
     def line_height(self) -> float:
@@ -72,16 +73,22 @@ def wrap_text(text: str, style: TextStyle, max_width: float) -> list[Line]:
     for paragraph in unicodedata.normalize("NFC", text).expandtabs(4).splitlines():
         base_level = int(is_right_to_left(paragraph))
         texts = wrap_paragraph(paragraph, style, max_width)
-        is_right_aligned = style.is_right_aligned or (base_level == 1 and len(texts) > 1)
-        line_style = style._replace(is_right_aligned=is_right_aligned)
+        needs_right_alignment = base_level == 1 and len(texts) > 1
+        line_style = style._replace(is_right_aligned=True) if needs_right_alignment else style
         lines.extend(Line(line_text, line_style, base_level) for line_text in texts)
     return lines
 
 
-def truncate_text(text: str, style: TextStyle, max_width: float) -> list[Line]:
-    """Return at most one line, which ends in an ellipsis if `text` needs more."""
+def truncate_text(
+    text: str, style: TextStyle, max_width: float, *, max_line_count: int = 1
+) -> list[Line]:
+    """The last line ends in an ellipsis if `text` needs more than `max_line_count` lines."""
     lines = wrap_text(text, style, max_width - measure_text("…", style))
-    return [lines[0]._replace(text=f"{lines[0].text}…")] if len(lines) > 1 else lines
+    if len(lines) <= max_line_count:
+        return lines
+
+    *first_lines, last_line = lines[:max_line_count]
+    return [*first_lines, last_line._replace(text=f"{last_line.text}…")]
 
 
 def measure_height(lines: list[Line]) -> float:

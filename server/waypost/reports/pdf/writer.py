@@ -1,5 +1,6 @@
 """Renders a document as PDF. The fonts are shared, so a process renders one at a time."""
 
+from itertools import chain, pairwise
 from typing import IO
 
 from waypost.reports.documents.blocks import (
@@ -22,6 +23,7 @@ from waypost.reports.documents.branding import (
     CONTENT_WIDTH,
     MARGIN,
     MUTED_COLOR,
+    PAGE_HEIGHT,
     PICTURE_CELL_WIDTH,
 )
 from waypost.reports.documents.pictures import PICTURE_WIDTH
@@ -66,23 +68,35 @@ def measure_picture_row(row: PictureRow) -> float:
     return max(label_height, *heights) + 2 * CELL_PADDING
 
 
+def measure_bar(bar: Bar) -> float:
+    return measure_height(wrap_text(bar.label, LABEL_STYLE, LABEL_WIDTH)) + LINE_GAP
+
+
+def measure_unsplit_height(block: Block | None) -> float:
+    """Return the height of the part of `block` that stays on the page of its heading."""
+    if isinstance(block, PictureRow):
+        return measure_picture_row(block)
+    if isinstance(block, BarChart):
+        return sum(map(measure_bar, block.bars))
+    return MIN_FOLLOWING_HEIGHT
+
+
 class PdfWriter:
     def __init__(self, output: IO[bytes], document: Document) -> None:
         self.branding = document.branding
         self.painter = Painter(output)
         self.flow = PageFlow(self.painter, document)
 
-    def draw_paragraph(self, text: str, style: TextStyle, *, indent: float = 0) -> None:
-        width = CONTENT_WIDTH - 2 * indent
-        for line in wrap_text(text, style, width):
+    def draw_paragraph(self, text: str, style: TextStyle) -> None:
+        for line in wrap_text(text, style, CONTENT_WIDTH):
             self.flow.reserve_height(style.line_height)
-            self.painter.draw_lines([line], MARGIN + indent, self.flow.top, width)
+            self.painter.draw_lines([line], MARGIN, self.flow.top, CONTENT_WIDTH)
             self.flow.top += style.line_height
 
     def add_bookmark(self, title: str) -> None:
         canvas = self.painter.canvas
         key = f"{canvas.getPageNumber()}-{self.flow.top}"
-        canvas.bookmarkPage(key)
+        canvas.bookmarkHorizontalAbsolute(key, PAGE_HEIGHT - self.flow.top)
         canvas.addOutlineEntry(title, key)
 
     def draw_heading(self, text: str) -> None:
@@ -92,33 +106,32 @@ class PdfWriter:
         self.draw_paragraph(text, HEADING_STYLE)
         self.flow.add_space(6)
 
-    def draw_subheading(self, text: str, next_block: Block | None) -> None:
+    def draw_subheading(self, heading: Subheading, next_block: Block | None) -> None:
         style = TextStyle(10.5, self.branding.accent_color, is_bold=True)
-        following_height: float = MIN_FOLLOWING_HEIGHT
-        if isinstance(next_block, PictureRow):
-            following_height = measure_picture_row(next_block) + LINE_GAP
-        if isinstance(next_block, BarChart):
-            following_height = (
-                len(next_block.bars) * (LABEL_STYLE.line_height + LINE_GAP) + LINE_GAP
-            )
+        width = CONTENT_WIDTH - 2 * CELL_PADDING
+        lines = wrap_text(heading.text, style, width - SCORE_WIDTH)
+        details = wrap_text(heading.details, LABEL_STYLE._replace(is_right_aligned=True), width)
+        height = measure_height(lines) + LINE_GAP
 
         self.flow.add_space(11)
-        self.flow.reserve_height(style.line_height + following_height)
-        self.draw_paragraph(text, style, indent=CELL_PADDING)
-        self.flow.add_space(LINE_GAP)
+        self.flow.reserve_height(height + measure_unsplit_height(next_block))
+        self.painter.draw_lines(lines, TEXT_LEFT, self.flow.top, width - SCORE_WIDTH)
+        self.painter.draw_lines(details, TEXT_LEFT, self.flow.top + 1, width)
+        self.flow.top += height
 
     def draw_submission_heading(self, heading: SubmissionHeading) -> None:
-        color = self.branding.on_primary_color
+        color = self.branding.on_fill_color
         width = CONTENT_WIDTH - 2 * BOX_PADDING
         lines = wrap_text(heading.title, TextStyle(12.5, color, is_bold=True), width - SCORE_WIDTH)
         lines += wrap_text(heading.subtitle, TextStyle(9, color), width - SCORE_WIDTH)
         height = measure_height(lines) + 2 * BOX_PADDING
 
+        self.flow.running_title = heading.running_title
         self.flow.add_space(20)
         self.flow.reserve_height(height + 1.5 * MIN_FOLLOWING_HEIGHT)
         self.add_bookmark(heading.title)
         left, top = MARGIN + BOX_PADDING, self.flow.top
-        fill = self.branding.primary_color
+        fill = self.branding.fill_color
         self.painter.fill_box(MARGIN, top, CONTENT_WIDTH, height, fill, BOX_RADIUS)
         self.painter.draw_lines(lines, left, top + BOX_PADDING, width - SCORE_WIDTH)
         if heading.score:
@@ -145,14 +158,14 @@ class PdfWriter:
     def draw_bar(self, bar: Bar) -> None:
         label = wrap_text(bar.label, LABEL_STYLE, LABEL_WIDTH)
         value = Line(bar.value, BODY_STYLE._replace(is_right_aligned=True))
-        height = measure_height(label) + LINE_GAP
+        height = measure_bar(bar)
         self.flow.reserve_height(height)
 
         top = self.flow.top
         self.painter.draw_lines(label, TEXT_LEFT, top, LABEL_WIDTH)
         self.painter.draw_lines([value], MARGIN, top, CONTENT_WIDTH - CELL_PADDING)
-        layers = [(1.0, self.branding.tint_color), (bar.fraction, self.branding.accent_color)]
-        for fraction, color in layers:
+        bar_color = bar.color or self.branding.accent_color
+        for fraction, color in [(1.0, self.branding.tint_color), (bar.fraction, bar_color)]:
             width = max(CONTENT_WIDTH * BAR_WIDTHS[1] * fraction, BAR_HEIGHT)
             self.painter.fill_box(
                 VALUE_LEFT, top + LINE_GAP, width, BAR_HEIGHT, color, BAR_HEIGHT / 2
@@ -172,14 +185,15 @@ class PdfWriter:
             self.painter.draw_image(picture.jpeg, left, top, picture.width, picture.height)
             self.painter.draw_lines(caption, left, top + picture.height + LINE_GAP, PICTURE_WIDTH)
         self.flow.top += height
-        draw_rule(self.flow)
+        if row.is_last:
+            draw_rule(self.flow)
 
-    def draw_block(self, block: Block, next_block: Block | None) -> None:
+    def draw_block(self, block: Block | None, next_block: Block | None) -> None:
         match block:
             case Heading(text):
                 self.draw_heading(text)
-            case Subheading(text):
-                self.draw_subheading(text, next_block)
+            case Subheading():
+                self.draw_subheading(block, next_block)
             case Note(text):
                 self.flow.add_space(10)
                 self.draw_paragraph(text, LABEL_STYLE)
@@ -201,7 +215,6 @@ def write_pdf(output: IO[bytes], document: Document) -> None:
     writer.draw_paragraph(document.title, TITLE_STYLE)
     writer.draw_paragraph(document.subtitle, SUBTITLE_STYLE)
 
-    blocks = list(document.blocks)
-    for block, next_block in zip(blocks, [*blocks[1:], None], strict=True):
+    for block, next_block in pairwise(chain(document.blocks, [None])):
         writer.draw_block(block, next_block)
     writer.flow.save_document()
