@@ -1,4 +1,8 @@
-import { applyReadReceipt, isUnread } from '../../domain/notifications';
+import {
+  applyReadReceipt,
+  isReportKind,
+  isUnread,
+} from '../../domain/notifications';
 import { getNotificationMessage } from '../../i18n/notificationMessages';
 import { selectCachedData } from '../../store/cachesSlice';
 import { selectPendingReceipt } from '../../store/selectors/notifications';
@@ -11,7 +15,7 @@ const buildLocalNotification = (notification, userId) => {
   const { id, kind, title, subjectId } = notification;
   return {
     id,
-    channel: buildChannel(kind === 'reportReady' ? 'reports' : 'tasks'),
+    channel: buildChannel(isReportKind(kind) ? 'reports' : 'tasks'),
     title,
     body: getNotificationMessage(notification),
     data: { notificationId: id, kind, subjectId, userId },

@@ -45,6 +45,15 @@ test('shows a new notification from a background fetch', async () => {
   expect(listShownTitles(phone)).toEqual(['Promotion audit']);
 });
 
+test('shows a failed report in the channel for reports', async () => {
+  const phone = await TestPhone.createSignedIn();
+  addNotification(phone, { kind: 'reportFailed', details: { format: 'pdf' } });
+
+  await phone.dispatch(refreshNow());
+
+  expect(phone.device.notifications.history[0].channel.id).toBe('reports');
+});
+
 test('does not show a notification that was read on another phone', async () => {
   const phone = await TestPhone.createSignedIn();
   addNotification(phone, { readAt: new Date().toISOString() });
