@@ -19,16 +19,17 @@ const FormProgress = ({ paging: { page, pageIndex, pages } }) => {
     answerForm,
     ({ questions }) => countAnswers(questions).questionCount,
   );
-  const hasSections = pages.length > 1;
-  const progress = hasSections
-    ? (pageIndex + 1) / pages.length
-    : answeredCount / Math.max(questionCount, 1);
-  const progressText = hasSections
-    ? t('formFill.sectionPosition', {
-        number: pageIndex + 1,
-        total: pages.length,
-      })
-    : t('formFill.answeredCount', { answeredCount, questionCount });
+  const answeredText = t('formFill.answeredCount', {
+    answeredCount,
+    questionCount,
+  });
+  const progressText =
+    pages.length > 1
+      ? t('formFill.sectionPosition', {
+          number: pageIndex + 1,
+          total: pages.length,
+        })
+      : answeredText;
 
   return (
     <Column gap="sm" style={styles.bar}>
@@ -47,7 +48,10 @@ const FormProgress = ({ paging: { page, pageIndex, pages } }) => {
           {progressText}
         </Text>
       </Row>
-      <ProgressBar label={progressText} progress={progress} />
+      <ProgressBar
+        label={answeredText}
+        progress={answeredCount / Math.max(questionCount, 1)}
+      />
     </Column>
   );
 };

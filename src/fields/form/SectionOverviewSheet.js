@@ -29,7 +29,9 @@ const describePage = ({ t, page, evaluation, checkedPaths }) => {
       subtitle: counts.questionCount > 0 ? subtitle : '',
     };
   }
-  return invalidPaths.length === 0
+  const isComplete =
+    invalidPaths.length === 0 && counts.answeredCount === counts.questionCount;
+  return isComplete
     ? { icon: 'check', tone: 'success', subtitle }
     : { icon: 'circle-half-full', tone: 'accent', subtitle };
 };
