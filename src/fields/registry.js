@@ -1,24 +1,16 @@
-import barcode from './barcode';
 import calculated from './calculated';
 import date from './date';
 import dateTime from './dateTime';
 import decimal from './decimal';
-import email from './email';
-import file from './file';
-import location from './location';
 import longText from './longText';
 import multiChoice from './multiChoice';
 import number from './number';
-import phone from './phone';
-import photo from './photo';
 import rating from './rating';
 import section from './section';
-import signature from './signature';
 import singleChoice from './singleChoice';
 import slider from './slider';
 import text from './text';
 import time from './time';
-import video from './video';
 import yesNo from './yesNo';
 
 /**
@@ -32,28 +24,46 @@ import yesNo from './yesNo';
  * - `Badge` (optional), shown beside the label, with the props `field` and `value`
  */
 export const FIELD_TYPES = {
-  barcode,
   calculated,
   date,
   dateTime,
   decimal,
-  email,
-  file,
-  location,
   longText,
   multiChoice,
   number,
-  phone,
-  photo,
   rating,
   section,
-  signature,
   singleChoice,
   slider,
   text,
   time,
-  video,
   yesNo,
+
+  // These types use large libraries, so they are evaluated on first use.
+  get barcode() {
+    return require('./barcode').default;
+  },
+  get email() {
+    return require('./email').default;
+  },
+  get file() {
+    return require('./file').default;
+  },
+  get location() {
+    return require('./location').default;
+  },
+  get phone() {
+    return require('./phone').default;
+  },
+  get photo() {
+    return require('./photo').default;
+  },
+  get signature() {
+    return require('./signature').default;
+  },
+  get video() {
+    return require('./video').default;
+  },
 };
 
 export const formatAnswer = (value, field) =>

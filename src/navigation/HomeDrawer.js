@@ -1,5 +1,5 @@
 import { createDrawerNavigator } from '@react-navigation/drawer';
-import { useDeferredValue } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { useWindowDimensions } from 'react-native';
 import DrawerContent from '../screens/Drawer/DrawerContent';
 import HomeScreen from '../screens/Home/HomeScreen';
@@ -9,8 +9,9 @@ const Drawer = createDrawerNavigator();
 const MAX_DRAWER_WIDTH = 320;
 
 /** The drawer starts closed, so its content renders after Home has been painted. */
-const DeferredDrawerContent = props =>
-  useDeferredValue(true, false) && <DrawerContent {...props} />;
+const DeferredDrawerContent = memo(
+  props => useDeferredValue(true, false) && <DrawerContent {...props} />,
+);
 
 const renderDrawerContent = ({ navigation }) => (
   <DeferredDrawerContent navigation={navigation} />

@@ -1,26 +1,30 @@
 import { memo } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import Card from '../../components/Card';
 import InputError from '../../components/inputs/InputError';
-import { Column, Row } from '../../components/Layout';
+import { Row } from '../../components/Layout';
 import Tag from '../../components/Tag';
 import TaggedRow from '../../components/TaggedRow';
-import Text from '../../components/Text';
+import i18next from '../../i18n';
 import { getAnswerErrorMessage } from '../answerErrorMessages';
 import { useFormContext } from '../FormContext';
 import { FIELD_TYPES } from '../registry';
+import QuestionLabel from './QuestionLabel';
+import { useEvaluation } from './useAnswerForm';
 
 /** `rejectionCode` is the server's reason for refusing the answer. It shows until the answer changes. */
 const QuestionCard = ({ field, path, isChecked, rejectionCode }) => {
-  const { t } = useTranslation();
-  const { control } = useFormContext().answerForm.form;
+  const { answerForm } = useFormContext();
+  const { control } = answerForm.form;
   const { field: input, fieldState } = useController({ control, name: path });
   const { Input, Badge, isTyped } = FIELD_TYPES[field.type];
 
   const value = input.value ?? null;
-  const validationCode =
-    (fieldState.isTouched || isChecked) && fieldState.error?.type;
+  const isErrorVisible = fieldState.isTouched || isChecked;
+  const validationCode = useEvaluation(
+    answerForm,
+    ({ errors }) => isErrorVisible && errors[path],
+  );
   const errorCode =
     validationCode || (rejectionCode && !fieldState.isDirty && rejectionCode);
 
@@ -35,7 +39,7 @@ const QuestionCard = ({ field, path, isChecked, rejectionCode }) => {
     <Row gap="sm">
       {Badge && <Badge field={field} value={value} />}
       {field.isPersonal && (
-        <Tag icon="lock-outline" label={t('fields.personal')} />
+        <Tag icon="lock-outline" label={i18next.t('fields.personal')} />
       )}
     </Row>
   );
@@ -43,26 +47,7 @@ const QuestionCard = ({ field, path, isChecked, rejectionCode }) => {
   return (
     <Card role="group" testID={`question-${path}`} gap="sm" padding="lg">
       <TaggedRow tag={tags} align="flex-start">
-        <Column gap="xs">
-          <Text variant="label">
-            {field.label}
-            {field.required && (
-              <Text
-                variant="label"
-                color="error"
-                aria-label={t('fields.required')}
-                role="img"
-              >
-                {'\u00a0*'}
-              </Text>
-            )}
-          </Text>
-          {Boolean(field.hint) && (
-            <Text variant="caption" color="textMuted">
-              {field.hint}
-            </Text>
-          )}
-        </Column>
+        <QuestionLabel field={field} />
       </TaggedRow>
       <Input
         field={field}

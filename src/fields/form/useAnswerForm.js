@@ -1,40 +1,26 @@
-import { lruMemoize } from '@reduxjs/toolkit';
 import { useEffect, useState, useSyncExternalStore } from 'react';
-import { set, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { evaluateForm } from '../../domain/forms/evaluation';
 import { buildLayout } from '../../domain/forms/layout';
 import { buildInputValues } from './inputValues';
 
-/** Memoised by the serialised values, so the resolver and the live evaluation share one result. */
-const createEvaluator = layout => {
-  const resultCache = new Map();
-  return lruMemoize(serializedValues =>
-    evaluateForm(layout, JSON.parse(serializedValues), resultCache),
-  );
-};
-
-const createResolver = evaluateValues => rawValues => {
-  const errors = {};
-  for (const [path, code] of Object.entries(
-    evaluateValues(JSON.stringify(rawValues)).errors,
-  )) {
-    set(errors, path, { type: code });
-  }
-  return { values: rawValues, errors };
-};
-
-const createAnswerForm = ({ form, layout, evaluateValues }) => {
+const createAnswerForm = (form, layout) => {
   const listeners = new Set();
   const pendingImports = new Set();
+  const resultCache = new Map();
   let serializedValues = JSON.stringify(form.getValues());
-  let evaluation = evaluateValues(serializedValues);
+
+  /** An independent copy: react-hook-form mutates its values, and Redux freezes what it stores. */
+  const getRawValues = () => JSON.parse(serializedValues);
+  const evaluateValues = () =>
+    evaluateForm(layout, getRawValues(), resultCache);
+  let evaluation = evaluateValues();
 
   return {
     form,
     layout,
     getEvaluation: () => evaluation,
-    /** An independent copy: react-hook-form mutates its values, and Redux freezes what it stores. */
-    getRawValues: () => JSON.parse(serializedValues),
+    getRawValues,
     /** Calls `listener` after each change of an answer. Returns the function that unsubscribes. */
     subscribe: listener => {
       listeners.add(listener);
@@ -53,26 +39,24 @@ const createAnswerForm = ({ form, layout, evaluateValues }) => {
       const nextSerializedValues = JSON.stringify(rawValues);
       if (nextSerializedValues !== serializedValues) {
         serializedValues = nextSerializedValues;
-        evaluation = evaluateValues(serializedValues);
+        evaluation = evaluateValues();
         listeners.forEach(listener => listener());
       }
     },
   };
 };
 
-/** A react-hook-form form over a template's fields, with its live evaluation. The result is stable. */
+/**
+ * A react-hook-form form over a template's fields, with its live evaluation. The result is stable.
+ * Errors come from the evaluation, because a resolver would rebuild all of them on each keystroke.
+ */
 export const useAnswerForm = ({ fields, consentNotice }, initialValues) => {
   const [layout] = useState(() => buildLayout(fields, consentNotice));
-  const [evaluateValues] = useState(() => createEvaluator(layout));
-  const [formOptions] = useState(() => ({
-    mode: 'all',
-    defaultValues: buildInputValues(layout, initialValues),
-    resolver: createResolver(evaluateValues),
-  }));
-  const form = useForm(formOptions);
-  const [answerForm] = useState(() =>
-    createAnswerForm({ form, layout, evaluateValues }),
+  const [defaultValues] = useState(() =>
+    buildInputValues(layout, initialValues),
   );
+  const form = useForm({ defaultValues });
+  const [answerForm] = useState(() => createAnswerForm(form, layout));
 
   useEffect(
     () =>

@@ -72,7 +72,6 @@ const useFormPages = (answerForm, { initialPath, shouldResume } = {}) => {
     }
 
     Keyboard.dismiss();
-    answerForm.form.trigger();
     setCheckedPaths(new Set([...checkedPaths, ...invalidPaths]));
     setPosition(findPosition(pages, invalidPaths[0]));
     showToast(t('formFill.errorCount', { count: invalidPaths.length }), {

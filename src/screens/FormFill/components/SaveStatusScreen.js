@@ -8,16 +8,22 @@ const STATUS_KEYS = {
   failed: 'formFill.notSaved',
 };
 
-/** A Screen with the writer's status as its subtitle. A new status does not re-render the children. */
-const SaveStatusScreen = ({ writer, ...props }) => {
+const SaveStatus = ({ writer }) => {
   const { t } = useTranslation();
   const status = useSyncExternalStore(writer.subscribe, writer.getStatus);
 
+  return t(STATUS_KEYS[status]);
+};
+
+/** A Screen with the writer's status as its subtitle. A new status re-renders only that text. */
+const SaveStatusScreen = ({ writer, ...props }) => {
+  const hasStatus = useSyncExternalStore(
+    writer.subscribe,
+    () => writer.getStatus() in STATUS_KEYS,
+  );
+
   return (
-    <Screen
-      subtitle={status in STATUS_KEYS && t(STATUS_KEYS[status])}
-      {...props}
-    />
+    <Screen subtitle={hasStatus && <SaveStatus writer={writer} />} {...props} />
   );
 };
 
