@@ -6,6 +6,23 @@ import { workletsPlugin } from './workletsPlugin.mjs';
 
 const HOST = '127.0.0.1';
 
+/** The @rneui packages omit `sideEffects: false`, so a start would evaluate all their unused controls. */
+const treeShakingPlugin = {
+  name: 'tree-shaking',
+  setup: build =>
+    build.onResolve(
+      { filter: /^(\.|@rneui)/ },
+      async ({ path: specifier, kind, importer, resolveDir }) => {
+        // The nested call has no importer, so it ends here too.
+        if (!importer.includes('@rneui')) {
+          return undefined;
+        }
+        const result = await build.resolve(specifier, { kind, resolveDir });
+        return { ...result, sideEffects: false };
+      },
+    ),
+};
+
 const buildOptions = ({
   apiUrl,
   isProduction = false,
@@ -40,7 +57,7 @@ const buildOptions = ({
   },
   banner: { js: 'globalThis.process ??= { env: {} };' },
   logLevel: 'error',
-  plugins: [workletsPlugin],
+  plugins: [workletsPlugin, ...(isProduction ? [treeShakingPlugin] : [])],
 });
 
 const createOutputDirectory = () =>

@@ -8,17 +8,26 @@ const CACHE_DIRECTORY = path.join('.cache', 'worklets');
 const WORKLET_PATTERN = /from ['"]react-native-reanimated['"]/;
 const LIBRARY_PATTERN = /node_modules\/react-native-(reanimated|worklets)\//;
 
+// A browser runs worklets as plain functions, so it needs neither their source text nor debug data.
+const BABEL_OPTIONS = {
+  configFile: false,
+  envName: 'production',
+  parserOpts: { plugins: ['jsx'] },
+  plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
+};
+
 const compileWorklets = async (source, filename) => {
   const cachePath = path.join(
     CACHE_DIRECTORY,
-    createHash('sha256').update(source).digest('hex'),
+    createHash('sha256')
+      .update(JSON.stringify(BABEL_OPTIONS))
+      .update(source)
+      .digest('hex'),
   );
   if (!existsSync(cachePath)) {
     const { code } = await transformAsync(source, {
+      ...BABEL_OPTIONS,
       filename,
-      configFile: false,
-      parserOpts: { plugins: ['jsx'] },
-      plugins: ['react-native-worklets/plugin'],
     });
     await mkdir(CACHE_DIRECTORY, { recursive: true });
     await writeFile(cachePath, code);
