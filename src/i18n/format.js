@@ -8,7 +8,12 @@ const createDateFormat = options =>
 const NUMBER_FORMAT = new Intl.NumberFormat(undefined, {
   maximumFractionDigits: 10,
 });
-const TIME_FORMAT = createDateFormat({ hour: '2-digit', minute: '2-digit' });
+const HOUR_FORMAT = createDateFormat({ hour: 'numeric' });
+const IS_12_HOUR_CLOCK = HOUR_FORMAT.resolvedOptions().hour12;
+const TIME_FORMAT = createDateFormat({
+  hour: IS_12_HOUR_CLOCK ? 'numeric' : '2-digit',
+  minute: '2-digit',
+});
 const DATE_FORMAT = createDateFormat({
   day: 'numeric',
   month: 'short',
@@ -42,7 +47,15 @@ export const formatNumber = number => NUMBER_FORMAT.format(number);
 export const formatPair = (first, second) =>
   i18next.t('common.pair', { first, second });
 
-export const formatTime = value => formatWallClock(TIME_FORMAT, value);
+/** "05:30", or "5:30 AM" with a no-break space. */
+export const formatTime = value =>
+  formatWallClock(TIME_FORMAT, value).replace(/\s/g, '\u00a0');
+
+/** "09:00" or "9 AM" for hour=9. */
+export const formatHour = hour =>
+  (IS_12_HOUR_CLOCK ? HOUR_FORMAT : TIME_FORMAT).format(
+    moment.utc({ hour }).toDate(),
+  );
 
 export const formatDate = value => formatWallClock(DATE_FORMAT, value);
 

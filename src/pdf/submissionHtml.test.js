@@ -102,7 +102,7 @@ test('prints the signer and the full date of a signature from today', () => {
     values: { signature },
   });
 
-  expect(text).toMatch(/Signed by Sam Doe [\w ,]+2027, 09:30/);
+  expect(text).toMatch(/Signed by Sam Doe [\w ,]+2027, 9:30/);
 });
 
 test('names a picture without a file as missing, with its caption', () => {

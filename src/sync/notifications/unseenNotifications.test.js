@@ -78,11 +78,7 @@ test('shows a notification at the next refresh when the system failed to show it
 });
 
 test.each([
-  [
-    'taskAssigned',
-    { start: '2027-03-01T09:00:00' },
-    /^New task for Mon.*09:00/,
-  ],
+  ['taskAssigned', { start: '2027-03-01T09:00:00' }, /^New task for Mon.*9:00/],
   [
     'taskAssigned',
     { start: '2027-03-01T09:00:00', occurrenceCount: 4 },

@@ -2,15 +2,12 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Text from '../../../components/Text';
 import { MINUTES_PER_DAY } from '../../../domain/tasks/timeline';
-import { formatTime } from '../../../i18n/format';
+import { formatHour } from '../../../i18n/format';
 import { makeStyles } from '../../../theme';
 import { getMinuteTop, GUTTER_WIDTH } from '../geometry';
 
 const HOURS = Array.from({ length: 25 }, (_, hour) => hour);
 const LABEL_HEIGHT = 36;
-
-// No time zone changed its clocks on this day, so each hour exists once.
-const formatHour = hour => formatTime(new Date(2024, 0, 10, hour));
 
 const HourGrid = ({ days, dayWidth }) => {
   const styles = useStyles();
