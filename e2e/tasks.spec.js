@@ -158,6 +158,19 @@ test('a drag in the week view moves a task to another day', async ({
   await expect(calendar.getBlock(TITLE)).toBeVisible();
 });
 
+test('a drag at the top of the week view shows its whole label', async ({
+  openPhone,
+  tenant,
+}) => {
+  await createTask(tenant);
+  const calendar = await openManagerCalendar({ openPhone, tenant });
+  await calendar.openView('Week');
+
+  await calendar.dragBlock(TITLE, {});
+
+  await expect(calendar.getDragLabel()).toBeInViewport({ ratio: 1 });
+});
+
 test('holding a task at the top edge scrolls to the start of the day', async ({
   openPhone,
   tenant,

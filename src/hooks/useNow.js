@@ -1,7 +1,9 @@
 import { useEffect, useState } from 'react';
 
+const DEFAULT_INTERVAL_MS = 60000;
+
 /** The current time in epoch milliseconds. It re-renders the caller every `intervalMs`. */
-const useNow = intervalMs => {
+const useNow = (intervalMs = DEFAULT_INTERVAL_MS) => {
   const [, setTickCount] = useState(0);
 
   useEffect(() => {

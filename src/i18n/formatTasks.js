@@ -1,6 +1,7 @@
 import moment from 'moment';
 import {
   formatDate,
+  formatNumber,
   formatPair,
   formatRelativeDay,
   formatTime,
@@ -8,6 +9,8 @@ import {
 } from './format';
 import { formatIsoWeekday, formatRange } from './formatDays';
 import i18next from './index';
+
+const MINUTES_PER_HOUR = 60;
 
 const isWithinOneDay = ({ start, end }) => moment(start).isSame(end, 'day');
 
@@ -28,6 +31,18 @@ export const formatPeriod = period =>
   isWithinOneDay(period)
     ? formatPair(formatRelativeDay(period.start), formatTimeRange(period))
     : formatTimeRange(period);
+
+/** "45 min" or "7.5 h". */
+export const formatMinutes = minuteCount =>
+  minuteCount < MINUTES_PER_HOUR
+    ? i18next.t('tasks.minutes', {
+        number: formatNumber(Math.round(minuteCount)),
+      })
+    : i18next.t('tasks.hours', {
+        number: formatNumber(
+          Number((minuteCount / MINUTES_PER_HOUR).toFixed(1)),
+        ),
+      });
 
 export const formatRecurrence = ({ frequency, weekdays, until }) =>
   i18next.t(`tasks.recurrence.${frequency}`, {

@@ -24,14 +24,6 @@ export const groupTasksByDay = (tasks, days) => {
   );
 };
 
-/** The section of an open task: overdue, today or upcoming. */
-export const getDueSection = (task, now) => {
-  if (isOverdue(task, now)) {
-    return 'overdue';
-  }
-  return moment(task.start).isAfter(now, 'day') ? 'upcoming' : 'today';
-};
-
 /** `tasks` are sorted by start. */
 export const summarizeToday = (tasks, now) => {
   const today = getDay(now);

@@ -74,6 +74,18 @@ export const buildFrequencyValues = (
   until: until ?? addToDay(start, frequency === 'monthly' ? 6 : 1, 'month'),
 });
 
+/** The values that choosing `templateId` sets. The title follows the template's name until one is typed. */
+export const buildTemplateValues = (values, templateId, templates) => {
+  const findName = id => templates.find(template => template.id === id)?.name;
+  const isTitleTyped = !['', findName(values.templateId)].includes(
+    values.title,
+  );
+
+  return isTitleTyped || !templateId
+    ? { templateId }
+    : { templateId, title: findName(templateId) };
+};
+
 // Each rule is [input name, error code, predicate that is true for invalid values].
 const RULES = [
   ['title', 'title_required', ({ title }) => !sanitizeText(title)],

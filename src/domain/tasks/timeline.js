@@ -40,14 +40,35 @@ const splitIntoClusters = blocks => {
   return clusters;
 };
 
+const isCancelled = block => block.tasks[0].status === 'cancelled';
+
+const isColumnFree = (column, block) =>
+  column.every(
+    other =>
+      other.endMinute <= block.startMinute ||
+      other.startMinute >= block.endMinute,
+  );
+
+/** Cancelled blocks get their columns last, so that they are the first to overflow. */
 const assignColumns = cluster => {
-  const columnEnds = [];
-  return cluster.map(block => {
-    const freeIndex = columnEnds.findIndex(end => end <= block.startMinute);
-    const columnIndex = freeIndex === -1 ? columnEnds.length : freeIndex;
-    columnEnds[columnIndex] = block.endMinute;
-    return { ...block, columnIndex };
-  });
+  const columns = [];
+  const columnIndexes = new Map();
+  const orderedBlocks = [
+    ...cluster.filter(block => !isCancelled(block)),
+    ...cluster.filter(isCancelled),
+  ];
+
+  for (const block of orderedBlocks) {
+    const freeIndex = columns.findIndex(column => isColumnFree(column, block));
+    const columnIndex = freeIndex === -1 ? columns.length : freeIndex;
+    columns[columnIndex] ??= [];
+    columns[columnIndex].push(block);
+    columnIndexes.set(block, columnIndex);
+  }
+  return cluster.map(block => ({
+    ...block,
+    columnIndex: columnIndexes.get(block),
+  }));
 };
 
 const mergeBlocks = (blocks, columnIndex) => ({

@@ -28,6 +28,15 @@ test('overlapping tasks share the width, and an adjacent task has all of it', ()
   ]);
 });
 
+test('a cancelled task takes the last column', () => {
+  const tasks = [buildTask(9, 12, 'cancelled'), buildTask(10, 11)];
+
+  expect(layOutDay(tasks, DAY, 3)).toMatchObject([
+    { columnIndex: 0, tasks: [{ status: 'planned' }] },
+    { columnIndex: 1, tasks: [{ status: 'cancelled' }] },
+  ]);
+});
+
 test('a task over midnight has a block on both days', () => {
   const tasks = [buildTask(22, 26)];
 

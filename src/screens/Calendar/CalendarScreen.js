@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import FloatingButton from '../../components/FloatingButton';
 import { Column } from '../../components/Layout';
 import OfflineBanner from '../../components/screen/OfflineBanner';
@@ -8,22 +9,31 @@ import OptionSheet from '../../components/sheets/OptionSheet';
 import { RetryNotice } from '../../components/states/RetryNotice';
 import { TabBar } from '../../components/Tabs';
 import { getDay } from '../../domain/days';
+import { canViewTeamTasks } from '../../domain/tasks/status';
 import useHasRight from '../../hooks/useHasRight';
 import { useMenuLabel } from '../../hooks/useMenu';
 import { formatMonth } from '../../i18n/formatDays';
 import { ROUTES } from '../../navigation/routes';
+import { selectUser } from '../../store/sessionSlice';
 import MonthView from './components/MonthView';
+import TeamView from './components/TeamView';
 import TimelineView from './components/TimelineView';
 import WeekStrip from './components/WeekStrip';
 import useAssigneeFilter from './hooks/useAssigneeFilter';
 import useCalendarTasks from './hooks/useCalendarTasks';
 
-const VIEWS = ['day', 'week', 'month'];
+const VIEWS = {
+  day: TimelineView,
+  week: TimelineView,
+  month: MonthView,
+  team: TeamView,
+};
 
 const CalendarScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const menuLabel = useMenuLabel('calendar');
   const canPlan = useHasRight('planTasks');
+  const canViewTeam = canViewTeamTasks(useSelector(selectUser));
   const [view, setView] = useState('day');
   const [selectedDay, setSelectedDay] = useState(() => getDay(Date.now()));
   const filter = useAssigneeFilter();
@@ -40,16 +50,15 @@ const CalendarScreen = ({ navigation }) => {
     setView('day');
   };
   const openEditor = slot =>
-    navigation.navigate(ROUTES.taskEditor, { ...slot, assigneeIds });
+    navigation.navigate(ROUTES.taskEditor, { assigneeIds, ...slot });
 
-  const viewProps = {
-    ...calendarTasks,
-    selectedDay,
-    showsAssignees: assigneeIds.length !== 1,
-    onSelectDay: setSelectedDay,
-    onOpenTask: task =>
-      navigation.navigate(ROUTES.taskDetail, { taskId: task.id }),
-  };
+  const openTask = task =>
+    navigation.navigate(ROUTES.taskDetail, { taskId: task.id });
+
+  const tabs = Object.keys(VIEWS)
+    .filter(key => key !== 'team' || canViewTeam)
+    .map(key => ({ key, label: t(`calendar.views.${key}`) }));
+  const ActiveView = VIEWS[view];
 
   return (
     <Screen
@@ -64,11 +73,7 @@ const CalendarScreen = ({ navigation }) => {
           onSelectDay={setSelectedDay}
         />
       )}
-      <TabBar
-        tabs={VIEWS.map(key => ({ key, label: t(`calendar.views.${key}`) }))}
-        activeKey={view}
-        onChange={setView}
-      />
+      <TabBar tabs={tabs} activeKey={view} onChange={setView} />
       <OfflineBanner message={t('calendar.offline')} />
       {query.isError && (
         <Column padding="sm">
@@ -78,16 +83,17 @@ const CalendarScreen = ({ navigation }) => {
           />
         </Column>
       )}
-      {view === 'month' ? (
-        <MonthView {...viewProps} />
-      ) : (
-        <TimelineView
-          unit={view}
-          onOpenDay={openDay}
-          onSelectSlot={canPlan && openEditor}
-          {...viewProps}
-        />
-      )}
+      <ActiveView
+        {...calendarTasks}
+        unit={view}
+        selectedDay={selectedDay}
+        assigneeIds={assigneeIds}
+        showsAssignees={assigneeIds.length !== 1}
+        onSelectDay={setSelectedDay}
+        onOpenDay={openDay}
+        onOpenTask={openTask}
+        onSelectSlot={canPlan && openEditor}
+      />
       {canPlan && (
         <FloatingButton
           label={t('tasks.new')}

@@ -1,17 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import Button from '../../components/Button';
+import Card from '../../components/Card';
 import BottomBar from '../../components/screen/BottomBar';
 import OfflineBanner from '../../components/screen/OfflineBanner';
 import Screen from '../../components/screen/Screen';
 import ScrollContent from '../../components/screen/ScrollContent';
+import SectionHeading from '../../components/SectionHeading';
 import ActionListSheet from '../../components/sheets/ActionListSheet';
 import ConfirmSheet from '../../components/sheets/ConfirmSheet';
 import useDiscardConfirmation from '../../hooks/useDiscardConfirmation';
 import { selectIsOnline } from '../../store/connectivitySlice';
-import AssignmentInputs from './components/AssignmentInputs';
+import AssigneeInput from './components/AssigneeInput';
 import ConcurrentEditNotice from './components/ConcurrentEditNotice';
 import DetailInputs from './components/DetailInputs';
+import NotesInput from './components/NotesInput';
 import ScheduleInputs from './components/ScheduleInputs';
 import useTaskForm from './hooks/useTaskForm';
 import useTaskSaving from './hooks/useTaskSaving';
@@ -43,9 +46,15 @@ const TaskEditorScreen = ({ navigation, route }) => {
       <OfflineBanner message={t('tasks.offlinePlanning')} />
       <ScrollContent>
         {task && <ConcurrentEditNotice editedTask={task} />}
-        <AssignmentInputs form={form} />
-        <ScheduleInputs form={form} task={task} />
+        <SectionHeading title={t('tasks.editor.whatAndWhere')} />
         <DetailInputs form={form} />
+        <SectionHeading title={t('tasks.editor.whoAndWhen')} />
+        <Card gap="lg" padding="lg">
+          <AssigneeInput form={form} />
+          <ScheduleInputs form={form} task={task} />
+        </Card>
+        <SectionHeading title={t('tasks.notes')} />
+        <NotesInput form={form} />
       </ScrollContent>
       <BottomBar>
         <Button

@@ -1,5 +1,5 @@
-import { getDueSection } from '../../domain/tasks/schedule';
-import { OPEN_STATUSES } from '../../domain/tasks/status';
+import { insertHeadings } from '../../domain/lists';
+import { isOverdue, OPEN_STATUSES } from '../../domain/tasks/status';
 import i18next from '../../i18n';
 import { formatRelativeDay } from '../../i18n/format';
 
@@ -9,34 +9,34 @@ export const TAB_QUERIES = {
   cancelled: { status: ['cancelled'], order: 'desc' },
 };
 
-const DUE_SECTIONS = ['overdue', 'today', 'upcoming'];
+const buildDayRow = (task, day) => ({
+  id: task.id,
+  task,
+  sectionTitle: formatRelativeDay(day),
+});
 
-const insertHeadings = rows =>
-  rows.flatMap(({ task, heading, showsDay }, index) => [
-    ...(heading === rows[index - 1]?.heading
-      ? []
-      : [{ id: heading, type: 'heading', heading }]),
-    { id: task.id, type: 'task', task, showsDay },
-  ]);
-
-const listOpenRows = (tasks, now) =>
-  tasks
-    .map(task => ({ task, section: getDueSection(task, now) }))
-    .sort(
-      (first, second) =>
-        DUE_SECTIONS.indexOf(first.section) -
-        DUE_SECTIONS.indexOf(second.section),
-    )
-    .map(({ task, section }) => ({
+const listOpenRows = (tasks, now) => {
+  const overdueRows = tasks
+    .filter(task => isOverdue(task, now))
+    .map(task => ({
+      id: task.id,
       task,
-      heading: i18next.t(`tasks.sections.${section}`),
-      showsDay: section !== 'today',
+      sectionTitle: i18next.t('tasks.status.overdue'),
+      showsDay: true,
     }));
+  // A task that started on an earlier day and has not ended is listed under today.
+  const dueRows = tasks
+    .filter(task => !isOverdue(task, now))
+    .map(task => buildDayRow(task, Math.max(Date.parse(task.start), now)));
 
-/** A tab's tasks under their headings: by due time for the open tab, and otherwise by day. */
+  return [...overdueRows, ...dueRows];
+};
+
+/** A tab's tasks under a heading for each day. The open tab starts with the overdue tasks. */
 export const buildListItems = (tab, tasks, now) =>
   insertHeadings(
     tab === 'open'
       ? listOpenRows(tasks, now)
-      : tasks.map(task => ({ task, heading: formatRelativeDay(task.start) })),
+      : tasks.map(task => buildDayRow(task, task.start)),
+    row => row.sectionTitle,
   );

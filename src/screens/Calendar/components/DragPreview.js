@@ -15,6 +15,9 @@ import { END_PADDING, GUTTER_WIDTH, MINUTE_HEIGHT } from '../geometry';
 import { getSnappedOffset } from '../hooks/useTimelineDrag';
 
 const SNAP_TIMING = { duration: 70 };
+// With less room than this above the block, the callout goes below the pointer instead.
+const CALLOUT_CLEARANCE = 80;
+const LOWERED_CALLOUT_OFFSET = 160;
 
 /** The dragged block at its snapped position, with the time that releasing it would set. */
 const DragPreview = ({ block, days, drag }) => {
@@ -59,8 +62,22 @@ const DragPreview = ({ block, days, drag }) => {
     };
   });
 
+  const calloutStyle = useAnimatedStyle(() => {
+    const { minuteOffset } = getSnappedOffset(drag, dragLimits);
+    const visibleTop =
+      frame.top + minuteOffset * MINUTE_HEIGHT - drag.scrollOffset.value;
+    return {
+      transform: [
+        {
+          translateY:
+            visibleTop < CALLOUT_CLEARANCE ? LOWERED_CALLOUT_OFFSET : 0,
+        },
+      ],
+    };
+  });
+
   const label = (
-    <View style={[styles.label, isWeek && [styles.raised, styles.callout]]}>
+    <View style={styles.label}>
       <Text
         variant="label"
         color="onPrimary"
@@ -88,7 +105,11 @@ const DragPreview = ({ block, days, drag }) => {
       >
         {!isWeek && label}
       </Animated.View>
-      {isWeek && label}
+      {isWeek && (
+        <Animated.View style={[styles.raised, styles.callout, calloutStyle]}>
+          {label}
+        </Animated.View>
+      )}
     </Animated.View>
   );
 };

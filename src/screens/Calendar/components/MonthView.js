@@ -21,7 +21,7 @@ const MonthView = ({
   onOpenTask,
 }) => {
   const { t } = useTranslation();
-  const now = useNow(60000);
+  const now = useNow();
   const agendaTasks = tasksByDay[selectedDay];
   const countsByDay = Object.fromEntries(
     Object.entries(tasksByDay).map(([day, tasks]) => [day, tasks.length]),

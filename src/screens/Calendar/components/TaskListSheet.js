@@ -1,23 +1,33 @@
 import { useTranslation } from 'react-i18next';
+import Button from '../../../components/Button';
 import Sheet, { SheetList } from '../../../components/sheets/Sheet';
 import TaskCard from '../../../components/tasks/TaskCard';
 import useAsyncAction from '../../../hooks/useAsyncAction';
 import { makeStyles } from '../../../theme';
 
-/** Open it with the tasks of an overflow block. */
+/** Open it with `{ title, tasks }`, and optionally `showsDay` and `onAddTask`. */
 const TaskListSheet = ({ sheet, onOpenTask }) => {
   const { t } = useTranslation();
   const styles = useStyles();
-  const tasks = sheet.payload ?? [];
-  const [openTask] = useAsyncAction(async task => {
+  const { title, tasks = [], showsDay, onAddTask } = sheet.payload ?? {};
+  const [closeAndRun] = useAsyncAction(async action => {
     await sheet.close();
-    onOpenTask(task);
+    action();
   });
 
   return (
     <Sheet
       sheet={sheet}
-      title={t('calendar.moreTasks', { count: tasks.length })}
+      title={title}
+      footer={
+        onAddTask && (
+          <Button
+            icon="plus"
+            label={t('tasks.new')}
+            onPress={() => closeAndRun(onAddTask)}
+          />
+        )
+      }
       isScrollable={false}
     >
       <SheetList
@@ -27,9 +37,9 @@ const TaskListSheet = ({ sheet, onOpenTask }) => {
           <TaskCard
             task={item}
             now={Date.now()}
-            showsDay
+            showsDay={showsDay}
             showsAssignees
-            onPress={openTask}
+            onPress={() => closeAndRun(() => onOpenTask(item))}
           />
         )}
       />

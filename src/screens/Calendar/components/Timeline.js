@@ -55,7 +55,7 @@ const Timeline = ({
   onOpenTasks,
   onSelectSlot,
 }) => {
-  const now = useNow(60000);
+  const now = useNow();
   const insets = useSafeAreaInsets();
   const moveTask = useTaskRescheduling();
   const dayWidth = getDayWidth(viewport.width, days.length);

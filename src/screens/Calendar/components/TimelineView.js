@@ -11,6 +11,7 @@ import { formatRelativeDay } from '../../../i18n/format';
 import { formatWeek } from '../../../i18n/formatDays';
 import { formatParts } from '../../../i18n/formatTasks';
 import { makeStyles } from '../../../theme';
+import { END_PADDING, GUTTER_WIDTH } from '../geometry';
 import TaskListSheet from './TaskListSheet';
 import Timeline from './Timeline';
 import WeekHeader from './WeekHeader';
@@ -49,7 +50,9 @@ const TimelineView = ({
           selectedDay={selectedDay}
           onSelectDay={onSelectDay}
         />
-        {unit === 'week' && <WeekHeader days={days} onOpenDay={onOpenDay} />}
+        {unit === 'week' && (
+          <WeekHeader days={days} onOpenDay={onOpenDay} style={styles.days} />
+        )}
       </View>
       <SwipeArea
         testID="timeline"
@@ -61,7 +64,13 @@ const TimelineView = ({
           <Timeline
             days={days}
             viewport={viewport}
-            onOpenTasks={taskSheet.open}
+            onOpenTasks={tasks =>
+              taskSheet.open({
+                title: t('calendar.moreTasks', { count: tasks.length }),
+                tasks,
+                showsDay: true,
+              })
+            }
             {...timelineProps}
           />
         )}
@@ -83,6 +92,7 @@ const TimelineView = ({
 const useStyles = makeStyles(({ colors, spacing }) => ({
   view: { backgroundColor: colors.surface },
   header: { borderBottomWidth: 1, borderColor: colors.border },
+  days: { paddingLeft: GUTTER_WIDTH, paddingRight: END_PADDING },
   viewport: { flex: 1 },
   status: {
     position: 'absolute',

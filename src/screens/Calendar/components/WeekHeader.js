@@ -5,15 +5,14 @@ import { getDay } from '../../../domain/days';
 import { formatLongDay } from '../../../i18n/format';
 import { formatDayNumber, formatWeekday } from '../../../i18n/formatDays';
 import { makeStyles } from '../../../theme';
-import { END_PADDING, GUTTER_WIDTH } from '../geometry';
 
-/** The headings of the week view's columns. */
-const WeekHeader = ({ days, onOpenDay }) => {
+/** The headings of a week's columns. */
+const WeekHeader = ({ days, onOpenDay, style }) => {
   const styles = useStyles();
   const today = getDay(Date.now());
 
   return (
-    <Row style={styles.row}>
+    <Row style={[styles.row, style]}>
       {days.map(day => (
         <Touchable
           key={day}
@@ -42,11 +41,7 @@ const WeekHeader = ({ days, onOpenDay }) => {
 };
 
 const useStyles = makeStyles(({ colors, radii, sizes, spacing }) => ({
-  row: {
-    paddingLeft: GUTTER_WIDTH,
-    paddingRight: END_PADDING,
-    paddingBottom: spacing.xs,
-  },
+  row: { paddingBottom: spacing.xs },
   day: {
     flex: 1,
     alignItems: 'center',

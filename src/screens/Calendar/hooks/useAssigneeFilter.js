@@ -5,6 +5,7 @@ import useSheet from '../../../components/sheets/useSheet';
 import { toggleItem } from '../../../domain/lists';
 import { canViewTeamTasks } from '../../../domain/tasks/status';
 import { formatAssignees } from '../../../i18n/formatTasks';
+import { selectIsOnline } from '../../../store/connectivitySlice';
 import { selectDirectory } from '../../../store/selectors/directory';
 import { selectDisplayNamesById } from '../../../store/selectors/tasks';
 import { selectUser } from '../../../store/sessionSlice';
@@ -20,7 +21,8 @@ const useAssigneeFilter = () => {
   const directory = useSelector(selectDirectory);
   const namesById = useSelector(selectDisplayNamesById);
   const [selectedIds, setSelectedIds] = useState([]);
-  const canFilter = canViewTeamTasks(user);
+  // Only the user's own tasks are cached.
+  const canFilter = useSelector(selectIsOnline) && canViewTeamTasks(user);
   const assigneeIds = useMemo(
     () => (canFilter ? selectedIds : [user.id]),
     [canFilter, selectedIds, user.id],

@@ -19,7 +19,7 @@ const AssigneeList = ({ task }) => {
         {assignees.map(({ id, displayName }) => (
           <ListRow
             key={id}
-            leading={<Avatar name={displayName} />}
+            leading={<Avatar name={displayName} userId={id} />}
             title={displayName}
           />
         ))}

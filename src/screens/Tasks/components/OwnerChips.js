@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import Chip from '../../../components/inputs/Chip';
-import { Row } from '../../../components/Layout';
+import ChoiceChips from '../../../components/inputs/ChoiceChips';
 import { makeStyles } from '../../../theme';
 
 const ICONS = { team: 'account-group-outline', mine: 'account-outline' };
@@ -10,25 +9,17 @@ const OwnerChips = ({ value, onChange }) => {
   const styles = useStyles();
 
   return (
-    <Row
-      role="radiogroup"
-      aria-label={t('tasks.assignees')}
-      wrap
-      gap="sm"
+    <ChoiceChips
+      label={t('tasks.assignees')}
+      options={Object.entries(ICONS).map(([id, icon]) => ({
+        id,
+        icon,
+        label: t(`tasks.${id}`),
+      }))}
+      value={value}
+      onChange={onChange}
       style={styles.row}
-    >
-      {Object.entries(ICONS).map(([owner, icon]) => (
-        <Chip
-          key={owner}
-          role="radio"
-          aria-checked={owner === value}
-          icon={icon}
-          label={t(`tasks.${owner}`)}
-          isSelected={owner === value}
-          onPress={() => onChange(owner)}
-        />
-      ))}
-    </Row>
+    />
   );
 };
 

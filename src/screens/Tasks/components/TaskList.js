@@ -4,6 +4,7 @@ import List from '../../../components/screen/List';
 import SectionHeading from '../../../components/SectionHeading';
 import EmptyState from '../../../components/states/EmptyState';
 import TaskCard from '../../../components/tasks/TaskCard';
+import { getListItemType } from '../../../domain/lists';
 import useHasRight from '../../../hooks/useHasRight';
 import useNow from '../../../hooks/useNow';
 import { ROUTES } from '../../../navigation/routes';
@@ -26,7 +27,7 @@ const TaskList = ({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canPlan = useHasRight('planTasks');
-  const now = useNow(60000);
+  const now = useNow();
 
   const renderItem = ({ heading, task, showsDay }) =>
     task ? (
@@ -47,7 +48,7 @@ const TaskList = ({
     <ListComponent
       items={buildListItems(tab, tasks, now)}
       renderItem={renderItem}
-      getItemType={item => item.type}
+      getItemType={getListItemType}
       hasFloatingButton={canPlan}
       empty={
         <EmptyState

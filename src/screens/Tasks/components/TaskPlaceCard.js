@@ -3,8 +3,10 @@ import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import { Column, Row } from '../../../components/Layout';
 import MapPin from '../../../components/map/MapPin';
+import MapsAppButton from '../../../components/map/MapsAppButton';
 import MarkerMap from '../../../components/map/MarkerMap';
 import Tag from '../../../components/Tag';
+import TaggedRow from '../../../components/TaggedRow';
 import Text from '../../../components/Text';
 import usePermission from '../../../hooks/usePermission';
 import { isLocationPermitted } from '../../../hooks/usePositionWatch';
@@ -44,24 +46,29 @@ const PlaceDistance = ({ task, permission }) => {
 const TaskPlaceCard = ({ task }) => {
   const permission = usePermission('location');
   const { placeId, placeName, placeAddress, lat, lng } = task;
+  // The key restarts the position watch once the permission is granted.
+  const distance = (
+    <PlaceDistance
+      key={permission.status}
+      task={task}
+      permission={permission}
+    />
+  );
 
   return (
     <Card gap="md" padding="lg">
-      <Row gap="md">
+      <Row gap="xs">
         <Column fill>
-          <Text variant="rowTitle">{placeName}</Text>
-          {Boolean(placeAddress) && (
-            <Text selectable variant="caption" color="textMuted">
-              {placeAddress}
-            </Text>
-          )}
+          <TaggedRow tag={distance}>
+            <Text variant="rowTitle">{placeName}</Text>
+            {Boolean(placeAddress) && (
+              <Text selectable variant="caption" color="textMuted">
+                {placeAddress}
+              </Text>
+            )}
+          </TaggedRow>
         </Column>
-        {/* The key restarts the position watch once the permission is granted. */}
-        <PlaceDistance
-          key={permission.status}
-          task={task}
-          permission={permission}
-        />
+        <MapsAppButton position={{ lat, lng }} />
       </Row>
       <MarkerMap
         markers={[

@@ -13,7 +13,7 @@ import { selectTemplates } from '../../../store/selectors/templates';
 
 const TaskSummary = ({ task }) => {
   const { t } = useTranslation();
-  const now = useNow(60000);
+  const now = useNow();
   const completerName = useSelector(selectDisplayNamesById)[task.completedBy];
   const template = useSelector(selectTemplates).find(
     ({ id }) => id === task.templateId,

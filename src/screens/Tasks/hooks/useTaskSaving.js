@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { v4 as generateUuid } from 'uuid';
+import showFirstError from '../../../components/inputs/showFirstError';
 import useSheet from '../../../components/sheets/useSheet';
 import { showErrorToast, showToast } from '../../../components/Toast';
 import {
@@ -10,6 +11,7 @@ import {
 } from '../../../domain/tasks/taskForm';
 import useAsyncAction from '../../../hooks/useAsyncAction';
 import { getErrorMessage } from '../../../i18n/errorMessages';
+import { formatTimestamp } from '../../../i18n/format';
 import {
   useCreateTaskMutation,
   useUpdateTaskMutation,
@@ -57,13 +59,19 @@ const useTaskSaving = ({ form, task, onSaved }) => {
 
   const [saveTask, isSaving] = useAsyncAction(
     async (scope, updatedAt = form.getChangedAt()) => {
-      const { error } = await sendRequest(scope, updatedAt);
+      const { data: savedTask, error } = await sendRequest(scope, updatedAt);
       if (error) {
         showFailure(error, scope);
         return;
       }
       dispatch(refreshNow());
-      showToast(task ? t('tasks.editor.saved') : t('tasks.editor.created'));
+      showToast(
+        task
+          ? t('tasks.editor.saved')
+          : t('tasks.editor.created', {
+              time: formatTimestamp(savedTask.start),
+            }),
+      );
       onSaved();
     },
   );
@@ -77,9 +85,6 @@ const useTaskSaving = ({ form, task, onSaved }) => {
       saveTask('single');
     }
   };
-  // The invalid input may be scrolled out of view.
-  const showFirstError = errors =>
-    showErrorToast(Object.values(errors)[0].type);
 
   return {
     submitForm: form.handleSubmit(saveValidValues, showFirstError),
