@@ -109,6 +109,16 @@ test('a manager previews and adds a widget', async ({ phone, tenant }) => {
   ).toBeVisible();
 });
 
+test('an added widget is scrolled into view', async ({ phone, tenant }) => {
+  const widgets = Array(4).fill(DAILY_WIDGET);
+  const { dashboard } = await openDashboard({ phone, tenant, widgets });
+  await dashboard.getButton('Add a widget').click();
+
+  await dashboard.getButton('Add to dashboard').click();
+
+  await expect(dashboard.getRow('Store visit records 5')).toBeInViewport();
+});
+
 test('a manager edits a widget', async ({ phone, tenant }) => {
   const { dashboard } = await openDashboard({
     phone,

@@ -7,10 +7,11 @@ import { Row } from '../Layout';
 import Text from '../Text';
 import { hasValue } from './chartPoints';
 import ChartSurface from './ChartSurface';
-import ChartText from './ChartText';
+import ChartText, { truncateToWidth } from './ChartText';
 
 const RADIUS = 68;
 const INNER_RADIUS = 40;
+const CENTER_LABEL_WIDTH = 64;
 const SELECTION_GROWTH = 4;
 const MIN_LEGEND_WIDTH = 150;
 
@@ -78,9 +79,14 @@ const PieChart = ({
           ),
       )}
       {hasValue(selectedPoint) && (
-        <ChartText isStrong y={7} fontSize={typography.sheetTitle.fontSize}>
-          {formatCompactNumber(selectedPoint.value)}
-        </ChartText>
+        <>
+          <ChartText isStrong y={2} fontSize={typography.sheetTitle.fontSize}>
+            {formatCompactNumber(selectedPoint.value)}
+          </ChartText>
+          <ChartText y={18}>
+            {truncateToWidth(selectedPoint.axisLabel, CENTER_LABEL_WIDTH)}
+          </ChartText>
+        </>
       )}
     </G>
   );

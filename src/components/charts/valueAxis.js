@@ -7,7 +7,7 @@ export const buildValueAxis = ({ points, target, range }) => {
   const values = [0, target ?? 0, ...points.map(point => point.value ?? 0)];
   const [min, max] = [Math.min(...values), Math.max(...values)];
   const scale = scaleLinear([min, min === max ? 1 : max], range).nice(
-    TICK_COUNT * 2,
+    TICK_COUNT,
   );
   const ticks = scale.ticks(TICK_COUNT);
 

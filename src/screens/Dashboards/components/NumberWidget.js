@@ -49,7 +49,7 @@ const Figure = ({ widget, values }) => {
     );
   }
   return (
-    <Column gap="xs">
+    <Column gap="xs" justify="space-between" style={styles.values}>
       <Row wrap align="baseline" style={styles.figure}>
         <Text variant="figure" maxFontSizeMultiplier={1.4}>
           {formatFigure(value)}
@@ -62,12 +62,12 @@ const Figure = ({ widget, values }) => {
         )}
       </Row>
       {target !== null && (
-        <>
+        <Column gap="xs">
           <TargetStatus widget={widget} values={values} />
           <Text variant="caption" color="textMuted">
             {formatTarget(widget, values)}
           </Text>
-        </>
+        </Column>
       )}
     </Column>
   );
@@ -96,6 +96,8 @@ const NumberWidget = ({ widget, values, onOpenActions, style }) => {
 };
 
 const useStyles = makeStyles(({ spacing }) => ({
+  // The targets of two cards in a row line up at the bottom.
+  values: { flexGrow: 1 },
   figure: { columnGap: spacing.xs },
   content: { flexGrow: 1, gap: 2, padding: spacing.lg },
 }));

@@ -4,6 +4,7 @@ import { Row } from '../../../components/Layout';
 import List from '../../../components/screen/List';
 import useSheet from '../../../components/sheets/useSheet';
 import { groupIntoRows } from '../../../domain/widgets';
+import useScrollToAddedWidget from '../hooks/useScrollToAddedWidget';
 import WidgetActionSheets from './WidgetActionSheets';
 import WidgetCard from './WidgetCard';
 
@@ -12,6 +13,7 @@ const MIN_CARD_WIDTH = 130;
 /** Other props go to List. */
 const WidgetList = ({ items, canEdit, onRefresh, ...listProps }) => {
   const actionSheet = useSheet();
+  const listRef = useScrollToAddedWidget(items);
   const insets = useSafeAreaInsets();
   const { fontScale } = useWindowDimensions();
   const cardStyle = {
@@ -36,6 +38,7 @@ const WidgetList = ({ items, canEdit, onRefresh, ...listProps }) => {
   return (
     <>
       <List
+        ref={listRef}
         items={groupIntoRows(items)}
         keyExtractor={([{ widget }]) => widget.id}
         getItemType={([{ widget }]) => widget.chart}

@@ -3,8 +3,10 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import Button from '../../../../components/Button';
 import Card from '../../../../components/Card';
+import showFirstError from '../../../../components/inputs/showFirstError';
 import BottomBar from '../../../../components/screen/BottomBar';
 import ScrollContent from '../../../../components/screen/ScrollContent';
+import SectionHeading from '../../../../components/SectionHeading';
 import ConfirmSheet from '../../../../components/sheets/ConfirmSheet';
 import QueryContent from '../../../../components/states/QueryContent';
 import { showToast } from '../../../../components/Toast';
@@ -15,6 +17,7 @@ import {
 import useAsyncAction from '../../../../hooks/useAsyncAction';
 import useDiscardConfirmation from '../../../../hooks/useDiscardConfirmation';
 import useTemplateVersion from '../../../../hooks/useTemplateVersion';
+import { ROUTES } from '../../../../navigation/routes';
 import {
   useCreateWidgetMutation,
   useUpdateWidgetMutation,
@@ -51,17 +54,16 @@ const WidgetForm = ({ widget, templates }) => {
 
   const saveWidget = async () => {
     const body = { ...definition, title };
-    await (
+    const { id } = await (
       widget ? updateWidget({ ...body, id: widget.id }) : createWidget(body)
     ).unwrap();
 
     showToast(t('dashboards.editor.saved'));
     allowLeaving();
-    navigation.goBack();
+    navigation.popTo(ROUTES.dashboards, {
+      addedWidgetId: widget ? undefined : id,
+    });
   };
-  // The invalid input can be scrolled out of view.
-  const showFirstError = errors =>
-    showToast(Object.values(errors)[0].message, { tone: 'warning' });
   const [submitForm, isSaving] = useAsyncAction(
     form.handleSubmit(saveWidget, showFirstError),
   );
@@ -71,12 +73,14 @@ const WidgetForm = ({ widget, templates }) => {
       <ScrollContent>
         <WidgetPreview definition={definition} title={title} />
         <ChartPicker />
+        <SectionHeading title={t('dashboards.editor.dataHeading')} />
         <Card gap="lg" padding="lg">
           <TemplateInput templates={templates} />
           <QueryContent query={versionQuery}>
             {({ fields }) => <DataInputs fields={fields} />}
           </QueryContent>
         </Card>
+        <SectionHeading title={t('dashboards.editor.displayHeading')} />
         <Card gap="lg" padding="lg">
           <DisplayInputs suggestedTitle={suggestedTitle} />
         </Card>
