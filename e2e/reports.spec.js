@@ -41,7 +41,7 @@ test('opens a report from its notification', async ({ phone, tenant }) => {
   await reports.goBack();
 
   await reports.getButton('Notifications, 1 unread').click();
-  await reports.getRow('Your XLSX report is ready').first().click();
+  await reports.getRow('report is ready').first().click();
   const file = await reports.shareFile('Open or share');
 
   expect(file.name).toBe('Store visit 2025-03-01 to 2025-03-31.xlsx');

@@ -1,4 +1,5 @@
 import moment from 'moment';
+import { clampDay } from './dataViews/dayRanges';
 import { addToDay, getDay } from './days';
 
 export const REPORT_CONTENT_TYPES = {
@@ -31,6 +32,15 @@ export const getPeriodRange = (period, today) => {
   };
 };
 
+/** Completes a range in which either end may be undefined. Without both, it is the current month. */
+export const getInitialRange = ({ from, to }, today) => {
+  if (from) {
+    return { from, to: to ?? clampDay(today, { from }) };
+  }
+  const month = getPeriodRange('thisMonth', to ?? today);
+  return { from: month.from, to: to ?? month.to };
+};
+
 /** Sets `from` or `to`. The other end moves too if the range would be reversed. */
 export const setRangeEnd = (range, endName, day) => {
   const newRange = { ...range, [endName]: day };
@@ -41,7 +51,11 @@ export const isReportUnfinished = ({ status }) =>
   status === 'pending' || status === 'running';
 
 export const isSizeRefusal = errorCode =>
-  ['report_too_many_submissions', 'report_too_many_media'].includes(errorCode);
+  [
+    'report_too_many_submissions',
+    'report_too_many_media',
+    'report_too_much_text',
+  ].includes(errorCode);
 
 /** The job's status, or `removed` after an erasure, or `locked` after the loss of a right. */
 export const getReportState = ({ status, errorCode, fileUrl }) => {

@@ -1,6 +1,7 @@
 import {
   buildEditableColumns,
   buildLayoutColumns,
+  getInitialRange,
   getPeriodRange,
   setRangeEnd,
 } from './reports';
@@ -33,4 +34,14 @@ test('keeps a layout unchanged when the template has gained a column', () => {
 
   expect(editableColumns).toHaveLength(3);
   expect(buildLayoutColumns(editableColumns)).toEqual(layoutColumns);
+});
+
+test.each([
+  [{}, '2027-03-01', '2027-03-31'],
+  [{ from: '2027-01-05' }, '2027-01-05', '2027-03-10'],
+  [{ from: '2027-04-05' }, '2027-04-05', '2027-04-05'],
+  [{ to: '2027-02-20' }, '2027-02-01', '2027-02-20'],
+  [{ from: '2027-01-05', to: '2027-01-06' }, '2027-01-05', '2027-01-06'],
+])('completes the range %j as %s to %s', (range, from, to) => {
+  expect(getInitialRange(range, '2027-03-10')).toEqual({ from, to });
 });

@@ -36,8 +36,20 @@ const DataViews = ({ filters, updateFilters, clearFilters, hasFilters }) => {
   const ActiveView = VIEWS[viewKey];
 
   const openReportRequest = () => {
-    const { templateId, from, to } = filters;
-    navigation.navigate(ROUTES.reportRequest, { templateId, from, to });
+    const {
+      templateId,
+      from,
+      to,
+      authorId,
+      bounds,
+      status = 'synced',
+    } = filters;
+    navigation.navigate(ROUTES.reportRequest, {
+      templateId,
+      from,
+      to,
+      hasOtherFilters: Boolean(authorId || bounds) || status !== 'synced',
+    });
   };
 
   const listArea = bounds => {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import EditorScreen from './components/EditorScreen';
 import RequestForm from './components/RequestForm';
 
-/** Route params: optionally the initial `templateId`, `from` and `to`. */
+/** Route params: optionally the initial `templateId`, `from` and `to`, and `hasOtherFilters`. */
 const ReportRequestScreen = ({ route }) => {
   const { t } = useTranslation();
 

@@ -10,7 +10,7 @@ import TestPhone from '../../../dev/testing/TestPhone';
 
 const renderReports = async (reports = []) => {
   const phone = await TestPhone.createSignedIn({
-    user: { rights: ['runReports', 'viewAll'] },
+    user: { rights: ['fillForms', 'runReports', 'viewAll'] },
   });
   phone.api.data.reports = reports;
   await renderApp(phone);
@@ -43,6 +43,25 @@ test('resolves "Today" in the organisation’s time zone', async () => {
   expect(phone.api.data.reports).toMatchObject([
     { from: '2027-07-01', to: '2027-07-01' },
   ]);
+});
+
+test('counts the records that a report would hold', async () => {
+  const phone = await renderReports();
+  await act(() => phone.submitDraft());
+
+  await pressElement('New report');
+
+  expect(screen.getByText('1 record')).toBeOnTheScreen();
+});
+
+test('warns that the chosen dates have no records', async () => {
+  const phone = await renderReports();
+  await act(() => phone.submitDraft());
+  await pressElement('New report');
+
+  await pressElement('Last month', 'radio');
+
+  expect(screen.getByText('No records')).toBeOnTheScreen();
 });
 
 test('refuses a request while offline', async () => {

@@ -27,6 +27,11 @@ const SearchScreen = ({ navigation }) => {
     DEBOUNCE_DELAY_MS,
   );
 
+  const browseAction = {
+    label: t('search.browse'),
+    onPress: () => navigation.navigate(ROUTES.records),
+  };
+
   if (!isOnline) {
     return (
       <Screen title={title}>
@@ -36,10 +41,7 @@ const SearchScreen = ({ navigation }) => {
             tone="warning"
             title={t('search.offline.title')}
             message={t('search.offline.message')}
-            action={{
-              label: t('search.offline.action'),
-              onPress: () => navigation.navigate(ROUTES.records),
-            }}
+            action={browseAction}
           />
         </ScrollView>
       </Screen>
@@ -60,11 +62,15 @@ const SearchScreen = ({ navigation }) => {
       {queryText ? (
         <SearchResults queryText={queryText} />
       ) : (
-        <ScrollView keyboardDismissMode="on-drag">
+        <ScrollView
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+        >
           <EmptyState
             icon="text-search"
             title={t('search.start.title')}
             message={t('search.start.message')}
+            action={{ ...browseAction, variant: 'outline' }}
           />
         </ScrollView>
       )}

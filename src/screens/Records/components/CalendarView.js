@@ -1,7 +1,9 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import Card from '../../../components/Card';
 import { Column } from '../../../components/Layout';
+import ListRow from '../../../components/ListRow';
 import MonthCalendar from '../../../components/MonthCalendar';
 import PagedList from '../../../components/screen/PagedList';
 import SectionHeading from '../../../components/SectionHeading';
@@ -18,9 +20,16 @@ import { formatLongDay } from '../../../i18n/format';
 import formatRecordCount from '../../../i18n/formatRecordCount';
 import { selectOrganisation } from '../../../store/sessionSlice';
 import { linkRefetch, useDayCounts, useRows } from '../hooks/viewQueries';
-import { DRAW_DISTANCE, renderRecordCard } from './ListView';
+import { DRAW_DISTANCE } from './ListView';
+import RecordRow from './RecordRow';
 
 const NO_ROWS = { pages: [] };
+
+const renderRecordCard = submission => (
+  <Card>
+    <RecordRow submission={submission} />
+  </Card>
+);
 
 const TimeZoneCaption = () => {
   const { t } = useTranslation();
@@ -87,9 +96,14 @@ const DayList = ({ filters }) => {
       empty={
         <QueryContent query={rows}>
           {() => (
-            <Text color="textMuted" align="center">
-              {t('records.calendar.empty')}
-            </Text>
+            <Card>
+              <ListRow
+                icon="calendar-blank-outline"
+                tone="textMuted"
+                title={t('records.calendar.empty')}
+                subtitle={t('records.calendar.emptyHint')}
+              />
+            </Card>
           )}
         </QueryContent>
       }

@@ -1,50 +1,46 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import Avatar from '../../../components/Avatar';
-import { Row } from '../../../components/Layout';
 import SubmissionRow from '../../../components/submissions/SubmissionRow';
 import SubmissionStatusTag from '../../../components/submissions/SubmissionStatusTag';
 import Tag from '../../../components/Tag';
 import { formatNumber, formatShortTimestamp } from '../../../i18n/format';
-import { makeStyles } from '../../../theme';
 
 /** Nearly every row is synced, so only the exceptions show their status. */
 export const hasStatusTag = ({ status, deletedAt }) =>
   Boolean(deletedAt) || status !== 'synced';
 
-const RecordRow = ({ submission }) => {
+/** `formatCreationTime` can omit the day where a heading names it. */
+const RecordRow = ({
+  submission,
+  formatCreationTime = formatShortTimestamp,
+}) => {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const { authorName, createdAt, score } = submission;
+  const { authorId, authorName, createdAt, score } = submission;
+  const scoreTag = score !== null && (
+    <Tag
+      tone="accent"
+      label={t('submission.score', { score: formatNumber(score) })}
+    />
+  );
 
   return (
     <SubmissionRow
       submission={submission}
-      leading={<Avatar name={authorName} />}
+      leading={<Avatar name={authorName} userId={authorId} />}
       subtitle={t('records.byline', {
         author: authorName,
-        time: formatShortTimestamp(createdAt),
+        time: formatCreationTime(createdAt),
       })}
-    >
-      {(hasStatusTag(submission) || score !== null) && (
-        <Row wrap gap="xs" style={styles.tags}>
-          {hasStatusTag(submission) && (
-            <SubmissionStatusTag submission={submission} />
-          )}
-          {score !== null && (
-            <Tag
-              tone="accent"
-              label={t('submission.score', { score: formatNumber(score) })}
-            />
-          )}
-        </Row>
-      )}
-    </SubmissionRow>
+      tag={
+        hasStatusTag(submission) ? (
+          <SubmissionStatusTag submission={submission} />
+        ) : (
+          scoreTag
+        )
+      }
+    />
   );
 };
-
-const useStyles = makeStyles(({ spacing }) => ({
-  tags: { marginTop: spacing.xs },
-}));
 
 export default memo(RecordRow);

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
+import { selectPreferences } from '../../../store/preferencesSlice';
 import {
   selectUnsentRecords,
   selectViewableTemplates,
@@ -15,13 +16,21 @@ const NO_FILTERS = {
   bounds: undefined,
 };
 
+/** The template that was last chosen here, else the one last filled in, else the first. */
 const selectDefaultTemplateId = state => {
+  const templates = selectViewableTemplates(state);
+  const { recordsTemplateId } = selectPreferences(state);
+  // Preferences outlive a session, so the id can be another organisation's.
+  if (templates.some(({ id }) => id === recordsTemplateId)) {
+    return recordsTemplateId;
+  }
+
   const latest =
     selectUnsentRecords(state)[0] ?? selectCachedSubmissions(state)[0];
-  return latest?.templateId ?? selectViewableTemplates(state)[0]?.id;
+  return latest?.templateId ?? templates[0]?.id;
 };
 
-/** The filters are the route's params. The default template is the one that the user last filled in. */
+/** The filters are the route's params. */
 const useFilters = params => {
   const navigation = useNavigation();
   const defaultTemplateId = useSelector(selectDefaultTemplateId);

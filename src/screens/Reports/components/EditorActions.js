@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useFormContext, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import Button from '../../../components/Button';
+import showFirstError from '../../../components/inputs/showFirstError';
 import BottomBar from '../../../components/screen/BottomBar';
 import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
 import useSheet from '../../../components/sheets/useSheet';
@@ -27,9 +28,6 @@ const EditorActions = ({ textKey, onSave, onDelete }) => {
     await onSave(values);
     closeEditor(t(`${textKey}.saved`));
   };
-  // The invalid input can be scrolled out of view.
-  const showFirstError = errors =>
-    showToast(Object.values(errors)[0].message, { tone: 'warning' });
   const [submitForm, isSaving] = useAsyncAction(
     handleSubmit(saveValues, showFirstError),
   );

@@ -7,12 +7,12 @@ import EmptyState from '../../../components/states/EmptyState';
 import usePublishedTemplates from '../../../hooks/usePublishedTemplates';
 
 /** Renders `children(templates)` once a template has been published. */
-const EditorScreen = ({ title, children }) => {
+const EditorScreen = ({ title, subtitle, children }) => {
   const { t } = useTranslation();
   const templates = usePublishedTemplates();
 
   return (
-    <Screen title={title}>
+    <Screen title={title} subtitle={subtitle}>
       <OfflineBanner message={t('reports.offline')} />
       <CachedContent name="templates">
         {templates.length > 0 ? (

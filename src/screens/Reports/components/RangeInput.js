@@ -1,9 +1,9 @@
 import moment from 'moment';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { shallowEqual } from 'react-redux';
-import Chip from '../../../components/inputs/Chip';
+import ChoiceChips from '../../../components/inputs/ChoiceChips';
 import DateTimeInput from '../../../components/inputs/DateTimeInput';
 import LabelledInput from '../../../components/inputs/LabelledInput';
 import { Row } from '../../../components/Layout';
@@ -15,47 +15,40 @@ import {
 } from '../../../domain/reports';
 import useOrganisationToday from '../../../hooks/useOrganisationToday';
 import { formatDate } from '../../../i18n/format';
-import { useTheme } from '../../../theme';
 
-const styles = StyleSheet.create({
-  rangeEnd: { flexGrow: 1, flexBasis: 150 },
-});
+const MIN_INPUT_WIDTH = 150;
 
 const RangeInput = () => {
   const { t } = useTranslation();
-  const { spacing } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const today = useOrganisationToday();
   const { value: range, onChange } = useController({ name: 'range' }).field;
+  const selectedPeriod = REPORT_PERIODS.find(period =>
+    shallowEqual(range, getPeriodRange(period, today)),
+  );
+  const inputStyle = {
+    flexGrow: 1,
+    flexBasis: MIN_INPUT_WIDTH * fontScale,
+    maxWidth: '100%',
+  };
 
   return (
     <LabelledInput label={t('reports.request.dates')}>
-      <Row
-        wrap
-        role="radiogroup"
-        aria-label={t('reports.request.dates')}
-        style={{ columnGap: spacing.sm }}
-      >
-        {REPORT_PERIODS.map(period => {
-          const periodRange = getPeriodRange(period, today);
-          const isSelected = shallowEqual(range, periodRange);
-          return (
-            <Chip
-              key={period}
-              role="radio"
-              aria-checked={isSelected}
-              isSelected={isSelected}
-              label={t(`reports.periods.${period}`)}
-              onPress={() => onChange(periodRange)}
-            />
-          );
-        })}
-      </Row>
+      <ChoiceChips
+        label={t('reports.request.dates')}
+        options={REPORT_PERIODS.map(id => ({
+          id,
+          label: t(`reports.periods.${id}`),
+        }))}
+        value={selectedPeriod}
+        onChange={period => onChange(getPeriodRange(period, today))}
+      />
       <Row wrap gap="sm" align="flex-start">
         {['from', 'to'].map(endName => (
           <LabelledInput
             key={endName}
             label={t(`reports.request.${endName}`)}
-            style={styles.rangeEnd}
+            style={inputStyle}
           >
             <DateTimeInput
               mode="date"

@@ -1,9 +1,18 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import ChoiceButtons from '../../../components/inputs/ChoiceButtons';
+import Card from '../../../components/Card';
+import ChoiceTiles from '../../../components/inputs/ChoiceTiles';
 import FormChoiceInput from '../../../components/inputs/FormChoiceInput';
+import SectionHeading from '../../../components/SectionHeading';
 import { REPORT_FORMATS, REPORT_FREQUENCIES } from '../../../domain/reports';
 import { useListReportLayoutsQuery } from '../../../store/endpoints/reports';
+import { FORMAT_ICONS } from '../reportDisplay';
+
+const FREQUENCY_ICONS = {
+  daily: 'calendar-today',
+  weekly: 'calendar-week',
+  monthly: 'calendar-month',
+};
 
 export const TemplateInput = ({ templates, onChange }) => {
   const { t } = useTranslation();
@@ -23,7 +32,7 @@ export const TemplateInput = ({ templates, onChange }) => {
   );
 };
 
-export const FormatInput = () => {
+const FormatInput = () => {
   const { t } = useTranslation();
   const format = useWatch({ name: 'format' });
 
@@ -34,9 +43,10 @@ export const FormatInput = () => {
       hint={t(`reports.formatHints.${format}`)}
       options={REPORT_FORMATS.map(id => ({
         id,
+        icon: FORMAT_ICONS[id],
         label: t(`reports.formats.${id}`),
       }))}
-      Input={ChoiceButtons}
+      Input={ChoiceTiles}
     />
   );
 };
@@ -52,15 +62,16 @@ export const FrequencyInput = () => {
       hint={t(`reports.frequencyHints.${frequency}`)}
       options={REPORT_FREQUENCIES.map(id => ({
         id,
+        icon: FREQUENCY_ICONS[id],
         label: t(`reports.frequencies.${id}`),
       }))}
-      Input={ChoiceButtons}
+      Input={ChoiceTiles}
     />
   );
 };
 
 /** Renders nothing for a template without saved layouts. */
-export const LayoutInput = () => {
+const LayoutInput = () => {
   const { t } = useTranslation();
   const templateId = useWatch({ name: 'templateId' });
   const layouts = useListReportLayoutsQuery().data?.items ?? [];
@@ -80,5 +91,19 @@ export const LayoutInput = () => {
         ...options,
       ]}
     />
+  );
+};
+
+export const FileInputs = () => {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      <SectionHeading title={t('reports.request.file')} />
+      <Card gap="lg" padding="lg">
+        <FormatInput />
+        <LayoutInput />
+      </Card>
+    </>
   );
 };

@@ -4,22 +4,25 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
+import Notice from '../../../components/Notice';
 import BottomBar from '../../../components/screen/BottomBar';
 import ScrollContent from '../../../components/screen/ScrollContent';
 import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
 import useSheet from '../../../components/sheets/useSheet';
 import { showErrorToast, showToast } from '../../../components/Toast';
-import { getPeriodRange, isSizeRefusal } from '../../../domain/reports';
+import { getInitialRange, isSizeRefusal } from '../../../domain/reports';
 import useAsyncAction from '../../../hooks/useAsyncAction';
 import useOrganisationToday from '../../../hooks/useOrganisationToday';
 import { getErrorMessage } from '../../../i18n/errorMessages';
+import { ROUTES } from '../../../navigation/routes';
 import { selectIsOnline } from '../../../store/connectivitySlice';
 import { useCreateReportMutation } from '../../../store/endpoints/reports';
 import RangeInput from './RangeInput';
-import { FormatInput, LayoutInput, TemplateInput } from './ReportInputs';
+import RecordCountHeading from './RecordCountHeading';
+import { FileInputs, TemplateInput } from './ReportInputs';
 import VisibilityNotice from './VisibilityNotice';
 
-const RequestForm = ({ templates, templateId, from, to }) => {
+const RequestForm = ({ templates, templateId, from, to, hasOtherFilters }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useSelector(selectIsOnline);
@@ -31,7 +34,7 @@ const RequestForm = ({ templates, templateId, from, to }) => {
   const form = useForm({
     defaultValues: {
       templateId: template.id,
-      range: from && to ? { from, to } : getPeriodRange('thisMonth', today),
+      range: getInitialRange({ from, to }, today),
       format: 'pdf',
       layoutId: null,
     },
@@ -45,7 +48,8 @@ const RequestForm = ({ templates, templateId, from, to }) => {
     const { range, ...options } = form.getValues();
     await createReport({ ...options, ...range, ...overrides }).unwrap();
     showToast(t('reports.request.requested'));
-    navigation.goBack();
+    // A request from Records also leads to the job list.
+    navigation.popTo(ROUTES.reports);
   };
   const showRefusal = ({ code }) => {
     if (!isSizeRefusal(code)) {
@@ -69,6 +73,10 @@ const RequestForm = ({ templates, templateId, from, to }) => {
     <FormProvider {...form}>
       <ScrollContent>
         <VisibilityNotice />
+        {hasOtherFilters && (
+          <Notice message={t('reports.request.otherFilters')} />
+        )}
+        <RecordCountHeading />
         <Card gap="lg" padding="lg">
           <TemplateInput
             templates={templates}
@@ -76,10 +84,7 @@ const RequestForm = ({ templates, templateId, from, to }) => {
           />
           <RangeInput />
         </Card>
-        <Card gap="lg" padding="lg">
-          <FormatInput />
-          <LayoutInput />
-        </Card>
+        <FileInputs />
       </ScrollContent>
       <BottomBar>
         <Button

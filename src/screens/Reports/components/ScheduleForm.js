@@ -3,17 +3,13 @@ import { useTranslation } from 'react-i18next';
 import Card from '../../../components/Card';
 import SwitchRow from '../../../components/inputs/SwitchRow';
 import ScrollContent from '../../../components/screen/ScrollContent';
+import SectionHeading from '../../../components/SectionHeading';
 import {
   useDeleteReportScheduleMutation,
   useSaveReportScheduleMutation,
 } from '../../../store/endpoints/reports';
 import EditorActions from './EditorActions';
-import {
-  FormatInput,
-  FrequencyInput,
-  LayoutInput,
-  TemplateInput,
-} from './ReportInputs';
+import { FileInputs, FrequencyInput, TemplateInput } from './ReportInputs';
 import VisibilityNotice from './VisibilityNotice';
 
 const NEW_SCHEDULE = {
@@ -49,6 +45,7 @@ const ScheduleForm = ({ schedule, templates }) => {
             />
           </Card>
         )}
+        <SectionHeading title={t('reports.files.content')} />
         <Card gap="lg" padding="lg">
           <TemplateInput
             templates={templates}
@@ -56,10 +53,7 @@ const ScheduleForm = ({ schedule, templates }) => {
           />
           <FrequencyInput />
         </Card>
-        <Card gap="lg" padding="lg">
-          <FormatInput />
-          <LayoutInput />
-        </Card>
+        <FileInputs />
       </ScrollContent>
       <EditorActions
         textKey="reports.schedules"

@@ -1,10 +1,9 @@
 import moment from 'moment';
 import { useTranslation } from 'react-i18next';
 import Button from '../../../../components/Button';
-import Chip from '../../../../components/inputs/Chip';
+import ChoiceChips from '../../../../components/inputs/ChoiceChips';
 import DateTimeInput from '../../../../components/inputs/DateTimeInput';
 import LabelledInput from '../../../../components/inputs/LabelledInput';
-import { Row } from '../../../../components/Layout';
 import Sheet from '../../../../components/sheets/Sheet';
 import useSheet from '../../../../components/sheets/useSheet';
 import {
@@ -50,8 +49,9 @@ const DateFilter = ({ from, to, onChange }) => {
   )?.id;
   const name = t('records.filters.dates');
 
-  const selectPreset = range => {
-    onChange(range);
+  const selectPreset = presetId => {
+    const preset = presets.find(({ id }) => id === presetId);
+    onChange({ from: preset.from, to: preset.to });
     sheet.close();
   };
 
@@ -72,18 +72,15 @@ const DateFilter = ({ from, to, onChange }) => {
         title={name}
         footer={<Button label={t('common.done')} onPress={sheet.close} />}
       >
-        <Row role="radiogroup" aria-label={name} wrap gap="xs">
-          {presets.map(({ id, ...range }) => (
-            <Chip
-              key={id}
-              role="radio"
-              aria-checked={id === activeId}
-              label={t(`records.dates.${id}`)}
-              isSelected={id === activeId}
-              onPress={() => selectPreset(range)}
-            />
-          ))}
-        </Row>
+        <ChoiceChips
+          label={name}
+          options={presets.map(({ id }) => ({
+            id,
+            label: t(`records.dates.${id}`),
+          }))}
+          value={activeId}
+          onChange={selectPreset}
+        />
         <DayInput
           label={t('records.dates.from')}
           day={from}

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { UNSENT_STATUSES } from '../../../../domain/dataViews/localSubmissions';
+import useAsyncAction from '../../../../hooks/useAsyncAction';
 import useHasRight from '../../../../hooks/useHasRight';
+import { savePreferences } from '../../../../store/preferencesSlice';
 import { selectViewableTemplates } from '../../../../store/selectors/dataViews';
 import { selectDirectory } from '../../../../store/selectors/directory';
 import { makeStyles } from '../../../../theme';
@@ -10,8 +12,12 @@ import DateFilter from './DateFilter';
 import FilterChip from './FilterChip';
 import OptionFilter from './OptionFilter';
 
-const TemplateFilter = props => {
+const TemplateFilter = ({ value, onChange }) => {
   const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const [savePreference] = useAsyncAction(recordsTemplateId =>
+    dispatch(savePreferences({ recordsTemplateId })),
+  );
   const options = useSelector(selectViewableTemplates).map(
     ({ id, name, status }) => ({
       id,
@@ -20,11 +26,17 @@ const TemplateFilter = props => {
     }),
   );
 
+  const selectTemplate = templateId => {
+    onChange(templateId);
+    savePreference(templateId);
+  };
+
   return (
     <OptionFilter
       name={t('records.filters.form')}
       options={options}
-      {...props}
+      value={value}
+      onChange={selectTemplate}
     />
   );
 };
