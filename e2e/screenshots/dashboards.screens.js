@@ -1,5 +1,6 @@
 import DashboardPage from '../pages/DashboardPage';
 import { test } from './fixtures';
+import { LONG_NAME, pauseRequests, withdrawManagerRights } from './states';
 
 const CHART_TITLES = { retail: 'Visits by day', lifts: 'Services by day' };
 
@@ -55,4 +56,35 @@ test('dashboard without values', async ({ phone, tenant, captureScreen }) => {
 
   await dashboard.getButton('Add a widget').click();
   await captureScreen('widget-editor-no-forms');
+});
+
+test('dashboard loading, saving and without permission', async ({
+  phone,
+  tenant,
+  captureScreen,
+}) => {
+  const template = await tenant.publishTemplate({ name: LONG_NAME });
+  await tenant.createSubmission(tenant.fieldUser, template, {
+    store: 'Quayside',
+  });
+  const home = await phone.signIn(tenant.manager);
+  await home.waitUntilSynced();
+  const resumeLoading = await pauseRequests(phone, '**/dashboards/values?*');
+  const dashboard = await DashboardPage.open(home);
+  await captureScreen('dashboard-loading');
+
+  resumeLoading();
+  await dashboard.getText('No widgets yet').waitFor();
+  await dashboard.getButton('Add a widget').click();
+  await dashboard.chooseRadio('Bar');
+  const resumeSaving = await pauseRequests(phone, '**/dashboards');
+  await dashboard.getButton('Add to dashboard').click();
+  await captureScreen('widget-saving');
+
+  resumeSaving();
+  await dashboard.getRow('Actions for').waitFor();
+  await captureScreen('widget-saved');
+
+  await withdrawManagerRights({ phone, tenant });
+  await captureScreen('dashboard-no-permission');
 });

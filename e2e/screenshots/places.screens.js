@@ -1,6 +1,6 @@
 import PlacesPage from '../pages/PlacesPage';
-import { openLocationForm } from '../support/places';
 import { test } from './fixtures';
+import { LONG_NAME, pauseRequests, withdrawManagerRights } from './states';
 
 const HEADER_LINE = 'Name,Address,Latitude,Longitude,Region';
 const VALID_LINES = [
@@ -9,63 +9,6 @@ const VALID_LINES = [
   'Quayside Market,14 Harbour Way,51.45036,-2.59764,Centre',
   'Station Road,90 Station Road,51.44968,-2.58062,Centre',
 ];
-
-test('location field', async ({ phone, tenant, captureScreen }) => {
-  const form = await openLocationForm({ phone, tenant });
-  await phone.updateSimulation({ locationPermission: 'denied' });
-  await form.getButton('Add location').click();
-  await form.pressSubmit();
-  await captureScreen('location-denied');
-
-  await phone.updateSimulation({
-    locationPermission: 'approximate',
-    isGpsDisabled: true,
-  });
-  await form.getButton('Add location').click();
-  await captureScreen('location-service-disabled');
-
-  await form.getButton('Turn on location').click();
-  await form.getButton('Use anyway').waitFor();
-  await captureScreen('location-approximate');
-
-  await form.getButton('Open settings').click();
-  await form.getText('± 8 m').waitFor();
-  await captureScreen('location-sheet');
-
-  await form.chooseInSheet('Use this location');
-  await captureScreen('location-answered');
-
-  const submissions = await form.submitForm();
-  await submissions.openTab('Synced');
-  await submissions.getSyncedRow('Quayside Market').click();
-  await captureScreen('location-submission-detail');
-});
-
-test('location without a good signal', async ({
-  phone,
-  tenant,
-  captureScreen,
-}) => {
-  test.slow();
-  const form = await openLocationForm({ phone, tenant });
-  await phone.updateSimulation({ gpsSignal: 'none' });
-  await form.getButton('Add location').click();
-  await captureScreen('location-searching');
-
-  await form.sheet
-    .getByRole('radio', { name: 'Station Road' })
-    .click({ timeout: 30000 });
-  await captureScreen('location-no-fix');
-
-  await phone.updateSimulation({ gpsSignal: 'weak' });
-  await form.getText('± 55 m').waitFor();
-  await captureScreen('location-inaccurate');
-
-  await phone.updateSimulation({ isGpsMocked: true });
-  await form.sheet.getByRole('alert').waitFor();
-  await form.chooseInSheet('Use anyway');
-  await captureScreen('location-mocked');
-});
 
 test('places list and editor', async ({ phone, signInAs, captureScreen }) => {
   const places = await PlacesPage.open(await signInAs('Admins'));
@@ -109,4 +52,31 @@ test('places import', async ({ phone, tenant, captureScreen }) => {
   await places.getButton('Import 3 rows').click();
   await places.getButton('Done').waitFor();
   await captureScreen('place-import-done');
+});
+
+test('places saving, archived and without permission', async ({
+  phone,
+  tenant,
+  captureScreen,
+}) => {
+  const home = await phone.signIn(tenant.manager);
+  const places = new PlacesPage(phone.page);
+  await home.openMenuItem('Tasks');
+  await home.getButton('Sites').click();
+  await places.startPlace(LONG_NAME);
+  await places.getInput('Position').fill('51.45036, -2.59764');
+  const resumeRequests = await pauseRequests(phone, '**/places');
+  await places.savePlace();
+  await captureScreen('place-saving');
+
+  resumeRequests();
+  await places.getRow(LONG_NAME).waitFor();
+  await captureScreen('place-saved');
+
+  await places.archivePlace(LONG_NAME);
+  await phone.page.getByRole('tab', { name: 'Archived' }).click();
+  await captureScreen('places-archived');
+
+  await withdrawManagerRights({ phone, tenant });
+  await captureScreen('places-no-permission');
 });

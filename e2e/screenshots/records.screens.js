@@ -2,11 +2,10 @@ import RecordsPage from '../pages/RecordsPage';
 import SearchPage from '../pages/SearchPage';
 import { requestApi } from '../support/api';
 import { test } from './fixtures';
+import { LONG_NAME, pauseRequests } from './states';
 
 const TEMPLATE_NAMES = { retail: 'Store visit', lifts: 'Lift service' };
 const SEARCH_QUERIES = { retail: 'market low', lifts: 'house door' };
-const LONG_NAME =
-  'Quarterly refrigeration and food safety inspection, northern';
 
 const openRecords = async (home, brand) => {
   const records = await RecordsPage.open(home);
@@ -54,7 +53,11 @@ test('records offline and error', async ({
   await captureScreen('records-no-matches');
 });
 
-test('records empty and deleted', async ({ phone, tenant, captureScreen }) => {
+test('records loading, empty and deleted', async ({
+  phone,
+  tenant,
+  captureScreen,
+}) => {
   await tenant.publishTemplate({ name: 'Delivery check' });
   const template = await tenant.publishTemplate({ name: LONG_NAME });
   await tenant.createSubmission(tenant.fieldUser, template, {
@@ -66,7 +69,12 @@ test('records empty and deleted', async ({ phone, tenant, captureScreen }) => {
   await requestApi('DELETE', `/submissions/${id}`, {
     token: tenant.admin.token,
   });
+  const resumeRequests = await pauseRequests(phone, '**/data-views/*');
   const records = await RecordsPage.open(await phone.signIn(tenant.manager));
+  await captureScreen('records-loading');
+
+  resumeRequests();
+  await records.getText('No records yet').waitFor();
   await captureScreen('records-empty');
 
   await records.chooseFilter('Form', LONG_NAME);
@@ -81,7 +89,11 @@ test('records search', async ({ brand, phone, signInAs, captureScreen }) => {
   const search = await SearchPage.open(await signInAs('Managers'));
   await captureScreen('search');
 
+  const resumeRequests = await pauseRequests(phone, '**/search?*');
   await search.enterQuery(SEARCH_QUERIES[brand]);
+  await captureScreen('search-loading');
+
+  resumeRequests();
   await search.getHighlights().first().waitFor();
   await captureScreen('search-results');
 

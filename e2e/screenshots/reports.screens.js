@@ -1,5 +1,6 @@
 import ReportsPage from '../pages/ReportsPage';
 import { test } from './fixtures';
+import { LONG_NAME, pauseRequests, withdrawManagerRights } from './states';
 
 const DEMO_REPORT_COUNT = 3;
 const UNAVAILABLE_STATES = [
@@ -8,8 +9,7 @@ const UNAVAILABLE_STATES = [
   {
     status: 'failed',
     errorCode: 'report_erased',
-    templateName:
-      'Quarterly health, safety and environmental compliance review',
+    templateName: LONG_NAME,
   },
 ];
 
@@ -79,6 +79,39 @@ test('reports without content', async ({ phone, tenant, captureScreen }) => {
   await reports.goBack();
   await ReportsPage.open(home);
   await captureScreen('reports-empty');
+  await reports.openTab('Automatic');
+  await captureScreen('reports-schedules-empty');
   await reports.openTab('Layouts');
   await captureScreen('reports-layouts-empty');
+});
+
+test('reports offline, loading, saving and without permission', async ({
+  phone,
+  tenant,
+  captureScreen,
+}) => {
+  await tenant.publishTemplate({ name: LONG_NAME });
+  const home = await phone.signIn(tenant.manager);
+  await home.waitUntilSynced();
+  await phone.goOffline();
+  const reports = await ReportsPage.open(home);
+  await captureScreen('reports-offline');
+
+  const resumeLoading = await pauseRequests(phone, '**/reports');
+  await phone.goOnline();
+  await captureScreen('reports-loading');
+
+  resumeLoading();
+  await reports.getButton('New report').click();
+  await reports.getText('No records').waitFor();
+  const resumeSaving = await pauseRequests(phone, '**/reports');
+  await reports.getButton('Create report').click();
+  await captureScreen('reports-saving');
+
+  resumeSaving();
+  await reports.getRow('PDF').first().waitFor();
+  await captureScreen('reports-requested');
+
+  await withdrawManagerRights({ phone, tenant });
+  await captureScreen('reports-no-permission');
 });

@@ -3,13 +3,12 @@ import { requestApi } from '../support/api';
 import { createPlaces } from '../support/places';
 import { createTask } from '../support/tasks';
 import { test } from './fixtures';
+import { LONG_NAME, pauseRequests } from './states';
 
 const MENU_LABELS = {
   retail: { tasks: 'Tasks', calendar: 'Calendar' },
   lifts: { tasks: 'Jobs', calendar: 'Rota' },
 };
-const LONG_TITLE =
-  'Quarterly refrigeration and food safety inspection, northern';
 const OPEN_TASK = /, (Planned|Overdue), /;
 
 test('tasks of a field user', async ({
@@ -59,7 +58,7 @@ test('tasks in a manager’s planner', async ({
   await captureScreen('tasks-editor');
 
   await editor.chooseOption('Repeat', 'On chosen weekdays');
-  await editor.getRow(/^Site, /).scrollIntoViewIfNeeded();
+  await editor.getRow(/^Repeat until, /).scrollIntoViewIfNeeded();
   await captureScreen('tasks-editor-repeat');
 });
 
@@ -73,10 +72,17 @@ test('tasks in the calendar', async ({
   const calendar = new CalendarPage(phone.page);
   await home.openMenuItem(MENU_LABELS[brand].calendar);
 
-  for (const view of ['Month', 'Week', 'Day']) {
+  for (const view of ['Day', 'Week', 'Month', 'Team']) {
     await calendar.openView(view);
     await captureScreen(`calendar-${view.toLowerCase()}`);
   }
+
+  await calendar
+    .getRow(/^(Ana|Kofi) .* tasks, /)
+    .first()
+    .click();
+  await captureScreen('calendar-team-day');
+  await calendar.closeSheet();
 
   await calendar.getButton('Filter by person').click();
   await calendar.sheet.getByRole('checkbox', { name: /Ana|Kofi/ }).click();
@@ -101,41 +107,55 @@ test('tasks when empty or unavailable', async ({
   await captureScreen('tasks-empty');
   await home.goBack();
 
-  await phone.page.route('**/tasks?*', route => route.abort());
+  await pauseRequests(phone, '**/tasks?*startsBefore*');
   await home.openMenuItem('Calendar');
+  await captureScreen('calendar-loading');
+
+  await phone.updateSimulation({ isServerUnreachable: true });
+  await new CalendarPage(phone.page).openView('Month');
   await captureScreen('calendar-error');
 
   await phone.goOffline();
   await captureScreen('calendar-offline');
 });
 
-test('tasks with a long title, deleted and loading', async ({
+test('tasks with a long title, saving, deleted and loading', async ({
   phone,
   tenant,
   captureScreen,
 }) => {
   const [place] = await createPlaces(tenant);
-  const template = await tenant.publishTemplate({ name: LONG_TITLE });
+  const template = await tenant.publishTemplate({ name: LONG_NAME });
   const { id } = await createTask(tenant, {
-    title: LONG_TITLE,
+    title: LONG_NAME,
     notes: 'Ask for the duty manager at the goods entrance.',
     placeId: place.id,
     templateId: template.id,
   });
   const home = await phone.signIn(tenant.manager);
   await home.openMenuItem('Tasks');
-  await home.getRow(LONG_TITLE).waitFor();
+  await home.getRow(LONG_NAME).waitFor();
   await captureScreen('tasks-long-title');
 
-  await home.getRow(LONG_TITLE).click();
+  await home.getRow(LONG_NAME).click();
   await home.getButton('Edit').waitFor();
   await captureScreen('tasks-detail-planner');
+
+  await home.getButton('Edit').click();
+  await home.getInput('Notes').fill('Use the main entrance.');
+  const resumeRequests = await pauseRequests(phone, `**/tasks/${id}`);
+  await home.getButton('Save').click();
+  await captureScreen('tasks-saving');
+
+  resumeRequests();
+  await home.getText('Changes saved').waitFor();
+  await captureScreen('tasks-saved');
   await home.goBack();
 
   // The requests stay pending, so the list keeps the deleted task.
-  await phone.page.route('**/tasks?*', () => {});
+  await pauseRequests(phone, '**/tasks?*');
   await requestApi('DELETE', `/tasks/${id}`, tenant.manager);
-  await home.getRow(LONG_TITLE).click();
+  await home.getRow(LONG_NAME).click();
   await home.getButton('Close').waitFor();
   await captureScreen('tasks-deleted');
   await home.goBack();
