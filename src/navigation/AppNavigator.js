@@ -10,6 +10,7 @@ import { useTheme } from '../theme';
 import HomeDrawer from './HomeDrawer';
 import NotificationObserver from './NotificationObserver';
 import { ROUTES } from './routes';
+import ScreenErrorBoundary from './ScreenErrorBoundary';
 import { STACK_SCREENS } from './stackScreens';
 
 const Stack = createStackNavigator();
@@ -30,6 +31,10 @@ const buildNavigationTheme = ({ mode, colors }) => ({
   },
 });
 
+const renderScreenLayout = ({ children }) => (
+  <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
+);
+
 /** The screens of a signed-in user. */
 const AppNavigator = () => {
   const theme = useTheme();
@@ -45,6 +50,7 @@ const AppNavigator = () => {
       onReady={() => setIsReady(true)}
     >
       <Stack.Navigator
+        screenLayout={renderScreenLayout}
         screenOptions={isMotionReduced ? STILL_SCREEN_OPTIONS : SCREEN_OPTIONS}
       >
         <Stack.Screen name={ROUTES.drawer} component={HomeDrawer} />
