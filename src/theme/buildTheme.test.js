@@ -116,3 +116,12 @@ test.each(['light', 'dark'])(
     expect(areDistinguishable(colors.focus, colors.error)).toBe(true);
   },
 );
+
+test('keeps teal out of the first five chart colours of a green brand', () => {
+  const { chartColors } = buildTheme(
+    { primaryColor: '#0F6B57', secondaryColor: '#F08A4B' },
+    'dark',
+  );
+
+  expect(chartColors.slice(0, 5)).not.toContain('#1fa89a');
+});

@@ -1,7 +1,9 @@
+import { colord } from 'colord';
 import { areDistinguishable, findReadableShade } from './contrast';
 
 export const CHART_COLOR_COUNT = 8;
 export const MIN_SERIES_CONTRAST = { light: 1.8, dark: 3 };
+const MIN_HUE_DIFFERENCE_DEGREES = 20;
 
 // In order of preference. There are spares, because those near a brand colour are skipped.
 const SERIES_PALETTE = [
@@ -21,10 +23,25 @@ const SERIES_PALETTE = [
   '#B9B2A3',
 ];
 
+const haveSimilarHue = (first, second) => {
+  const difference = Math.abs(colord(first).hue() - colord(second).hue());
+  return Math.min(difference, 360 - difference) < MIN_HUE_DIFFERENCE_DEGREES;
+};
+
+/** Two shades of one hue are the hardest to tell apart, so those of a brand colour come last. */
+const sortPalette = brandColors => {
+  const hasBrandHue = color =>
+    brandColors.some(other => haveSimilarHue(color, other));
+  return [
+    ...SERIES_PALETTE.filter(color => !hasBrandHue(color)),
+    ...SERIES_PALETTE.filter(hasBrandHue),
+  ];
+};
+
 /** Distinguishable series colours that show on `surface`. `brandColors` come first. */
 export const deriveChartColors = (brandColors, surface, mode) => {
   const chartColors = [];
-  for (const color of [...brandColors, ...SERIES_PALETTE]) {
+  for (const color of [...brandColors, ...sortPalette(brandColors)]) {
     const shade = findReadableShade(
       color,
       [surface],
