@@ -9,6 +9,7 @@ const createPlaceThunk = sendRequest =>
     await updateCache(scope, 'places', ({ items } = { items: [] }) => ({
       items: [...items.filter(({ id }) => id !== place.id), place],
     }));
+    return place;
   });
 
 export const createPlace = createPlaceThunk(placesApi.createPlace);
