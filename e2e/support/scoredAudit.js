@@ -19,7 +19,7 @@ export const buildScoredAudit = async editor => {
   });
 };
 
-/** Submits a record titled "Partly", which scores 50% and costs 200. Resolves to My submissions. */
+/** Submits a record titled "Pallets", which scores 50% and costs 200. Resolves to My submissions. */
 export const submitScoredAudit = async form => {
   await form.page.getByRole('radio', { name: 'Partly' }).click();
   await form.fillAnswers({ Obstruction: 'Pallets' });

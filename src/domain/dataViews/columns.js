@@ -1,3 +1,4 @@
+import { hasScores } from '../forms/fieldRules/choice';
 import { buildLayout } from '../forms/layout';
 import { hasRight } from '../rights';
 
@@ -6,10 +7,7 @@ export const buildLayoutsByVersion = versions =>
     versions.map(({ version, fields }) => [version, buildLayout(fields)]),
   );
 
-const isScored = field =>
-  field.type === 'singleChoice' &&
-  !field.isPersonal &&
-  field.options.some(option => typeof option.score === 'number');
+const isScored = field => hasScores(field) && !field.isPersonal;
 
 /**
  * The built-in columns, the latest version's fields, and then the fields of earlier versions.

@@ -75,10 +75,6 @@ export const restoreScores = (options, previousOptions) => {
   }));
 };
 
-export const hasScores = field =>
-  field.type === 'singleChoice' &&
-  field.options.some(option => option.score !== null);
-
 /** Keeps the settings that mean the same for `type`. A personal field stays personal. */
 export const convertField = (field, type) => {
   const { id, label, hint, required, visibilityCondition } = field;

@@ -1,4 +1,4 @@
-import { findOption, formatOptionLabels } from './fieldRules/choice';
+import { findOption, formatOptionLabels, hasScores } from './fieldRules/choice';
 import { isAnswered } from './layout';
 
 const TITLE_FIELD_TYPES = ['text', 'singleChoice', 'multiChoice'];
@@ -9,10 +9,14 @@ export const findLocation = answers =>
   answers.find(({ field }) => field.type === 'location' && !field.isPersonal)
     ?.value;
 
+// A scored answer such as "Pass" does not identify a submission.
+const isTitleField = field =>
+  TITLE_FIELD_TYPES.includes(field.type) &&
+  !field.isPersonal &&
+  !hasScores(field);
+
 const findTitleText = answers => {
-  const answer = answers.find(
-    ({ field }) => TITLE_FIELD_TYPES.includes(field.type) && !field.isPersonal,
-  );
+  const answer = answers.find(({ field }) => isTitleField(field));
   if (!answer) {
     return null;
   }
@@ -21,7 +25,7 @@ const findTitleText = answers => {
     : formatOptionLabels(answer.value, answer.field);
 };
 
-/** The place's name, else the first text or choice answer that is not personal. */
+/** The place's name, else the first text or unscored choice answer that is not personal. */
 export const findTitle = answers => {
   const text = findLocation(answers)?.placeName || findTitleText(answers);
   return (

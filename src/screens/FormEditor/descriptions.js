@@ -1,11 +1,11 @@
 import { TEMPORAL_TYPES } from '../../domain/formEditor/conditionRules';
-import { hasScores } from '../../domain/formEditor/fieldDefaults';
 import {
   getReferencedId,
   OPERATOR_SIGNS,
   splitFormula,
 } from '../../domain/formEditor/formulaSymbols';
 import { isRuleComplete, UNARY_OPERATORS } from '../../domain/forms/definition';
+import { hasScores } from '../../domain/forms/fieldRules/choice';
 import formatQuantity from '../../fields/common/formatQuantity';
 import { formatAnswer } from '../../fields/registry';
 import i18next from '../../i18n';

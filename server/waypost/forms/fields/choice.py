@@ -43,6 +43,10 @@ class SingleChoiceField(ChoiceField):
     type: Literal["singleChoice"]
 
     @cached_property
+    def has_scores(self) -> bool:
+        return any(option.score is not None for option in self.options)
+
+    @cached_property
     def max_score(self) -> float:
         return max(option.score or 0 for option in self.options)
 

@@ -71,11 +71,9 @@ def iterate_field_columns(
 
 def has_scores(template: PublishedTemplate) -> bool:
     return any(
-        option.score is not None
+        field.type == "singleChoice" and field.has_scores
         for version in template.versions.values()
         for field in version.fields
-        if field.type == "singleChoice"
-        for option in field.options
     )
 
 

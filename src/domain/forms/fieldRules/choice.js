@@ -46,3 +46,7 @@ export const findOptionsError = ({ options }) => {
   const uniqueIds = new Set(options.map(option => option.id));
   return uniqueIds.size < options.length ? 'duplicate_option' : null;
 };
+
+export const hasScores = field =>
+  field.type === 'singleChoice' &&
+  field.options.some(option => typeof option.score === 'number');

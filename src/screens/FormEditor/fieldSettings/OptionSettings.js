@@ -9,11 +9,9 @@ import { Column, Row } from '../../../components/Layout';
 import Notice from '../../../components/Notice';
 import SectionHeading from '../../../components/SectionHeading';
 import useSheet from '../../../components/sheets/useSheet';
-import {
-  createOption,
-  hasScores,
-} from '../../../domain/formEditor/fieldDefaults';
+import { createOption } from '../../../domain/formEditor/fieldDefaults';
 import { MAX_OPTIONS } from '../../../domain/formEditor/limits';
+import { hasScores } from '../../../domain/forms/fieldRules/choice';
 import { EDITOR_ROUTES } from '../EditorContext';
 import OptionInput, { ScoreHeading } from './OptionInput';
 import PasteOptionsSheet from './PasteOptionsSheet';

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../components/Toast';
 import {
-  hasScores,
   removeScores,
   restoreScores,
 } from '../../../domain/formEditor/fieldDefaults';
 import { insertItems } from '../../../domain/formEditor/fieldList';
+import { hasScores } from '../../../domain/forms/fieldRules/choice';
 import { useEditor } from '../EditorContext';
 
 /** Changes to the options of `field`. Those that remove typed input offer Undo. */
