@@ -48,12 +48,19 @@ def test_shows_a_marker_for_a_character_that_no_font_has():
     assert "".join(text for _, text in assign_fonts("a\u0378b", False)) == "a[U+0378]b"
 
 
-def test_breaks_a_word_that_is_wider_than_the_line():
+def test_starts_no_line_with_punctuation_in_text_without_spaces():
+    lines = wrap_text("WW," * 40, TextStyle(10), 20)
+
+    assert {line.text[0] for line in lines} == {"W"}
+
+
+@pytest.mark.parametrize("word", ["W" * 5000, "." * 5000], ids=["letters", "punctuation"])
+def test_breaks_a_word_that_is_wider_than_the_line(word):
     style = TextStyle(10)
 
-    lines = [line.text for line in wrap_text("W" * 200, style, 100)]
+    lines = [line.text for line in wrap_text(word, style, 100)]
 
-    assert "".join(lines) == "W" * 200
+    assert "".join(lines) == word
     assert max(measure_text(line, style) for line in lines) <= 100
 
 

@@ -10,6 +10,8 @@ from waypost.reports.pdf.font_catalog import load_bundled_font
 from waypost.reports.pdf.shaping import shape_text, split_clusters
 
 LINE_SPACING = 1.4
+CLOSING_PUNCTUATION_CATEGORIES = {"Pe", "Pf", "Po"}
+MAX_FRAGMENT_LENGTH = 3
 
 
 class TextStyle(NamedTuple):
@@ -39,6 +41,18 @@ def measure_text(text: str, style: TextStyle) -> float:
     return shape_text(text, is_bold=style.is_bold).width * style.size
 
 
+def split_word(word: str) -> list[str]:
+    """Punctuation joins the preceding cluster, so that it starts no line of Chinese or Japanese."""
+    fragments: list[str] = []
+    for cluster in split_clusters(word):
+        is_punctuation = unicodedata.category(cluster[0]) in CLOSING_PUNCTUATION_CATEGORIES
+        if is_punctuation and fragments and len(fragments[-1]) < MAX_FRAGMENT_LENGTH:
+            fragments[-1] += cluster
+        else:
+            fragments.append(cluster)
+    return fragments
+
+
 def iterate_segments(
     paragraph: str, style: TextStyle, max_width: float
 ) -> Iterator[tuple[str, float]]:
@@ -49,7 +63,7 @@ def iterate_segments(
         if width <= max_width:
             yield word, width
         else:
-            yield from ((cluster, measure_text(cluster, style)) for cluster in split_clusters(word))
+            yield from ((fragment, measure_text(fragment, style)) for fragment in split_word(word))
         yield " ", space_width
 
 
