@@ -15,7 +15,7 @@ export const getNotificationMessage = ({ kind, details }) => {
   }
   return format
     ? i18next.t(`notifications.messages.${kind}`, {
-        fileFormat: format.toUpperCase(),
+        fileFormat: i18next.t(`reports.formats.${format}`),
       })
     : i18next.t(`notifications.kinds.${kind}`);
 };

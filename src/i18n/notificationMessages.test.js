@@ -1,9 +1,9 @@
 import { getNotificationMessage } from './notificationMessages';
 
 test('names the format of a failed report', () => {
-  const notification = { kind: 'reportFailed', details: { format: 'pdf' } };
+  const notification = { kind: 'reportFailed', details: { format: 'docx' } };
 
   expect(getNotificationMessage(notification)).toBe(
-    'Your PDF report couldn’t be created',
+    'Your Word report couldn’t be created',
   );
 });
