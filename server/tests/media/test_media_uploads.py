@@ -155,3 +155,12 @@ async def test_video_is_assembled_without_holding_it_in_memory(tenant):
 
     assert response.json()["receivedBytes"] == media["bytes"]
     assert peak_bytes < 8 * MEBIBYTE
+
+
+async def test_refuses_a_10_bit_heic_image_as_a_video(tenant):
+    content = b"\x00\x00\x00\x18ftypheix\x00\x00\x00\x00mif1heix"
+    declaration = await declare_media(tenant.field_user, content, kind="video")
+
+    response = await put_part(tenant.field_user, declaration, content)
+
+    assert response.json()["code"] == "media_type_invalid"

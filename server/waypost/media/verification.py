@@ -20,6 +20,8 @@ IMAGE_KINDS = frozenset({"photo", "signature"})
 IMAGE_TYPES = frozenset({"image/jpeg", "image/png", "image/webp"})
 BINARY_TYPE = "application/octet-stream"
 HEADER_BYTES = 8192
+# HEIF and AVIF images use the same container as MP4.
+IMAGE_BRAND_PREFIXES = (b"hei", b"hev", b"mif", b"msf", b"avi")
 
 
 def is_allowed_type(kind: str, content_type: str) -> bool:
@@ -31,8 +33,8 @@ def is_allowed_type(kind: str, content_type: str) -> bool:
 def detect_content_type(header: bytes) -> str:
     """Signatures identify only binary formats, so HTML, SVG and scripts become BINARY_TYPE."""
     # filetype knows only some of the brands that recorders write into an MP4's ftyp box.
-    default_type = "video/mp4" if header[4:8] == b"ftyp" else BINARY_TYPE
-    return str(filetype.guess_mime(header) or default_type)
+    is_mp4 = header[4:8] == b"ftyp" and not header[8:].startswith(IMAGE_BRAND_PREFIXES)
+    return str(filetype.guess_mime(header) or ("video/mp4" if is_mp4 else BINARY_TYPE))
 
 
 def verify_content(media: Media, content: BytesIO | BufferedRandom) -> str:
