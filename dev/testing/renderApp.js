@@ -1,4 +1,10 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  within,
+} from '@testing-library/react-native';
 import App from '../../App';
 import { advanceTime } from './TestPhone';
 
@@ -14,11 +20,19 @@ export const renderApp = async phone => {
   await settleApp();
 };
 
-export const pressElement = async (name, role = 'button') => {
-  fireEvent.press(screen.getByRole(role, { name }));
+const pressAndSettle = async element => {
+  fireEvent.press(element);
   await settleApp(0);
   await settleApp();
 };
+
+export const pressElement = (name, role = 'button') =>
+  pressAndSettle(screen.getByRole(role, { name }));
+
+export const pressInSheet = name =>
+  pressAndSettle(
+    within(screen.getByTestId('sheet')).getByRole('button', { name }),
+  );
 
 export const enterText = async (label, text) => {
   fireEvent.changeText(screen.getByLabelText(label), text);

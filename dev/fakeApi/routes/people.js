@@ -23,6 +23,37 @@ export default {
   'GET /groups/{group_id}': ({ data, pathParams }) =>
     buildResponse(findById(data.groups, pathParams)),
 
+  'POST /groups': ({ data, user, body }) => {
+    const group = {
+      ...body,
+      id: generateUuid(),
+      orgId: user.orgId,
+      memberCount: body.memberIds.length,
+      exclusiveTemplateNames: [],
+    };
+    data.groups.push(group);
+    return { status: 201, data: group };
+  },
+
+  'PATCH /groups/{group_id}': ({ data, pathParams, body }) => {
+    const { addedMemberIds = [], removedMemberIds = [], ...changes } = body;
+    const group = findById(data.groups, pathParams);
+    const memberIds = [...group.memberIds, ...addedMemberIds].filter(
+      id => !removedMemberIds.includes(id),
+    );
+    return buildResponse(
+      Object.assign(group, changes, {
+        memberIds,
+        memberCount: memberIds.length,
+      }),
+    );
+  },
+
+  'DELETE /groups/{group_id}': ({ data, pathParams: [groupId] }) => {
+    data.groups = data.groups.filter(({ id }) => id !== groupId);
+    return { status: 204 };
+  },
+
   'GET /users': ({ data }) =>
     buildPageResponse(data.users.map(buildUserDetail)),
 
@@ -65,5 +96,10 @@ export default {
     };
     data.apiKeys.push(apiKey);
     return { status: 201, data: { ...apiKey, key } };
+  },
+
+  'DELETE /api-keys/{api_key_id}': ({ data, pathParams }) => {
+    findById(data.apiKeys, pathParams).revoked = true;
+    return { status: 204 };
   },
 };

@@ -102,6 +102,13 @@ const saveWrite = (request, write) => {
   };
 };
 
+const saveSingleWrite = request => {
+  const result = saveWrite(request, request.body);
+  return result.error
+    ? { status: result.statusCode, data: result.error }
+    : buildResponse(result);
+};
+
 const withSubmission = handleRequest => request => {
   const submission = request.data.submissionsById.get(request.pathParams[0]);
   return submission
@@ -110,6 +117,10 @@ const withSubmission = handleRequest => request => {
 };
 
 export default {
+  'POST /submissions': saveSingleWrite,
+
+  'PUT /submissions/{submission_id}': saveSingleWrite,
+
   'POST /submissions/batch': request =>
     buildResponse({
       items: request.body.items.map(write => saveWrite(request, write)),

@@ -11,6 +11,7 @@ import { SheetPanBlocker, SheetScrollView } from './SheetGestures';
 export { SheetList } from './SheetGestures';
 
 const BACKDROP_PROPS = { 'aria-hidden': true, focusable: false, tabIndex: -1 };
+const TEST_IDS = { modal: 'sheet' };
 
 const OpenSheet = ({
   sheet,
@@ -44,6 +45,7 @@ const OpenSheet = ({
   return (
     <ActionSheet
       ref={sheet.ref}
+      testIDs={TEST_IDS}
       onClose={sheet.handleClosed}
       animated={!isMotionReduced}
       gestureEnabled={isDraggable}
@@ -55,31 +57,37 @@ const OpenSheet = ({
       containerStyle={styles.sheet}
       indicatorStyle={styles.indicator}
     >
-      <Row style={styles.header}>
-        <Text
-          role="heading"
-          variant="sheetTitle"
-          numberOfLines={2}
-          style={styles.title}
-        >
-          {title}
-        </Text>
-        <IconButton
-          icon="close"
-          label={t('common.close')}
-          onPress={sheet.close}
-        />
-      </Row>
-      {isDraggable ? (
-        body
-      ) : (
-        <SheetPanBlocker style={styles.body}>{body}</SheetPanBlocker>
-      )}
-      {footer && (
-        <Column gap="sm" style={styles.footer}>
-          {footer}
-        </Column>
-      )}
+      <Column
+        collapsable={false}
+        onAccessibilityEscape={sheet.close}
+        style={styles.body}
+      >
+        <Row style={styles.header}>
+          <Text
+            role="heading"
+            variant="sheetTitle"
+            numberOfLines={2}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+          <IconButton
+            icon="close"
+            label={t('common.close')}
+            onPress={sheet.close}
+          />
+        </Row>
+        {isDraggable ? (
+          body
+        ) : (
+          <SheetPanBlocker style={styles.body}>{body}</SheetPanBlocker>
+        )}
+        {footer && (
+          <Column gap="sm" style={styles.footer}>
+            {footer}
+          </Column>
+        )}
+      </Column>
     </ActionSheet>
   );
 };

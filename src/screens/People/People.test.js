@@ -4,6 +4,7 @@ import { ALL_RIGHTS } from '../../../dev/testing/builders';
 import {
   enterText,
   pressElement,
+  pressInSheet,
   renderApp,
 } from '../../../dev/testing/renderApp';
 import TestPhone from '../../../dev/testing/TestPhone';
@@ -87,6 +88,31 @@ test('describes every right of the API', async () => {
 
   expect(screen.getAllByRole('checkbox')).toHaveLength(ALL_RIGHTS.length);
   expect(screen.queryByText(/^people\./)).toBeNull();
+});
+
+test('lists a group with the right that was added to it', async () => {
+  await openAdminScreen('Groups and rights');
+  await pressElement('Field users');
+
+  await pressElement('Plan tasks', 'checkbox');
+  await pressElement('Save');
+
+  expect(screen.getByRole('button', { name: 'Field users' })).toHaveTextContent(
+    /Plan tasks/,
+  );
+});
+
+test('removes a deleted group from the list', async () => {
+  await openAdminScreen('Groups and rights');
+  await pressElement('New group');
+  await enterText('Group name', 'North region');
+  await pressElement('Create group');
+  await pressElement('North region');
+
+  await pressElement('Delete group');
+  await pressInSheet('Delete group');
+
+  expect(screen.queryByText('North region')).toBeNull();
 });
 
 test('names the template that prevents deleting a group', async () => {

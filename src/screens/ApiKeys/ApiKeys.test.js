@@ -46,3 +46,18 @@ test('asks before leaving a key that was not copied', async () => {
 
   expect(screen.getByText('Leave without copying?')).toBeOnTheScreen();
 });
+
+test('lists a revoked key as revoked', async () => {
+  await openEditor();
+  await createApiKey();
+  await pressElement('Copy key');
+  await pressElement('Done');
+  await pressElement('Scheduler');
+
+  await pressElement('Revoke key');
+  await pressElement('Revoke key');
+
+  expect(screen.getByRole('button', { name: 'Scheduler' })).toHaveTextContent(
+    /Revoked/,
+  );
+});
