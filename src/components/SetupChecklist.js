@@ -1,15 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { formatPair } from '../i18n/format';
 import { ROUTES } from '../navigation/routes';
 import { selectSetupSteps } from '../store/selectors/setupSteps';
 import DividedCard from './DividedCard';
+import Icon from './Icon';
 import IconBadge from './IconBadge';
 import { Column } from './Layout';
 import ListRow from './ListRow';
 import ProgressBar from './ProgressBar';
 import SectionHeading from './SectionHeading';
-import Tag from './Tag';
 import Text from './Text';
 
 const STEP_LINKS = {
@@ -22,6 +23,7 @@ const StepRow = ({ step: { key, isComplete } }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { icon, route } = STEP_LINKS[key];
+  const title = t(`admin.setup.steps.${key}`);
 
   return (
     <ListRow
@@ -32,11 +34,10 @@ const StepRow = ({ step: { key, isComplete } }) => {
           size={32}
         />
       }
-      title={t(`admin.setup.steps.${key}`)}
+      title={title}
+      aria-label={isComplete ? formatPair(title, t('common.done')) : title}
       trailing={
-        isComplete ? (
-          <Tag tone="success" icon="check" label={t('common.done')} />
-        ) : undefined
+        isComplete ? <Icon name="check-circle" color="success" /> : undefined
       }
       onPress={() => navigation.navigate(route)}
     />

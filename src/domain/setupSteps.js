@@ -22,7 +22,7 @@ export const listSetupSteps = ({ user, isBranded, templates, directory }) => {
       key: 'invitation',
       right: 'manageGroups',
       isRequired: true,
-      isComplete: directory.length > 1,
+      isComplete: directory.filter(({ active }) => active).length > 1,
     },
   ].filter(step => hasRight(user, step.right));
 

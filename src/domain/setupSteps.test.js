@@ -6,7 +6,7 @@ const listIncompleteKeys = attributes =>
     user: { rights: RIGHTS },
     isBranded: false,
     templates: [],
-    directory: [{ id: 'admin' }],
+    directory: [{ active: true }],
     ...attributes,
   })
     .filter(step => !step.isComplete)
@@ -22,6 +22,12 @@ test('does not count a template that was never published', () => {
   );
 });
 
+test('does not count a deactivated user as invited', () => {
+  const directory = [{ active: true }, { active: false }];
+
+  expect(listIncompleteKeys({ directory })).toContain('invitation');
+});
+
 test('lists only the steps that the user has the right for', () => {
   expect(listIncompleteKeys({ user: { rights: ['buildForms'] } })).toEqual([
     'template',
@@ -31,7 +37,7 @@ test('lists only the steps that the user has the right for', () => {
 test('lists no step when only branding is incomplete', () => {
   const keys = listIncompleteKeys({
     templates: [{ version: 1 }],
-    directory: [{ id: 'admin' }, { id: 'fieldUser' }],
+    directory: [{ active: true }, { active: true }],
   });
 
   expect(keys).toEqual([]);

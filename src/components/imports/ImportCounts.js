@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { formatNumber } from '../../i18n/format';
-import { Column, Row } from '../Layout';
-import Text from '../Text';
+import CountRow from '../CountRow';
 
 export const ACTION_TONES = {
   create: 'success',
@@ -16,24 +14,14 @@ const ImportCounts = ({ result }) => {
   const { t } = useTranslation();
 
   return (
-    <Row gap="sm" padding="lg" align="flex-start">
-      {Object.entries(ACTION_TONES).map(([action, tone]) => (
-        <Column
-          key={action}
-          testID={`import-count-${action}`}
-          accessible
-          fill
-          align="center"
-        >
-          <Text variant="pageTitle" color={tone} maxFontSizeMultiplier={1.2}>
-            {formatNumber(result.actionCounts[action])}
-          </Text>
-          <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.2}>
-            {t(`imports.actions.${action}`)}
-          </Text>
-        </Column>
-      ))}
-    </Row>
+    <CountRow
+      counts={Object.entries(ACTION_TONES).map(([action, tone]) => ({
+        key: action,
+        count: result.actionCounts[action],
+        label: t(`imports.actions.${action}`),
+        color: tone,
+      }))}
+    />
   );
 };
 

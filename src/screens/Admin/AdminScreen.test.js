@@ -29,3 +29,23 @@ test('shows only the sections that have a permitted link', async () => {
   expect(screen.getByText('API keys')).toBeOnTheScreen();
   expect(screen.queryByText('Your team')).toBeNull();
 });
+
+test('counts the published forms', async () => {
+  await renderApp(
+    await TestPhone.createSignedIn({ user: { rights: ['buildForms'] } }),
+  );
+
+  await pressElement('Admin');
+
+  expect(screen.getByText('Live form')).toBeOnTheScreen();
+});
+
+test('shows no counts to a user who may not have every form', async () => {
+  await renderApp(
+    await TestPhone.createSignedIn({ user: { rights: ['manageApi'] } }),
+  );
+
+  await pressElement('Admin');
+
+  expect(screen.queryByText(/^Live form/)).toBeNull();
+});
