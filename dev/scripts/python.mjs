@@ -2,8 +2,8 @@ import { spawn, spawnSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-export const PYTHON_PATH = path.join('server', '.venv', 'bin', 'python');
-export const PYTHON_ENV = {
+const PYTHON_PATH = path.join('server', '.venv', 'bin', 'python');
+const PYTHON_ENV = {
   ...process.env,
   PYTHONPATH: 'server',
   PYTHONUNBUFFERED: '1',

@@ -16,6 +16,7 @@ from dev.server.demo.seed import seed_demo_data
 from tests.databases import create_temporary_database, get_database_url, prepare_database
 from tests.stand_ins import MemoryMailer, build_settings
 from waypost import worker
+from waypost.core.resources import Resources
 
 STORAGE_DIRECTORY = Path(".dev-data")
 SHUTDOWN_TIMEOUT_SECONDS = 2
@@ -32,11 +33,42 @@ def create_persistent_app(port: int = 8000) -> FastAPI:
     return create_dev_app(settings, PrintingMailer())
 
 
-def create_server(app: FastAPI, *, port: int) -> uvicorn.Server:
+def create_listener(port: int) -> socket.socket:
+    try:
+        listener = socket.create_server(("127.0.0.1", port))
+    except OSError as error:
+        raise SystemExit(f"Port {port} is unavailable. Free it, or set API_PORT.") from error
+
+    # asyncio sets TCP_NODELAY only on sockets that it creates. Accepted sockets inherit it.
+    listener.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
+    return listener
+
+
+def get_listener_url(listener: socket.socket) -> str:
+    return f"http://localhost:{listener.getsockname()[1]}"
+
+
+async def run_api_and_worker(
+    server: uvicorn.Server, resources: Resources, listener: socket.socket
+) -> None:
+    stop_event = asyncio.Event()
+
+    async with asyncio.TaskGroup() as tasks:
+        tasks.create_task(server.serve([listener]))
+        tasks.create_task(worker.run_jobs(worker.JOBS, resources, stop_event))
+
+        await asyncio.to_thread(sys.stdin.read)
+        server.should_exit = True
+        stop_event.set()
+
+
+def serve_until_stdin_closes(app: FastAPI, listener: socket.socket) -> None:
     config = uvicorn.Config(
-        app, port=port, log_level="warning", timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS
+        app, log_level="warning", timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS
     )
-    return uvicorn.Server(config)
+    # The event loop of production, which is uvloop where it is installed.
+    with asyncio.Runner(loop_factory=config.get_loop_factory()) as runner:
+        runner.run(run_api_and_worker(uvicorn.Server(config), app.state.resources, listener))
 
 
 @cli.command()
@@ -59,28 +91,11 @@ def prepare_data() -> None:
 
 
 @cli.command()
-def run_api(port: int = 8000) -> None:
-    create_server(create_persistent_app(port), port=port).run()
-
-
-@cli.command()
-def run_worker() -> None:
-    asyncio.run(worker.run_worker(create_persistent_app().state.resources))
-
-
-async def serve_until_stdin_closes(app: FastAPI, listener: socket.socket) -> None:
-    port = listener.getsockname()[1]
-    server = create_server(app, port=port)
-    stop_event = asyncio.Event()
-
-    async with asyncio.TaskGroup() as tasks:
-        tasks.create_task(server.serve([listener]))
-        tasks.create_task(worker.run_jobs(worker.JOBS, app.state.resources, stop_event))
-        print(f"http://localhost:{port}")
-
-        await asyncio.to_thread(sys.stdin.read)
-        server.should_exit = True
-        stop_event.set()
+def run_persistent(port: int = 8000) -> None:
+    """Serve the database at DATABASE_URL on `port`. Stops when stdin closes."""
+    with create_listener(port) as listener:
+        print(f"Waypost API: {get_listener_url(listener)}")
+        serve_until_stdin_closes(create_persistent_app(port), listener)
 
 
 @cli.command()
@@ -89,18 +104,19 @@ def run_temporary(demo_data: bool = False) -> None:
     with (
         create_temporary_database() as database_url,
         TemporaryDirectory() as storage_directory,
-        socket.create_server(("127.0.0.1", 0)) as listener,
+        create_listener(port=0) as listener,
     ):
-        # asyncio sets TCP_NODELAY only on sockets that it creates. Accepted sockets inherit it.
-        listener.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
         settings = build_settings(
             database_url=database_url,
             storage_directory=Path(storage_directory),
-            public_url=f"http://localhost:{listener.getsockname()[1]}",
+            public_url=get_listener_url(listener),
         )
         if demo_data:
             asyncio.run(seed_demo_data(create_dev_app(settings, MemoryMailer())))
-        asyncio.run(serve_until_stdin_closes(create_dev_app(settings, MemoryMailer()), listener))
+
+        app = create_dev_app(settings, MemoryMailer())
+        print(get_listener_url(listener))
+        serve_until_stdin_closes(app, listener)
 
 
 if __name__ == "__main__":
