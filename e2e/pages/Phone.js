@@ -3,11 +3,15 @@ import HomePage from './HomePage';
 import SignInPage from './SignInPage';
 
 // Chromium logs every failed request, and tests cause those on purpose.
-const IGNORED_CONSOLE_ERRORS = /Failed to load resource/;
+const FAILED_REQUEST_PATTERN = /^Failed to load resource/;
+
+const isConsoleProblem = message =>
+  ['error', 'warning'].includes(message.type()) &&
+  !FAILED_REQUEST_PATTERN.test(message.text());
 
 /** One installation of the app. */
 export default class Phone {
-  consoleErrors = [];
+  consoleProblems = [];
 
   static async open(context) {
     const phone = new Phone(await context.newPage());
@@ -17,13 +21,10 @@ export default class Phone {
 
   constructor(page) {
     this.page = page;
-    page.on('pageerror', error => this.consoleErrors.push(error.stack));
+    page.on('pageerror', error => this.consoleProblems.push(error.stack));
     page.on('console', message => {
-      if (
-        message.type() === 'error' &&
-        !IGNORED_CONSOLE_ERRORS.test(message.text())
-      ) {
-        this.consoleErrors.push(message.text());
+      if (isConsoleProblem(message)) {
+        this.consoleProblems.push(message.text());
       }
     });
   }

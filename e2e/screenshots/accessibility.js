@@ -1,21 +1,42 @@
 import AxeBuilder from '@axe-core/playwright';
 
-// On a phone a scroll view takes no keyboard focus, a Modal has no name of its own, and a
-// screen reader cannot focus the contents of a hidden view, such as an inactive tab's page.
-const BROWSER_ONLY_RULES = [
-  'scrollable-region-focusable',
-  'aria-dialog-name',
-  'aria-hidden-focus',
-];
+const SERIOUS_IMPACTS = ['serious', 'critical'];
+
+// A phone's screen reader and keyboard scroll a native scroll view that has no focusable child.
+const BROWSER_ONLY_RULE = 'scrollable-region-focusable';
+
+/** By rule, a selector for the library containers that break it only in a browser. */
+const EXEMPT_SELECTORS = {
+  // react-native-actions-sheet passes no label to its Modal, and a native Modal has none.
+  'aria-dialog-name': '[data-testid="sheet"]',
+  // On a phone, aria-hidden removes an inactive page, screen or drawer from a screen reader's focus order.
+  'aria-hidden-focus':
+    ':has(> [role="tabpanel"]), [role="navigation"], :has([aria-label="Open menu"])',
+};
+
+const isExempt = (page, ruleId, { target: [selector] }) =>
+  ruleId in EXEMPT_SELECTORS &&
+  page.evaluate(
+    ([nodeSelector, exemptSelector]) =>
+      document.querySelector(nodeSelector)?.matches(exemptSelector),
+    [selector, EXEMPT_SELECTORS[ruleId]],
+  );
 
 export const listSeriousViolations = async page => {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
-    .disableRules(BROWSER_ONLY_RULES)
+    .disableRules([BROWSER_ONLY_RULE])
     .analyze();
 
-  return violations
-    .filter(({ impact }) => ['serious', 'critical'].includes(impact))
-    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+  const descriptions = await Promise.all(
+    violations
+      .filter(({ impact }) => SERIOUS_IMPACTS.includes(impact))
+      .flatMap(({ id, nodes }) =>
+        nodes.map(async node =>
+          (await isExempt(page, id, node)) ? [] : `${id}: ${node.html}`,
+        ),
+      ),
+  );
+  return descriptions.flat();
 };

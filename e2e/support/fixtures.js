@@ -7,7 +7,7 @@ export { expect };
 export const test = base.extend({
   tenant: async ({}, use) => use(await createTenant()),
 
-  /** Opens the app in a new browser context. A console error from the app fails the test. */
+  /** Opens the app in a new browser context. A console error or warning fails the test. */
   openPhone: async ({ browser }, use) => {
     const phones = [];
     await use(async contextOptions => {
@@ -17,7 +17,7 @@ export const test = base.extend({
     });
 
     await Promise.all(phones.map(phone => phone.page.context().close()));
-    expect(phones.flatMap(phone => phone.consoleErrors)).toEqual([]);
+    expect(phones.flatMap(phone => phone.consoleProblems)).toEqual([]);
   },
 
   phone: async ({ openPhone }, use) => use(await openPhone()),

@@ -1,6 +1,7 @@
 import { ScrollView, View } from 'react-native';
 import { TabView } from 'react-native-tab-view';
 import { makeStyles } from '../theme';
+import { Column } from './Layout';
 import Text from './Text';
 import Touchable from './Touchable';
 
@@ -58,7 +59,11 @@ const Tabs = ({
       routes: tabs,
     }}
     onIndexChange={index => onChange(tabs[index].key)}
-    renderScene={({ route }) => renderTab(route.key)}
+    renderScene={({ route }) => (
+      <Column fill role="tabpanel">
+        {renderTab(route.key)}
+      </Column>
+    )}
     renderTabBar={() => (
       <TabBar tabs={tabs} activeKey={activeKey} onChange={onChange} />
     )}
