@@ -2,6 +2,7 @@ import editorTexts from '../src/i18n/en/formEditor.json';
 import TemplateListPage from './pages/TemplateListPage';
 import { requestApi } from './support/api';
 import { expect, test } from './support/fixtures';
+import { LONG_AUDIT_FIELDS } from './support/longAudit';
 import { buildScoredAudit, submitScoredAudit } from './support/scoredAudit';
 
 const PRESET_NAMES = [
@@ -123,6 +124,25 @@ test('dragging a field saves the new order', async ({ phone, tenant }) => {
     'Share of shelf',
     'Store',
   ]);
+});
+
+test('dragging a field within one section of a long form saves the new order', async ({
+  phone,
+  tenant,
+}) => {
+  const template = await tenant.publishTemplate({ fields: LONG_AUDIT_FIELDS });
+  const templates = await openTemplateList({ phone, tenant });
+  const editor = await templates.openForm(template.name);
+
+  await editor.openSectionOrder('Floor 2');
+  await editor.dragField('Room 201', 'Room 202');
+  await editor.getButton('Done').click();
+  await editor.saveDraft();
+
+  const labels = getLabels(await fetchTemplate(tenant, template));
+  expect(labels).toEqual(
+    getLabels(template).toSpliced(22, 2, 'Room 202', 'Room 201'),
+  );
 });
 
 test('unsaved work survives a restart and combines with another admin’s save', async ({

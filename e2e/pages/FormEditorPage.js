@@ -43,6 +43,11 @@ export default class FormEditorPage extends BasePage {
     return new FieldEditorPage(this.page);
   }
 
+  async openSectionOrder(sectionLabel) {
+    await this.getButton('Reorder').click();
+    await this.chooseInSheet(new RegExp(`^${sectionLabel}`));
+  }
+
   dragField(label, targetLabel) {
     return dragSortableItem(this.page, label, targetLabel);
   }

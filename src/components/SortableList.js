@@ -6,6 +6,9 @@ import Sortable from 'react-native-sortables';
 import { makeStyles, useTheme } from '../theme';
 import Icon from './Icon';
 
+/** Every item is mounted, so a longer list is slow to open. */
+export const MAX_SORTABLE_ITEMS = 150;
+
 const getItemId = item => item.id;
 const getDefaultLabel = item => item.label ?? item.title;
 

@@ -1,5 +1,7 @@
 import { UNARY_OPERATORS } from '../forms/definition';
 import { FIELD_RULES } from '../forms/fieldRules';
+import { buildLayout } from '../forms/layout';
+import { splitList } from '../lists';
 import { createRule } from './conditionRules';
 import { convertField, generateElementId } from './fieldDefaults';
 
@@ -33,6 +35,20 @@ export const insertFieldsAfter = (fields, previousId, newFields) =>
 
 export const moveFieldsAfter = (fields, previousId, movedFields) =>
   insertFieldsAfter(removeFields(fields, movedFields), previousId, movedFields);
+
+/** The index ranges of each section's fields, of at most `maxLength` each. `endIndex` is exclusive. */
+export const listFieldRanges = (fields, maxLength) =>
+  buildLayout(fields).sections.flatMap(section =>
+    splitList(section.fields, maxLength).map(rangeFields => ({
+      header: section.header,
+      startIndex: fields.indexOf(rangeFields[0]),
+      endIndex: fields.indexOf(rangeFields.at(-1)) + 1,
+    })),
+  );
+
+/** `orderedFields` is a permutation of the range that starts at `startIndex`. */
+export const applyFieldOrder = (fields, startIndex, orderedFields) =>
+  insertItems(removeFields(fields, orderedFields), startIndex, orderedFields);
 
 const mapRules = ({ visibilityCondition }, mapRule) =>
   visibilityCondition && {

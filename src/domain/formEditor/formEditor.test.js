@@ -2,7 +2,12 @@ import { buildField } from '../../../dev/testing/builders';
 import { FIELD_RULES } from '../forms/fieldRules';
 import { hasSameContent, listContentChanges } from './content';
 import { createField } from './fieldDefaults';
-import { changeFieldType, copyFields, getFieldBlock } from './fieldList';
+import {
+  changeFieldType,
+  copyFields,
+  getFieldBlock,
+  listFieldRanges,
+} from './fieldList';
 import { mergeContent } from './merging';
 import { parsePastedOptions } from './pastedOptions';
 import { findFieldProblems } from './problems';
@@ -84,6 +89,16 @@ describe('merging', () => {
 });
 
 describe('field list', () => {
+  test('splits a section that exceeds maxLength into ranges', () => {
+    const header = buildField('parts', 'section');
+
+    expect(listFieldRanges([A, header, B, C, D], 2)).toEqual([
+      { header: null, startIndex: 0, endIndex: 1 },
+      { header, startIndex: 2, endIndex: 4 },
+      { header, startIndex: 4, endIndex: 5 },
+    ]);
+  });
+
   test('points a copied section’s formula and condition at the copies', () => {
     const total = buildField('total', 'calculated', {
       formula: '{a}*{b}',

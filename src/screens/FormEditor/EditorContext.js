@@ -5,6 +5,7 @@ import { ROUTES } from '../../navigation/routes';
 export const EDITOR_ROUTES = {
   form: 'FormOverview',
   field: ROUTES.fieldEditor,
+  fieldOrder: 'FieldOrder',
   optionOrder: 'OptionOrder',
 };
 

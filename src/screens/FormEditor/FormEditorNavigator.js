@@ -12,6 +12,7 @@ import { useGetWorkingCopyQuery } from '../../store/endpoints/templates';
 import { selectTemplates } from '../../store/selectors/templates';
 import { EDITOR_ROUTES, EditorContext } from './EditorContext';
 import FieldEditorScreen from './FieldEditorScreen';
+import FieldOrderScreen from './FieldOrderScreen';
 import FormEditorScreen from './FormEditorScreen';
 import useEditorState from './hooks/useEditorState';
 import useTemplateDrafts from './hooks/useTemplateDrafts';
@@ -40,6 +41,10 @@ const EditorStack = ({ initialDraft }) => {
         <Stack.Screen
           name={EDITOR_ROUTES.field}
           component={FieldEditorScreen}
+        />
+        <Stack.Screen
+          name={EDITOR_ROUTES.fieldOrder}
+          component={FieldOrderScreen}
         />
         <Stack.Screen
           name={EDITOR_ROUTES.optionOrder}

@@ -41,7 +41,7 @@ const FormEditorScreen = ({ navigation }) => {
   const [tabKey, setTabKey] = useState('fields');
   const menuSheet = useSheet();
   const copySheet = useSheet();
-  const { listActions, restoreForm, confirmSheet } = useTemplateActions({
+  const { listActions, restoreArchivedTemplate, confirmSheet } = useTemplateActions({
     onStatusChanged: editor.setStatus,
     onDeleted: navigation.goBack,
   });
@@ -99,7 +99,7 @@ const FormEditorScreen = ({ navigation }) => {
           <EditorActionBar
             saving={saving}
             canAddField={tabKey === 'fields'}
-            onRestore={() => restoreForm(editor.template)}
+            onRestore={() => restoreArchivedTemplate(editor.template)}
           />
         </>
       )}

@@ -1,17 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
-import Card from '../../components/Card';
-import { Column, Row } from '../../components/Layout';
 import BottomBar from '../../components/screen/BottomBar';
 import List from '../../components/screen/List';
 import Screen from '../../components/screen/Screen';
-import SortableList from '../../components/SortableList';
-import Text from '../../components/Text';
+import SortableList, {
+  MAX_SORTABLE_ITEMS,
+} from '../../components/SortableList';
+import OrderCard from './components/OrderCard';
 import { getFieldLabel } from './descriptions';
 import { useEditor } from './EditorContext';
-
-// SortableList mounts every row, so a longer list is virtualised and can only be sorted.
-const MAX_DRAGGABLE_OPTIONS = 150;
 
 /** Route params: `{ fieldId }`. */
 const OptionOrderScreen = ({ navigation, route }) => {
@@ -30,16 +27,10 @@ const OptionOrderScreen = ({ navigation, route }) => {
   };
 
   const renderOption = (option, _index, dragHandle) => (
-    <Card>
-      <Row>
-        <Column fill padding="lg">
-          <Text variant="value" color={option.label ? 'text' : 'textMuted'}>
-            {option.label || t('formEditor.options.untitled')}
-          </Text>
-        </Column>
-        {dragHandle}
-      </Row>
-    </Card>
+    <OrderCard
+      title={option.label || t('formEditor.options.untitled')}
+      dragHandle={dragHandle}
+    />
   );
 
   return (
@@ -47,7 +38,7 @@ const OptionOrderScreen = ({ navigation, route }) => {
       title={t('formEditor.options.orderTitle')}
       subtitle={getFieldLabel(field)}
     >
-      {field.options.length > MAX_DRAGGABLE_OPTIONS ? (
+      {field.options.length > MAX_SORTABLE_ITEMS ? (
         <List items={field.options} renderItem={renderOption} />
       ) : (
         <SortableList

@@ -23,6 +23,10 @@ export const getFieldLabel = field =>
       : 'formEditor.field.untitled',
   );
 
+/** `header` is null for the fields before the first section. */
+export const getSectionLabel = header =>
+  header ? getFieldLabel(header) : t('formFill.firstSection');
+
 export const getTypeName = type => t(`formEditor.types.${type}`);
 
 export const getProblemMessage = code =>

@@ -12,7 +12,7 @@ const EditorActionBar = ({ saving, canAddField, onRestore }) => {
   const { template, content, isDirty } = useEditor();
   const { addField } = useFieldActions();
   const typeSheet = useSheet();
-  const [restoreForm, isRestoring] = useAsyncAction(onRestore);
+  const [restoreArchivedTemplate, isRestoring] = useAsyncAction(onRestore);
   const hasFields = content.fields.length > 0;
   const isPublishable =
     hasFields && (isDirty || template.hasUnpublishedChanges);
@@ -34,7 +34,7 @@ const EditorActionBar = ({ saving, canAddField, onRestore }) => {
           <Button
             label={t('formEditor.actions.restore')}
             isBusy={isRestoring}
-            onPress={restoreForm}
+            onPress={restoreArchivedTemplate}
           />
         )}
         {!isArchived && !isAddingPrimary && (

@@ -3,7 +3,9 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import List from '../../../components/screen/List';
-import SortableList from '../../../components/SortableList';
+import SortableList, {
+  MAX_SORTABLE_ITEMS,
+} from '../../../components/SortableList';
 import EmptyState from '../../../components/states/EmptyState';
 import { getFieldBlock } from '../../../domain/formEditor/fieldList';
 import {
@@ -14,9 +16,7 @@ import {
 import { EDITOR_ROUTES, useEditor } from '../EditorContext';
 import useScrollToAddedField from '../hooks/useScrollToAddedField';
 import FieldRow from './FieldRow';
-
-// SortableList mounts every row. A longer form is virtualised and reordered with "Move".
-const MAX_DRAGGABLE_FIELDS = 150;
+import ReorderStrip from './ReorderStrip';
 
 const FieldsTab = () => {
   const { t } = useTranslation();
@@ -59,8 +59,13 @@ const FieldsTab = () => {
       </ScrollView>
     );
   }
-  if (fields.length > MAX_DRAGGABLE_FIELDS) {
-    return <List ref={listRef} items={fields} renderItem={renderField} />;
+  if (fields.length > MAX_SORTABLE_ITEMS) {
+    return (
+      <>
+        <ReorderStrip fields={fields} />
+        <List ref={listRef} items={fields} renderItem={renderField} />
+      </>
+    );
   }
   return (
     <SortableList

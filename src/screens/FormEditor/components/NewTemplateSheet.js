@@ -2,40 +2,21 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import Button from '../../../components/Button';
-import { Column } from '../../../components/Layout';
 import Notice from '../../../components/Notice';
 import Sheet from '../../../components/sheets/Sheet';
-import Text from '../../../components/Text';
 import { getContent } from '../../../domain/formEditor/content';
 import { MAX_NAME_LENGTH } from '../../../domain/formEditor/limits';
-import { buildLayout } from '../../../domain/forms/layout';
 import useAsyncAction from '../../../hooks/useAsyncAction';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import { createTemplate } from '../../../sync/templateEditing';
-import { formatCopyName, getFieldLabel } from '../descriptions';
+import { formatCopyName } from '../descriptions';
+import TemplateOutline from './TemplateOutline';
 import TextSetting from './TextSetting';
 
 export const buildCopyContent = template => ({
   ...getContent(template),
   name: formatCopyName(template.name, MAX_NAME_LENGTH),
 });
-
-const SectionOutline = ({ section }) => {
-  const { t } = useTranslation();
-
-  return (
-    <Column>
-      <Text variant="label">
-        {section.header
-          ? getFieldLabel(section.header)
-          : t('formFill.firstSection')}
-      </Text>
-      <Text variant="caption" color="textMuted" numberOfLines={2}>
-        {section.fields.map(getFieldLabel).join(' · ')}
-      </Text>
-    </Column>
-  );
-};
 
 const OpenSheet = ({ sheet, onCreated }) => {
   const { t } = useTranslation();
@@ -46,7 +27,7 @@ const OpenSheet = ({ sheet, onCreated }) => {
   const [errorMessage, setErrorMessage] = useState(null);
   const isNameMissing = name.trim() === '';
 
-  const [createForm, isCreating] = useAsyncAction(
+  const [createNamedTemplate, isCreating] = useAsyncAction(
     async () => {
       setIsNameChecked(true);
       setErrorMessage(null);
@@ -68,7 +49,7 @@ const OpenSheet = ({ sheet, onCreated }) => {
         <Button
           label={t('formEditor.create.confirm')}
           isBusy={isCreating}
-          onPress={createForm}
+          onPress={createNamedTemplate}
         />
       }
     >
@@ -86,11 +67,9 @@ const OpenSheet = ({ sheet, onCreated }) => {
         autoFocus={content.name === ''}
         enterKeyHint="done"
         onChangeText={setName}
-        onSubmitEditing={() => createForm()}
+        onSubmitEditing={() => createNamedTemplate()}
       />
-      {buildLayout(content.fields).sections.map((section, index) => (
-        <SectionOutline key={index} section={section} />
-      ))}
+      {content.fields.length > 0 && <TemplateOutline fields={content.fields} />}
     </Sheet>
   );
 };

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import Card from '../../../components/Card';
+import { Column } from '../../../components/Layout';
 import ScrollContent from '../../../components/screen/ScrollContent';
 import SectionHeading from '../../../components/SectionHeading';
 import Text from '../../../components/Text';
@@ -39,12 +40,14 @@ const SettingsTab = () => {
           onChangeText={consentNotice => changeSettings({ consentNotice })}
         />
       </Card>
-      <SectionHeading title={t('formEditor.settings.access')} />
-      {template.version > 0 && (
-        <Text variant="caption" color="textMuted">
-          {t('formEditor.settings.accessHint')}
-        </Text>
-      )}
+      <Column>
+        <SectionHeading title={t('formEditor.settings.access')} />
+        {template.version > 0 && (
+          <Text variant="caption" color="textMuted">
+            {t('formEditor.settings.accessHint')}
+          </Text>
+        )}
+      </Column>
       <Card gap="lg" padding="lg">
         <GroupSetting />
         <RetentionSetting />

@@ -10,7 +10,7 @@ import {
 } from '../../../domain/formEditor/fieldList';
 import { buildLayout } from '../../../domain/forms/layout';
 import FieldTypeSheet from '../components/FieldTypeSheet';
-import { getFieldLabel } from '../descriptions';
+import { getFieldLabel, getSectionLabel } from '../descriptions';
 import { useEditor } from '../EditorContext';
 import useFieldActions from '../hooks/useFieldActions';
 
@@ -31,7 +31,7 @@ const listSectionPositions = (t, otherFields) => {
     ({ header, fields }) => ({
       id: (fields.at(-1) ?? header).id,
       label: t('formEditor.move.after', {
-        name: header ? getFieldLabel(header) : t('formFill.firstSection'),
+        name: getSectionLabel(header),
       }),
     }),
   );

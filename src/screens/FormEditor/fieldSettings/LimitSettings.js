@@ -3,6 +3,7 @@ import Card from '../../../components/Card';
 import LabelledInput from '../../../components/inputs/LabelledInput';
 import { Select } from '../../../components/inputs/Select';
 import { Row } from '../../../components/Layout';
+import SectionHeading from '../../../components/SectionHeading';
 import { MAX_SHORT_TEXT_LENGTH } from '../../../domain/formEditor/limits';
 import {
   getRangeRules,
@@ -16,6 +17,19 @@ import useNumberInput from './useNumberInput';
 const ITEM_COUNTS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10];
 const STAR_COUNTS = ITEM_COUNTS.slice(1);
 const ACCURACIES_METERS = [5, 10, 20, 50, 100, 500];
+
+const LimitCard = ({ children }) => {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      <SectionHeading title={t('formEditor.limits.title')} />
+      <Card gap="lg" padding="lg">
+        {children}
+      </Card>
+    </>
+  );
+};
 
 const NumberSetting = ({ rule, value, onChange, ...props }) => {
   const { error, inputProps } = useNumberInput({ rule, value, onChange });
@@ -34,7 +48,7 @@ const PickedSetting = ({ field, onChange, name, values, textKey }) => {
   }));
 
   return (
-    <Card padding="lg">
+    <LimitCard>
       <LabelledInput label={t('label')} hint={t('hint')}>
         <Select
           label={t('label')}
@@ -43,7 +57,7 @@ const PickedSetting = ({ field, onChange, name, values, textKey }) => {
           onChange={value => onChange({ [name]: value })}
         />
       </LabelledInput>
-    </Card>
+    </LimitCard>
   );
 };
 
@@ -73,7 +87,7 @@ export const LengthSettings = ({ field, onChange }) => {
   const { t } = useTranslation();
 
   return (
-    <Card padding="lg">
+    <LimitCard>
       <NumberSetting
         label={t('formEditor.limits.maxLength')}
         placeholder={formatNumber(getMaxLength({ type: field.type }))}
@@ -82,7 +96,7 @@ export const LengthSettings = ({ field, onChange }) => {
         value={field.maxLength}
         onChange={maxLength => onChange({ maxLength })}
       />
-    </Card>
+    </LimitCard>
   );
 };
 
@@ -115,13 +129,13 @@ export const RangeSettings = ({ field, onChange }) => {
   });
 
   return (
-    <Card gap="lg" padding="lg">
+    <LimitCard>
       <Row gap="md" align="flex-start">
         <NumberSetting fill {...getSettingProps('min')} />
         <NumberSetting fill {...getSettingProps('max')} />
       </Row>
       {rules.step && <NumberSetting {...getSettingProps('step')} />}
       <UnitSetting field={field} onChange={onChange} />
-    </Card>
+    </LimitCard>
   );
 };

@@ -5,11 +5,13 @@ import { Column } from '../../../components/Layout';
 import Notice from '../../../components/Notice';
 import { replaceFieldIds } from '../../../domain/formEditor/fieldList';
 import { COMPATIBILITY_CODES } from '../../../domain/formEditor/problems';
+import { makeStyles } from '../../../theme';
 import { getProblemMessage } from '../descriptions';
 import { EDITOR_ROUTES, useEditor } from '../EditorContext';
 
 const ProblemNotice = ({ fieldId, code }) => {
   const { t } = useTranslation();
+  const styles = useStyles();
   const navigation = useNavigation();
   const { updateFields } = useEditor();
 
@@ -19,7 +21,7 @@ const ProblemNotice = ({ fieldId, code }) => {
   };
 
   return (
-    <Column padding="sm">
+    <Column style={styles.container}>
       <Notice tone="error" message={getProblemMessage(code)}>
         {COMPATIBILITY_CODES.includes(code) && (
           <Button
@@ -32,5 +34,9 @@ const ProblemNotice = ({ fieldId, code }) => {
     </Column>
   );
 };
+
+const useStyles = makeStyles(({ spacing }) => ({
+  container: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+}));
 
 export default ProblemNotice;

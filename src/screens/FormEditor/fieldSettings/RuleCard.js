@@ -3,6 +3,7 @@ import Card from '../../../components/Card';
 import IconButton from '../../../components/IconButton';
 import { Select } from '../../../components/inputs/Select';
 import { Column, Row } from '../../../components/Layout';
+import Text from '../../../components/Text';
 import {
   createRule,
   listOperators,
@@ -19,6 +20,7 @@ const RuleCard = ({ rule, number, sources, onChange, onRemove }) => {
   const styles = useStyles();
   const { fieldsById } = useEditor();
   const source = fieldsById.get(rule.fieldId);
+  const title = t('formEditor.condition.rule', { number });
 
   const changeOperator = operator =>
     onChange({
@@ -28,67 +30,61 @@ const RuleCard = ({ rule, number, sources, onChange, onRemove }) => {
     });
 
   return (
-    <Card
-      role="group"
-      aria-label={t('formEditor.condition.rule', { number })}
-      style={styles.card}
-    >
-      <Row align="flex-start">
-        <Column fill gap="sm">
-          <Select
-            label={t('formEditor.condition.source')}
-            placeholder={
-              source ? getFieldLabel(source) : t('formEditor.field.missing')
-            }
-            hasError={!sources.includes(source)}
-            options={sources.map(field => ({
-              id: field.id,
-              label: getFieldLabel(field),
-              hint: getTypeName(field.type),
-            }))}
-            value={rule.fieldId}
-            onChange={id =>
-              id !== rule.fieldId && onChange(createRule(fieldsById.get(id)))
-            }
-          />
-          {source && (
-            <Select
-              label={t('formEditor.condition.operator')}
-              options={listOperators(source).map(id => ({
-                id,
-                label: getOperatorName(id, source),
-              }))}
-              value={rule.operator}
-              onChange={changeOperator}
-            />
-          )}
-          {source && !UNARY_OPERATORS.includes(rule.operator) && (
-            <RuleValueInput
-              key={source.id}
-              label={t('formEditor.condition.value')}
-              source={source}
-              value={rule.value}
-              onChange={value => onChange({ ...rule, value })}
-            />
-          )}
-        </Column>
+    <Card role="group" aria-label={title}>
+      <Row justify="space-between" style={styles.header}>
+        <Text variant="label">{title}</Text>
         <IconButton
-          icon="close"
+          icon="trash-can-outline"
           size={20}
           label={t('formEditor.condition.remove', { number })}
           onPress={onRemove}
         />
       </Row>
+      <Column gap="sm" style={styles.inputs}>
+        <Select
+          label={t('formEditor.condition.source')}
+          placeholder={
+            source ? getFieldLabel(source) : t('formEditor.field.missing')
+          }
+          hasError={!sources.includes(source)}
+          options={sources.map(field => ({
+            id: field.id,
+            label: getFieldLabel(field),
+            hint: getTypeName(field.type),
+          }))}
+          value={rule.fieldId}
+          onChange={id =>
+            id !== rule.fieldId && onChange(createRule(fieldsById.get(id)))
+          }
+        />
+        {source && (
+          <Select
+            label={t('formEditor.condition.operator')}
+            options={listOperators(source).map(id => ({
+              id,
+              label: getOperatorName(id, source),
+            }))}
+            value={rule.operator}
+            onChange={changeOperator}
+          />
+        )}
+        {source && !UNARY_OPERATORS.includes(rule.operator) && (
+          <RuleValueInput
+            key={source.id}
+            label={t('formEditor.condition.value')}
+            source={source}
+            value={rule.value}
+            onChange={value => onChange({ ...rule, value })}
+          />
+        )}
+      </Column>
     </Card>
   );
 };
 
 const useStyles = makeStyles(({ spacing }) => ({
-  card: {
-    paddingVertical: spacing.lg,
-    paddingStart: spacing.lg,
-    paddingEnd: spacing.xs,
-  },
+  header: { paddingStart: spacing.lg, paddingEnd: spacing.xs },
+  inputs: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 }));
 
 export default RuleCard;

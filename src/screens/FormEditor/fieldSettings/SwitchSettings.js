@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import DividedCard from '../../../components/DividedCard';
 import SwitchRow from '../../../components/inputs/SwitchRow';
+import SectionHeading from '../../../components/SectionHeading';
 
 const listSwitchNames = field => {
   if (field.type === 'section') {
@@ -26,19 +27,22 @@ const SwitchSettings = ({ field, onChange }) => {
     );
 
   return (
-    <DividedCard>
-      {listSwitchNames(field).map(name => (
-        <SwitchRow
-          key={name}
-          title={t(`formEditor.switches.${name}`)}
-          subtitle={t(`formEditor.switches.${name}Hint`, {
-            context: field.type,
-          })}
-          value={field[name]}
-          onChange={value => changeSwitch(name, value)}
-        />
-      ))}
-    </DividedCard>
+    <>
+      <SectionHeading title={t('formEditor.switches.title')} />
+      <DividedCard>
+        {listSwitchNames(field).map(name => (
+          <SwitchRow
+            key={name}
+            title={t(`formEditor.switches.${name}`)}
+            subtitle={t(`formEditor.switches.${name}Hint`, {
+              context: field.type,
+            })}
+            value={field[name]}
+            onChange={value => changeSwitch(name, value)}
+          />
+        ))}
+      </DividedCard>
+    </>
   );
 };
 

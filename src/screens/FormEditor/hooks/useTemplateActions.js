@@ -23,7 +23,7 @@ const useTemplateActions = ({ onStatusChanged, onDeleted } = {}) => {
     showToast(message);
   };
 
-  const restoreForm = ({ id }) =>
+  const restoreArchivedTemplate = ({ id }) =>
     changeStatus(restoreTemplate(id), t('formEditor.actions.restored'));
 
   const confirmArchiving = ({ id, name }) =>
@@ -64,7 +64,7 @@ const useTemplateActions = ({ onStatusChanged, onDeleted } = {}) => {
       template.status === 'archived' && {
         icon: 'archive-arrow-up-outline',
         label: t('formEditor.actions.restore'),
-        onPress: () => restoreForm(template),
+        onPress: () => restoreArchivedTemplate(template),
       },
       template.version === 0 && {
         icon: 'trash-can-outline',
@@ -74,7 +74,7 @@ const useTemplateActions = ({ onStatusChanged, onDeleted } = {}) => {
       },
     ].filter(Boolean);
 
-  return { listActions, restoreForm, confirmSheet };
+  return { listActions, restoreArchivedTemplate, confirmSheet };
 };
 
 export default useTemplateActions;
