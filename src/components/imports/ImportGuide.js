@@ -37,7 +37,7 @@ const ImportGuide = ({ columns, description, error }) => {
             key={key}
             title={label}
             subtitle={t('imports.example', { example })}
-            trailing={
+            tag={
               <Tag
                 tone={isRequired ? 'accent' : 'textMuted'}
                 label={t(isRequired ? 'imports.required' : 'imports.optional')}

@@ -102,7 +102,7 @@ const RowList = ({ fileName, preview }) => {
           <ListRow
             title={row.title}
             subtitle={row.details.join('\n')}
-            trailing={
+            tag={
               <Tag
                 tone={ACTION_TONES[row.action]}
                 label={t(`imports.actions.${row.action}`)}

@@ -6,7 +6,7 @@ import ListRow from '../ListRow';
 import Touchable from '../Touchable';
 import RightTags from './RightTags';
 
-const MAX_TAG_COUNT = 3;
+const MAX_TAG_COUNT = 2;
 
 /** A list card for something that holds `rights`. Other props go to ListRow. */
 const RightsCard = ({ rights, onPress, ...rowProps }) => {

@@ -115,7 +115,7 @@ const useStyles = makeStyles(({ colors, radii, spacing }) => ({
     paddingEnd: spacing.xs,
     paddingBottom: spacing.xs,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
   body: { flexGrow: 0, flexShrink: 1 },
   content: {
     gap: spacing.md,

@@ -39,7 +39,11 @@ const GroupsScreen = ({ navigation }) => {
               hasFloatingButton
               items={items}
               renderItem={renderGroup}
-              header={<Text color="textMuted">{t('people.groups.hint')}</Text>}
+              header={
+                <Text variant="caption" color="textMuted">
+                  {t('people.groups.hint')}
+                </Text>
+              }
               onRefresh={() => query.refetch().unwrap()}
             />
             <FloatingButton

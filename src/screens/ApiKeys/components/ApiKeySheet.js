@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import Button from '../../../components/Button';
-import { Column } from '../../../components/Layout';
+import DividedCard from '../../../components/DividedCard';
 import Notice from '../../../components/Notice';
 import RightTags from '../../../components/people/RightTags';
 import Sheet from '../../../components/sheets/Sheet';
-import Text from '../../../components/Text';
 import { formatDate, formatPair, formatTimestamp } from '../../../i18n/format';
+import Attribute from './Attribute';
 
 const findWarning = (apiKey, t) => {
   const name = apiKey.creatorName;
@@ -18,15 +18,6 @@ const findWarning = (apiKey, t) => {
   const count = apiKey.rights.length - apiKey.effectiveRights.length;
   return count > 0 ? t('apiKeys.reducedHint', { name, count }) : null;
 };
-
-const Attribute = ({ label, text, children }) => (
-  <Column gap="xs">
-    <Text variant="caption" color="textMuted">
-      {label}
-    </Text>
-    {children ?? <Text variant="value">{text}</Text>}
-  </Column>
-);
 
 /** Open it with the API key. */
 const ApiKeySheet = ({ sheet, onRevoke }) => {
@@ -41,7 +32,7 @@ const ApiKeySheet = ({ sheet, onRevoke }) => {
       footer={
         !apiKey.revoked && (
           <Button
-            variant="outline"
+            variant="destructive"
             icon="key-remove"
             label={t('apiKeys.revoke')}
             onPress={() => onRevoke(apiKey)}
@@ -50,25 +41,27 @@ const ApiKeySheet = ({ sheet, onRevoke }) => {
       }
     >
       {warning && <Notice tone="warning" message={warning} />}
-      <Attribute
-        label={t('apiKeys.key')}
-        text={t('apiKeys.endsIn', { characters: apiKey.lastCharacters })}
-      />
-      <Attribute
-        label={t('apiKeys.createdBy')}
-        text={formatPair(apiKey.creatorName, formatDate(apiKey.createdAt))}
-      />
-      <Attribute
-        label={t('apiKeys.lastUsed')}
-        text={
-          apiKey.lastUsedAt
-            ? formatTimestamp(apiKey.lastUsedAt)
-            : t('apiKeys.neverUsed')
-        }
-      />
-      <Attribute label={t('apiKeys.rights')}>
-        <RightTags rights={apiKey.effectiveRights} />
-      </Attribute>
+      <DividedCard>
+        <Attribute
+          label={t('apiKeys.key')}
+          text={t('apiKeys.endsIn', { characters: apiKey.lastCharacters })}
+        />
+        <Attribute
+          label={t('apiKeys.createdBy')}
+          text={formatPair(apiKey.creatorName, formatDate(apiKey.createdAt))}
+        />
+        <Attribute
+          label={t('apiKeys.lastUsed')}
+          text={
+            apiKey.lastUsedAt
+              ? formatTimestamp(apiKey.lastUsedAt)
+              : t('apiKeys.neverUsed')
+          }
+        />
+        <Attribute label={t('apiKeys.rights')}>
+          <RightTags rights={apiKey.effectiveRights} />
+        </Attribute>
+      </DividedCard>
     </Sheet>
   );
 };

@@ -2,11 +2,10 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../../components/Button';
-import Card from '../../../components/Card';
+import DividedCard from '../../../components/DividedCard';
 import IconBadge from '../../../components/IconBadge';
 import IconButton from '../../../components/IconButton';
 import { Column } from '../../../components/Layout';
-import ListRow from '../../../components/ListRow';
 import BottomBar from '../../../components/screen/BottomBar';
 import ScrollContent from '../../../components/screen/ScrollContent';
 import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
@@ -15,6 +14,7 @@ import Text from '../../../components/Text';
 import { showToast } from '../../../components/Toast';
 import { useDevice } from '../../../device/DeviceContext';
 import useAsyncAction from '../../../hooks/useAsyncAction';
+import Attribute from './Attribute';
 
 /** The only view of a key's secret. It asks before the user leaves without a copy. */
 const CreatedApiKey = ({ apiKey }) => {
@@ -56,18 +56,11 @@ const CreatedApiKey = ({ apiKey }) => {
             {t('apiKeys.readyMessage')}
           </Text>
         </Column>
-        <Card gap="xs" padding="lg">
-          <Text variant="caption" color="textMuted">
-            {apiKey.label}
-          </Text>
-          <Text selectable variant="rowTitle">
-            {apiKey.key}
-          </Text>
-        </Card>
-        <Card>
-          <ListRow
-            title={t('apiKeys.address')}
-            subtitle={apiKey.baseUrl}
+        <DividedCard>
+          <Attribute label={apiKey.label} text={apiKey.key} />
+          <Attribute
+            label={t('apiKeys.address')}
+            text={apiKey.baseUrl}
             trailing={
               <IconButton
                 icon="content-copy"
@@ -78,7 +71,7 @@ const CreatedApiKey = ({ apiKey }) => {
               />
             }
           />
-        </Card>
+        </DividedCard>
         <Text variant="caption" color="textMuted" align="center">
           {t('apiKeys.usageHint')}
         </Text>

@@ -11,7 +11,9 @@ const MODE_ICONS = { light: 'white-balance-sunny', dark: 'weather-night' };
 
 const BrandPreview = ({ brand }) => {
   const { t } = useTranslation();
-  const [previewMode, setPreviewMode] = useState(useTheme().mode);
+  const theme = useTheme();
+  const [selectedMode, setSelectedMode] = useState(null);
+  const previewMode = selectedMode ?? theme.mode;
 
   return (
     <Column gap="xs">
@@ -28,7 +30,7 @@ const BrandPreview = ({ brand }) => {
               icon={icon}
               label={t(`branding.appearance.${mode}`)}
               isSelected={mode === previewMode}
-              onPress={() => setPreviewMode(mode)}
+              onPress={() => setSelectedMode(mode)}
             />
           ))}
         </Row>

@@ -39,7 +39,7 @@ const SwatchList = ({ label, swatches, value, onChange }) => {
   );
 };
 
-const useStyles = makeStyles(({ colors, radii, sizes, spacing }) => ({
+const useStyles = makeStyles(({ colors, mode, radii, sizes, spacing }) => ({
   list: { paddingHorizontal: spacing.md },
   target: { width: sizes.control, height: sizes.control, padding: spacing.xs },
   swatch: {
@@ -47,7 +47,8 @@ const useStyles = makeStyles(({ colors, radii, sizes, spacing }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 1,
-    borderColor: colors.border,
+    // Navy and black need an outline on a dark card.
+    borderColor: mode === 'dark' ? colors.inputBorder : colors.border,
     borderRadius: radii.round,
   },
 }));

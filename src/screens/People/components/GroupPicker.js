@@ -18,7 +18,11 @@ const GroupPicker = ({ control, groups }) => {
     <>
       <SectionHeading title={t('people.user.groups')} />
       <CheckboxCard
-        options={groups.map(group => ({ id: group.id, label: group.name }))}
+        options={groups.map(group => ({
+          id: group.id,
+          label: group.name,
+          hint: t('people.groups.memberCount', { count: group.memberCount }),
+        }))}
         value={field.value}
         onChange={field.onChange}
       />
