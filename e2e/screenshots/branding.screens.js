@@ -1,3 +1,4 @@
+import { DEFAULT_BRAND } from '../../src/theme/tokens';
 import BrandingPage from '../pages/BrandingPage';
 import { requestApi, STORE_VISIT_FIELDS } from '../support/api';
 import { createLogoFile, TEXT_FILE, WHITE_WORDMARK } from '../support/logos';
@@ -37,18 +38,14 @@ test('branding editor', async ({ phone, signInAs, captureScreen }) => {
   test.slow();
   const home = await signInAs('Admins');
   await home.getButton('Open menu').click();
-  await captureScreen('drawer');
+  await captureScreen('drawer-admin');
   await phone.page
     .getByRole('navigation')
     .getByRole('button', { name: 'Admin' })
     .click();
   await captureScreen('admin');
 
-  await phone.goOffline();
   await home.getRow('Branding and menus').click();
-  await captureScreen('branding-offline');
-
-  await phone.goOnline();
   const branding = new BrandingPage(phone.page);
   await branding.getRow(/^Logo/).waitFor();
   await captureScreen('branding-look');
@@ -68,6 +65,7 @@ test('branding editor', async ({ phone, signInAs, captureScreen }) => {
   await branding.pickLogo('files', TEXT_FILE);
   await branding.getColorInput('Secondary colour').fill('12345');
   await branding.getColorInput('Secondary colour').blur();
+  await phone.page.getByRole('radiogroup', { name: 'Secondary colour' }).scrollIntoViewIfNeeded();
   await captureScreen('branding-look-errors');
   await branding.getRow(/^Time zone/).click();
   await captureScreen('branding-time-zone');
@@ -102,7 +100,11 @@ for (const [key, { logo, ...attributes }] of Object.entries(SAMPLE_BRANDS)) {
     const logoFile = logo && (await createLogoFile(phone.page, logo));
     await requestApi('PATCH', '/organisation', {
       token: tenant.admin.token,
-      body: { ...attributes, logoBase64: logoFile?.buffer.toString('base64') },
+      body: {
+        ...DEFAULT_BRAND,
+        ...attributes,
+        logoBase64: logoFile?.buffer.toString('base64') ?? null,
+      },
     });
     await tenant.publishTemplate({
       fields: [

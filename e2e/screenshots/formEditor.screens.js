@@ -1,5 +1,7 @@
 import TemplateListPage from '../pages/TemplateListPage';
+import { LONG_AUDIT_FIELDS } from '../support/longAudit';
 import { test } from './fixtures';
+import { captureLoadStates, captureSaveStates } from './requestStates';
 
 const BRANDS = {
   retail: { menuLabel: 'Forms', formName: 'Store visit' },
@@ -31,9 +33,13 @@ test('form editor with demo forms', async ({
   await editor.closeSheet();
 
   await editor.goBack();
-  await phone.goOffline();
-  await templates.getTemplateRow(formName).click();
-  await captureScreen('editor-offline');
+  await captureLoadStates({
+    phone,
+    captureScreen,
+    name: 'editor',
+    url: '**/templates/*',
+    openScreen: () => templates.getTemplateRow(formName).click(),
+  });
 });
 
 test('form editor from a starter', async ({ phone, tenant, captureScreen }) => {
@@ -110,4 +116,37 @@ test('form editor publishing', async ({ phone, tenant, captureScreen }) => {
   await editor.closeSheet();
   await editor.goBack();
   await captureScreen('editor-list-unsaved');
+});
+
+test('form editor with a long form', async ({
+  phone,
+  tenant,
+  captureScreen,
+}) => {
+  const { name } = await tenant.publishTemplate({
+    name: 'Fire door audit',
+    fields: LONG_AUDIT_FIELDS,
+  });
+  const templates = await TemplateListPage.open(
+    await phone.signIn(tenant.admin),
+  );
+  const editor = await templates.openForm(name);
+  await editor.getButton('Reorder').click();
+  await captureScreen('editor-long-sections');
+  await editor.closeSheet();
+
+  await editor.openSectionOrder('Floor 1');
+  await editor.dragField('Room 101', 'Room 102');
+  await captureScreen('editor-field-order');
+  await editor.getButton('Done').click();
+
+  await editor.getButton('Publish').click();
+  await captureSaveStates({
+    phone,
+    captureScreen,
+    name: 'editor',
+    url: '**/publish',
+    startSaving: () => editor.chooseInSheet('Publish version 2'),
+    savedText: 'Version 2 is live',
+  });
 });

@@ -4,9 +4,12 @@ import PasskeysPage from '../pages/PasskeysPage';
 import PeoplePage from '../pages/PeoplePage';
 import ProfilePage from '../pages/ProfilePage';
 import { test } from './fixtures';
+import { captureSaveStates } from './requestStates';
 
 const LONG_NAME =
   'Maria Alexandra Wolfeschlegelsteinhausen-Bergerdorff da Silva';
+const LONG_KEY_LABEL =
+  'Nightly export to the group finance and procurement platform';
 
 test('people: users', async ({ phone, signInAs, captureScreen }) => {
   const people = await PeoplePage.open(await signInAs('Admins'));
@@ -29,13 +32,35 @@ test('people: users', async ({ phone, signInAs, captureScreen }) => {
   await people.getText(/^Nothing matches/).waitFor();
   await captureScreen('people-no-matches');
 
-  await phone.goOffline();
-  await people.searchUsers('Tom');
-  await captureScreen('people-offline');
+  await people.searchUsers('');
+  await phone.page.getByRole('tab', { name: 'Deactivated' }).click();
+  await people.getText('Nobody is deactivated').waitFor();
+  await captureScreen('people-empty');
 });
 
-test('people: import', async ({ signInAs, captureScreen }) => {
-  const people = await PeoplePage.open(await signInAs('Admins'));
+test('people: invitation', async ({ phone, tenant, captureScreen }) => {
+  const people = await PeoplePage.open(await phone.signIn(tenant.admin));
+  await people.getButton('Invite').click();
+  await people.getInput('Full name').fill(LONG_NAME);
+  await people.getInput('Work e-mail').fill(`maria.${tenant.admin.email}`);
+  await captureSaveStates({
+    phone,
+    captureScreen,
+    name: 'people-invitation',
+    url: '**/users',
+    startSaving: () => people.getButton('Send invitation').click(),
+    savedText: 'Invitation on its way',
+  });
+
+  await people.openUser(LONG_NAME);
+  await captureScreen('people-long-name');
+
+  await people.getRow('Deactivate').click();
+  await captureScreen('people-deactivate');
+});
+
+test('people: import', async ({ phone, tenant, captureScreen }) => {
+  const people = await PeoplePage.open(await phone.signIn(tenant.admin));
   await people.openImport();
   await captureScreen('people-import');
 
@@ -48,10 +73,19 @@ test('people: import', async ({ signInAs, captureScreen }) => {
 
   await people.chooseCsv([
     'Name,E-mail,Groups',
-    'Mei Chen,mei@example.com,Managers',
-    'Sam Okafor,sam@example.com,',
+    `Mei Chen,mei.${tenant.admin.email},Managers`,
+    `Thomas Becker,${tenant.manager.email},`,
   ]);
   await captureScreen('people-import-preview');
+
+  await captureSaveStates({
+    phone,
+    captureScreen,
+    name: 'people-import',
+    url: /\/users\/import(\?|$)/,
+    startSaving: () => people.getButton('Import 2 rows').click(),
+    savedText: 'Import finished',
+  });
 });
 
 test('people: groups', async ({ signInAs, captureScreen }) => {
@@ -88,6 +122,16 @@ test('people: API keys', async ({ phone, tenant, captureScreen }) => {
 
   await apiKeys.getRow('Warehouse system').click();
   await captureScreen('api-keys-details');
+  await apiKeys.closeSheet();
+
+  await apiKeys.fillNewKey({
+    label: LONG_KEY_LABEL,
+    rightLabels: ['Run reports'],
+  });
+  await apiKeys.createKey();
+  await apiKeys.copyKey();
+  await apiKeys.revokeKey('Warehouse system');
+  await captureScreen('api-keys-revoked');
 });
 
 test('people: passkeys', async ({ phone, tenant, captureScreen }) => {

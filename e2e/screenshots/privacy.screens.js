@@ -1,5 +1,6 @@
 import PrivacyPage from '../pages/PrivacyPage';
 import { test } from './fixtures';
+import { captureLoadStates, captureSaveStates } from './requestStates';
 
 const CONTACT_FIELDS = [
   { id: 'name', type: 'text', label: 'Name', isPersonal: true },
@@ -16,6 +17,10 @@ test('privacy', async ({ phone, tenant, captureScreen }) => {
   const privacy = await PrivacyPage.open(await phone.signIn(tenant.admin));
   await captureScreen('privacy');
 
+  await privacy.getButton('Privacy log').click();
+  await captureScreen('privacy-log-empty');
+  await privacy.goBack();
+
   await privacy.findContact('nobody@example.com');
   await captureScreen('privacy-no-matches');
 
@@ -26,8 +31,27 @@ test('privacy', async ({ phone, tenant, captureScreen }) => {
 
   await privacy.getButton('Erase').click();
   await captureScreen('privacy-erase');
-  await privacy.closeSheet();
+  await captureSaveStates({
+    phone,
+    captureScreen,
+    name: 'privacy-erase',
+    url: '**/privacy/erasures',
+    startSaving: () => privacy.chooseInSheet('Erase for good'),
+    savedText: 'Erased from 1 record',
+  });
 
   await privacy.getButton('Privacy log').click();
   await captureScreen('privacy-log');
+});
+
+test('privacy without data', async ({ phone, signInAs, captureScreen }) => {
+  const privacy = await PrivacyPage.open(await signInAs('Admins'));
+
+  await captureLoadStates({
+    phone,
+    captureScreen,
+    name: 'privacy',
+    url: '**/privacy/search',
+    openScreen: () => privacy.findContact('sam@example.com'),
+  });
 });
