@@ -65,7 +65,9 @@ test('branding editor', async ({ phone, signInAs, captureScreen }) => {
   await branding.pickLogo('files', TEXT_FILE);
   await branding.getColorInput('Secondary colour').fill('12345');
   await branding.getColorInput('Secondary colour').blur();
-  await phone.page.getByRole('radiogroup', { name: 'Secondary colour' }).scrollIntoViewIfNeeded();
+  await phone.page
+    .getByRole('radiogroup', { name: 'Secondary colour' })
+    .scrollIntoViewIfNeeded();
   await captureScreen('branding-look-errors');
   await branding.getRow(/^Time zone/).click();
   await captureScreen('branding-time-zone');

@@ -90,7 +90,7 @@ test('form editor from a starter', async ({ phone, tenant, captureScreen }) => {
 });
 
 test('form editor publishing', async ({ phone, tenant, captureScreen }) => {
-  const template = await tenant.publishTemplate();
+  const template = await tenant.publishTemplate({ retentionDays: 365 });
   const templates = await TemplateListPage.open(
     await phone.signIn(tenant.admin),
   );
@@ -103,7 +103,10 @@ test('form editor publishing', async ({ phone, tenant, captureScreen }) => {
   await templates.openForm(template.name);
   await editor.addField('Photo', 'Shelf photos');
   const fieldEditor = await editor.openField('Share of shelf');
-  await fieldEditor.applySettings({ inputs: { Maximum: '80', Unit: '%' } });
+  await fieldEditor.applySettings({
+    inputs: { Maximum: '80', Unit: '%' },
+    switches: ['Personal detail'],
+  });
   await captureScreen('editor-number');
   await fieldEditor.finishEditing();
   await editor.getButton('Publish').click();

@@ -58,3 +58,12 @@ export const listContentChanges = (previous, next) => {
   );
   return [...changes, ...changedSettings.map(kind => ({ kind }))];
 };
+
+/** The fields of `previous` that `next` marks as personal, which also covers their earlier answers. */
+export const listNewlyPersonalFields = (previous, next) =>
+  listContentChanges(previous, next)
+    .filter(
+      ({ kind, field, previousField }) =>
+        kind === 'changed' && field.isPersonal && !previousField.isPersonal,
+    )
+    .map(({ field }) => field);

@@ -41,10 +41,11 @@ const FormEditorScreen = ({ navigation }) => {
   const [tabKey, setTabKey] = useState('fields');
   const menuSheet = useSheet();
   const copySheet = useSheet();
-  const { listActions, restoreArchivedTemplate, confirmSheet } = useTemplateActions({
-    onStatusChanged: editor.setStatus,
-    onDeleted: navigation.goBack,
-  });
+  const { listActions, restoreArchivedTemplate, confirmSheet } =
+    useTemplateActions({
+      onStatusChanged: editor.setStatus,
+      onDeleted: navigation.goBack,
+    });
 
   const openCopySheet = () => copySheet.open(buildCopyContent(editor.content));
 

@@ -137,6 +137,26 @@ test('summarises the changes before publishing', async () => {
   expect(screen.getByText('Changed: limits')).toBeOnTheScreen();
 });
 
+test.each([
+  [null, /^Earlier answers to “Store” become personal.*may not see those\.$/],
+  [365, /Answers older than 1 year will be erased for good\.$/],
+])(
+  'warns before a published field becomes personal with retentionDays=%s',
+  async (retentionDays, expectedText) => {
+    const phone = await createBuilderPhone();
+    saveAsOtherAdmin(phone, { retentionDays });
+    await openTemplateList(phone);
+    await pressElement('Store visit');
+    await pressElement(/^Store/);
+    await pressElement('Personal detail', 'switch');
+    await pressElement('Done');
+
+    await pressElement('Publish');
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  },
+);
+
 test('restores a deleted field with Undo', async () => {
   await openEditor();
   await pressElement('Share of shelf');

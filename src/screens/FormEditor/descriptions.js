@@ -37,14 +37,15 @@ export const getProblemMessage = code =>
 export const formatCopyName = (name, maxLength) =>
   t('formEditor.copyName', { name }).slice(0, maxLength);
 
-export const formatRetention = days => {
-  if (days === null) {
-    return t('formEditor.settings.retentionNever');
-  }
-  return days % DAYS_PER_YEAR === 0
+export const formatPeriod = days =>
+  days % DAYS_PER_YEAR === 0
     ? t('formEditor.settings.retentionYears', { count: days / DAYS_PER_YEAR })
     : t('formEditor.settings.retentionDays', { count: days });
-};
+
+export const formatRetention = days =>
+  days === null
+    ? t('formEditor.settings.retentionNever')
+    : t('formEditor.settings.retentionAfter', { period: formatPeriod(days) });
 
 const describeRange = field => {
   const [hasMin, hasMax] = [field.min, field.max].map(Number.isFinite);

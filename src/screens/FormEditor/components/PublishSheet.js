@@ -8,6 +8,7 @@ import { listContentChanges } from '../../../domain/formEditor/content';
 import { formatPair } from '../../../i18n/format';
 import { useEditor } from '../EditorContext';
 import ChangeList from './ChangeList';
+import PersonalFieldsNotice from './PersonalFieldsNotice';
 
 const FirstVersionSummary = ({ content }) => {
   const { t } = useTranslation();
@@ -59,6 +60,10 @@ const OpenSheet = ({ sheet, onPublish }) => {
     >
       {publishedVersion ? (
         <>
+          <PersonalFieldsNotice
+            publishedVersion={publishedVersion}
+            content={content}
+          />
           <Text color="textMuted">
             {t('formEditor.publish.hint', textOptions)}
           </Text>

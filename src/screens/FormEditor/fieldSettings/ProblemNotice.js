@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import Button from '../../../components/Button';
 import { Column } from '../../../components/Layout';
 import Notice from '../../../components/Notice';
 import { replaceFieldIds } from '../../../domain/formEditor/fieldList';
@@ -22,15 +21,16 @@ const ProblemNotice = ({ fieldId, code }) => {
 
   return (
     <Column style={styles.container}>
-      <Notice tone="error" message={getProblemMessage(code)}>
-        {COMPATIBILITY_CODES.includes(code) && (
-          <Button
-            variant="link"
-            label={t('formEditor.field.makeNew')}
-            onPress={replaceFieldId}
-          />
-        )}
-      </Notice>
+      <Notice
+        tone="error"
+        message={getProblemMessage(code)}
+        action={
+          COMPATIBILITY_CODES.includes(code) && {
+            label: t('formEditor.field.makeNew'),
+            onPress: replaceFieldId,
+          }
+        }
+      />
     </Column>
   );
 };
