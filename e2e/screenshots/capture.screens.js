@@ -52,6 +52,8 @@ test('capture: video, scanner, file and signature', async ({
   await camera.getButton('Start recording').click();
   await captureScreen('capture-recording');
   await camera.getButton('Stop recording').click();
+  await camera.getButton('Use video').waitFor();
+  await captureScreen('capture-video-review');
   await camera.chooseInSheet('Use video');
   await captureScreen('capture-fields-1');
 
@@ -66,8 +68,10 @@ test('capture: video, scanner, file and signature', async ({
   await form.attachFile('papers', PDF_FILE);
 
   const pad = await form.openCapture('approval', 'Tap to sign');
-  await pad.getInput('Name of the person signing').fill('Sam Doe');
   await pad.drawSignature();
+  await pad.getButton('Save signature').click();
+  await captureScreen('capture-signature-error');
+  await pad.getInput('Name of the person signing').fill('Sam Doe');
   await captureScreen('capture-signature');
   await pad.chooseInSheet('Save signature');
   await form.getButton('Sign again').scrollIntoViewIfNeeded();

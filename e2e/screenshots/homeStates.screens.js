@@ -8,7 +8,7 @@ const LONG_ORGANISATION_NAME =
 const LONG_SITE_NAME =
   'St Bartholomew and All Saints Community Hospital, North Wing';
 const FORM_NAMES = [
-  'Annual safety inspection of passenger and goods lifts for 27',
+  'Thorough examination of passenger lifts and goods-only lifts',
   'Delivery check',
   'Incident report',
   'Price check',

@@ -80,4 +80,12 @@ test('media in the queue and in storage', async ({
 
   await home.getButton('Free up space').click();
   await captureScreen('settings-storage-confirm');
+
+  await phone.goOffline();
+  await home.chooseInSheet('Remove copies');
+  await home.page.getByRole('status').waitFor();
+  await home.goBack();
+  await home.getRow('Temple Gate').click();
+  await home.getButton('Open photo 1').click();
+  await captureScreen('capture-viewer-offline');
 });

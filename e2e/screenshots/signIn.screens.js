@@ -22,6 +22,16 @@ test('sign-in', async ({ phone, tenant, captureScreen }) => {
   await captureScreen('sign-in-licence');
 });
 
+test('sign-in while the code is requested', async ({
+  phone,
+  captureScreen,
+}) => {
+  await phone.page.route('**/auth/start', () => {});
+
+  await new SignInPage(phone.page).submitEmail('ana@example.com');
+  await captureScreen('sign-in-sending');
+});
+
 test('licence expired after sign-in', async ({
   phone,
   tenant,

@@ -2,10 +2,8 @@ import { useWindowDimensions, View } from 'react-native';
 import { makeStyles } from '../theme';
 import { Row } from './Layout';
 
-const MIN_TEXT_WIDTH = 150;
-
 /** Puts `tag` beside its children, or under them when they would be too narrow to read. */
-const TaggedRow = ({ tag, align, children }) => {
+const TaggedRow = ({ tag, align, minTextWidth = 150, children }) => {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
 
@@ -14,7 +12,7 @@ const TaggedRow = ({ tag, align, children }) => {
   }
   return (
     <Row wrap align={align} style={styles.row}>
-      <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+      <View style={[styles.text, { flexBasis: minTextWidth * fontScale }]}>
         {children}
       </View>
       {tag}

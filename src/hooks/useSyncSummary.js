@@ -28,6 +28,23 @@ const describeProblem = ({ t, isOnline, errorCode }) => {
   return { icon: 'cloud-alert-outline', tone: 'warning', subtitle };
 };
 
+const describeFirstDownload = ({ t, isOnline, errorCode }) =>
+  isOnline && !errorCode
+    ? {
+        icon: 'cloud-download-outline',
+        tone: 'accent',
+        title: t('sync.neverSynced'),
+        subtitle: t('sync.neverSyncedHint'),
+      }
+    : {
+        icon: 'cloud-alert-outline',
+        tone: 'warning',
+        title: t('sync.notReady'),
+        subtitle: isOnline
+          ? getErrorMessage(errorCode)
+          : t('sync.notReadyHint'),
+      };
+
 /** The state of sync as ListRow props: `icon`, `tone`, `title` and `subtitle`. */
 const useSyncSummary = () => {
   const { t } = useTranslation();
@@ -48,16 +65,19 @@ const useSyncSummary = () => {
       ...problem,
     };
   }
+  if (!lastRefreshedAt) {
+    return describeFirstDownload({ t, isOnline, errorCode });
+  }
   return {
     icon: 'cloud-check-outline',
     tone: 'success',
     title:
-      problem || failedCount > 0 || !lastRefreshedAt
+      problem || failedCount > 0
         ? t('sync.nothingWaiting')
         : t('sync.allSynced'),
-    subtitle: lastRefreshedAt
-      ? t('sync.lastSynced', { time: formatElapsedTime(lastRefreshedAt, now) })
-      : t('sync.neverSynced'),
+    subtitle: t('sync.lastSynced', {
+      time: formatElapsedTime(lastRefreshedAt, now),
+    }),
     ...problem,
   };
 };

@@ -1,4 +1,5 @@
 import { useDispatch, useSelector } from 'react-redux';
+import useAsyncAction from '../../hooks/useAsyncAction';
 import { selectCacheEntry } from '../../store/cachesSlice';
 import { selectIsOnline } from '../../store/connectivitySlice';
 import { selectRefreshErrorCode } from '../../store/refreshSlice';
@@ -12,17 +13,15 @@ const CachedContent = ({ name, children }) => {
   const isCached = useSelector(state => Boolean(selectCacheEntry(state, name)));
   const errorCode = useSelector(selectRefreshErrorCode);
   const isOnline = useSelector(selectIsOnline);
+  const [retryRefresh, isRetrying] = useAsyncAction(() =>
+    dispatch(refreshNow()),
+  );
 
   if (isCached) {
     return children;
   }
-  if (errorCode || !isOnline) {
-    return (
-      <ErrorState
-        errorCode={errorCode}
-        onRetry={() => dispatch(refreshNow())}
-      />
-    );
+  if ((errorCode || !isOnline) && !isRetrying) {
+    return <ErrorState errorCode={errorCode} onRetry={retryRefresh} />;
   }
   return <Skeleton />;
 };

@@ -17,6 +17,8 @@ const CaptionInput = ({ initialCaption = '', onChange, onDone }) => {
   return (
     <TextInput
       autoFocus
+      multiline
+      submitBehavior="blurAndSubmit"
       label={t('capture.photo.caption')}
       placeholder={t('capture.photo.captionPlaceholder')}
       value={text}

@@ -5,13 +5,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import Divider from '../../components/Divider';
 import { Column } from '../../components/Layout';
-import OrganisationLogo from '../../components/OrganisationLogo';
-import Text from '../../components/Text';
 import { useMenuItems } from '../../hooks/useMenu';
 import { ROUTES } from '../../navigation/routes';
 import { selectUnsentCount } from '../../store/queueSlice';
-import { selectOrganisation } from '../../store/sessionSlice';
 import { makeStyles } from '../../theme';
+import DrawerBrand from './DrawerBrand';
 import DrawerItem from './DrawerItem';
 import DrawerUser from './DrawerUser';
 
@@ -19,7 +17,6 @@ const DrawerContent = ({ navigation }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const organisation = useSelector(selectOrganisation);
   const unsentCount = useSelector(selectUnsentCount);
   const menuItems = useMenuItems();
   const isOpen = useDrawerStatus() === 'open';
@@ -56,19 +53,7 @@ const DrawerContent = ({ navigation }) => {
       aria-hidden={!isOpen}
       style={[styles.drawer, { paddingBottom: insets.bottom }]}
     >
-      <View style={[styles.brand, { paddingTop: insets.top }]}>
-        <Column gap="md" padding="lg" align="flex-start">
-          <OrganisationLogo organisation={organisation} size={56} />
-          <Text
-            variant="sheetTitle"
-            color="onBrand"
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.4}
-          >
-            {organisation.name}
-          </Text>
-        </Column>
-      </View>
+      <DrawerBrand />
       <ScrollView>
         <Column padding="sm">
           <DrawerItem
@@ -90,11 +75,6 @@ const DrawerContent = ({ navigation }) => {
 
 const useStyles = makeStyles(({ colors }) => ({
   drawer: { flex: 1, backgroundColor: colors.surface },
-  brand: {
-    borderBottomWidth: 1,
-    borderColor: colors.brandBorder,
-    backgroundColor: colors.brand,
-  },
 }));
 
 export default DrawerContent;

@@ -16,7 +16,7 @@ const DraftShortcut = () => {
   if (!draft) {
     return null;
   }
-  const { id, title, answeredCount, questionCount } = draft;
+  const { id, templateName, answeredCount, questionCount } = draft;
 
   return (
     <Card>
@@ -25,7 +25,7 @@ const DraftShortcut = () => {
         tone="textMuted"
         title={t('home.continueDraft')}
         subtitle={formatPair(
-          title,
+          templateName,
           t('formFill.answeredCount', { answeredCount, questionCount }),
         )}
         onPress={() => navigation.navigate(ROUTES.formFill, { draftId: id })}

@@ -13,6 +13,7 @@ import Text from '../../../components/Text';
 import useHasRight from '../../../hooks/useHasRight';
 import { ROUTES } from '../../../navigation/routes';
 import { selectCacheEntry } from '../../../store/cachesSlice';
+import { selectRecords } from '../../../store/queueSlice';
 import { selectSyncedSubmissions } from '../../../store/selectors/submissions';
 
 const VISIBLE_COUNT = 3;
@@ -42,12 +43,13 @@ const RecentSubmissions = () => {
   const isCached = useSelector(state =>
     Boolean(selectCacheEntry(state, 'submissions')),
   );
+  const hasLocalRecords = useSelector(state => selectRecords(state).length > 0);
   const submissions = useSelector(selectSyncedSubmissions);
   const openSyncedTab = () =>
     navigation.navigate(ROUTES.mySubmissions, { tab: 'synced' });
 
   if (submissions.length === 0) {
-    return isCached && canFillForms && <EmptyCard />;
+    return isCached && canFillForms && !hasLocalRecords && <EmptyCard />;
   }
   return (
     <View>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import Card from '../../../components/Card';
-import { Column } from '../../../components/Layout';
+import { Column, Row } from '../../../components/Layout';
 import ListRow from '../../../components/ListRow';
 import Text from '../../../components/Text';
 import { isUnread } from '../../../domain/notifications';
@@ -43,33 +43,33 @@ const NotificationCard = ({ notification }) => {
         icon={icon}
         tone={isUnread(notification) ? tone : 'textMuted'}
         title={notification.title}
-        subtitle={getNotificationMessage(notification)}
-        onPress={openNotification}
-        trailing={
-          <Column gap="sm" align="flex-end" style={styles.status}>
-            <Text
-              variant="caption"
-              color="textMuted"
-              maxFontSizeMultiplier={1.4}
-            >
-              {formatTime(notification.createdAt)}
-            </Text>
-            {isUnread(notification) && (
-              <View
-                role="img"
-                aria-label={t('notifications.unread')}
-                style={styles.unreadDot}
-              />
-            )}
-          </Column>
+        tag={
+          <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.4}>
+            {formatTime(notification.createdAt)}
+          </Text>
         }
-      />
+        onPress={openNotification}
+      >
+        <Row gap="sm">
+          <Column fill>
+            <Text variant="caption" color="textMuted">
+              {getNotificationMessage(notification)}
+            </Text>
+          </Column>
+          {isUnread(notification) && (
+            <View
+              role="img"
+              aria-label={t('notifications.unread')}
+              style={styles.unreadDot}
+            />
+          )}
+        </Row>
+      </ListRow>
     </Card>
   );
 };
 
 const useStyles = makeStyles(({ colors, radii }) => ({
-  status: { alignSelf: 'stretch', paddingTop: 2 },
   unreadDot: {
     width: 10,
     height: 10,

@@ -63,8 +63,8 @@ const DraftCard = ({ record }) => {
           onPress={openDraft}
           style={styles.row}
         >
-          <Row gap="sm" style={styles.progress}>
-            <Column fill>
+          <Row wrap style={styles.progress}>
+            <Column style={styles.bar}>
               <ProgressBar
                 label={progressText}
                 progress={answeredCount / Math.max(questionCount, 1)}
@@ -93,7 +93,8 @@ const DraftCard = ({ record }) => {
 
 const useStyles = makeStyles(({ spacing }) => ({
   row: { flex: 1, paddingEnd: 0 },
-  progress: { marginTop: spacing.xs },
+  progress: { marginTop: spacing.xs, columnGap: spacing.sm },
+  bar: { flexGrow: 1, flexBasis: 80, paddingVertical: spacing.xs },
 }));
 
 export default DraftCard;

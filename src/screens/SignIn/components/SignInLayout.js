@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { useSelector } from 'react-redux';
@@ -7,10 +7,10 @@ import { Column } from '../../../components/Layout';
 import OrganisationLogo from '../../../components/OrganisationLogo';
 import Text from '../../../components/Text';
 import { useDevice } from '../../../device/DeviceContext';
+import useIsWindowShort from '../../../hooks/useIsWindowShort';
 import { selectBrand } from '../../../store/selectors/branding';
 import { makeStyles, useTheme } from '../../../theme';
 
-const MAX_COMPACT_HEIGHT = 700;
 const MAX_SHORT_TITLE_LENGTH = 28;
 // Keeps the step's button above the keyboard, together with its input.
 const INPUT_BOTTOM_OFFSET = 110;
@@ -39,7 +39,7 @@ const SignInLayout = ({ children }) => {
   const { AwareScrollView } = useDevice().keyboard;
   const brand = useSelector(selectBrand);
   const title = brand?.name ?? t('common.appName');
-  const isTall = useWindowDimensions().height > MAX_COMPACT_HEIGHT;
+  const isWindowShort = useIsWindowShort();
 
   return (
     <AwareScrollView
@@ -56,7 +56,7 @@ const SignInLayout = ({ children }) => {
           align="flex-start"
           style={[
             styles.hero,
-            isTall && styles.tallHero,
+            !isWindowShort && styles.tallHero,
             { marginTop: insets.top },
           ]}
         >
