@@ -23,8 +23,13 @@ const REDACTION_KEYS = {
 
 const isPrinted = question => isAnswered(question) || question.redaction;
 
-const describeMocking = ({ isMocked }) =>
-  isMocked && i18next.t('submission.pdf.mockedLocation');
+/** Names what makes a location or a picture weaker evidence than it appears. */
+const describeSource = ({ isMocked, captureSource }) =>
+  joinDetails([
+    isMocked && i18next.t('submission.pdf.mockedLocation'),
+    captureSource === 'place' && i18next.t('submission.pdf.pickedLocation'),
+    captureSource === 'gallery' && i18next.t('submission.pdf.gallery'),
+  ]);
 
 const formatQuestion = question => {
   if (!question) {
@@ -33,15 +38,17 @@ const formatQuestion = question => {
   const { field, value, redaction } = question;
   return redaction
     ? i18next.t(REDACTION_KEYS[redaction])
-    : joinDetails([formatAnswer(value, field), describeMocking(value)]);
+    : joinDetails([
+        formatAnswer(value, field),
+        field.type === 'location' && describeSource(value),
+      ]);
 };
 
 const describeCapture = item =>
   joinDetails([
     item.capturedAt && formatFullTimestamp(item.capturedAt),
     [item.lat, item.lng].every(Number.isFinite) && formatCoordinates(item),
-    describeMocking(item),
-    item.captureSource === 'gallery' && i18next.t('capture.sources.gallery'),
+    describeSource(item),
   ]);
 
 const buildPicture = (item, field, pictureUris) => ({
@@ -59,7 +66,12 @@ const buildAnswers = (question, pictureUris) => {
   if (redaction || !isImageKind(field.type)) {
     const text = formatQuestion(question);
     return [
-      { label: field.label, text, isLong: text.length > MAX_UNSPLIT_LENGTH },
+      {
+        label: field.label,
+        text,
+        tone: question.scoreTone,
+        isLong: text.length > MAX_UNSPLIT_LENGTH,
+      },
     ];
   }
   return splitList(value, PICTURES_PER_ROW).map((items, index) => ({

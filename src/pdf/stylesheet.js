@@ -72,7 +72,9 @@ h1 { font-size: 24pt; line-height: 1.25; }
 .score { width: 70pt; text-align: right; }
 .note { margin: 10pt 6pt; color: ${colors.error}; }
 
-h2 { padding: 11pt 6pt 3pt; font-size: 10.5pt; color: ${colors.accent}; break-inside: avoid; break-after: avoid; }
+h2 { margin-bottom: -60pt; padding: 11pt 6pt 3pt; font-size: 10.5pt; color: ${colors.accent}; break-inside: avoid; break-after: avoid; }
+/* WebKit ignores break-after, so a heading reserves room for its first rows. */
+h2::after { content: ''; display: block; height: 60pt; }
 .headingScore { float: right; margin-left: 12pt; }
 
 .answer { display: table; table-layout: fixed; width: 100%; break-inside: avoid; }
@@ -82,6 +84,10 @@ h2 { padding: 11pt 6pt 3pt; font-size: 10.5pt; color: ${colors.accent}; break-in
 .label { width: 32%; color: ${colors.textMuted}; }
 .checklist .textual .label { width: 66%; }
 .text { white-space: pre-wrap; unicode-bidi: plaintext; text-align: start; }
+.pill { float: left; max-width: 100%; padding: 0 6pt; border-radius: 7pt; font-weight: 600; }
+.success { background: ${colors.successTint}; color: ${colors.success}; }
+.warning { background: ${colors.warningTint}; color: ${colors.warning}; }
+.error { background: ${colors.errorTint}; color: ${colors.error}; }
 
 table { width: 100%; table-layout: fixed; border-spacing: 0; }
 tr { break-inside: avoid; }

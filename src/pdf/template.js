@@ -44,7 +44,7 @@ export const PARTIALS = {
   answer: `<div class="answer {{^pictures}}textual{{/pictures}} {{#isLong}}long{{/isLong}}">
   <div class="label" dir="auto">{{label}}</div>
   <div class="value">
-    {{#text}}<p class="text">{{text}}</p>{{/text}}
+    {{#text}}<p class="text {{#tone}}pill {{tone}}{{/tone}}">{{text}}</p>{{/text}}
     {{#pictures}}{{> picture}}{{/pictures}}
   </div>
 </div>`,

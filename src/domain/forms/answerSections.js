@@ -1,4 +1,5 @@
 import { evaluateForm } from './evaluation';
+import { findOption } from './fieldRules/choice';
 import { buildLayout, isAnswered, listQuestions } from './layout';
 import { calculateScore } from './summary';
 
@@ -12,6 +13,23 @@ const findRedaction = (question, { erasedAt, withheldFieldIds }) => {
   return withheldFieldIds?.includes(question.field.id) ? 'withheld' : null;
 };
 
+/** Returns success for a field's best option, error for its worst, and warning for those between. */
+const findScoreTone = question => {
+  const { field, value } = question;
+  const percentage = isAnswered(question) ? calculateScore([question]) : null;
+  if (percentage === null) {
+    return null;
+  }
+  if (percentage === 100) {
+    return 'success';
+  }
+  const { score } = findOption(field, value);
+  const hasWorseOption = field.options.some(
+    option => (option.score ?? score) < score,
+  );
+  return hasWorseOption ? 'warning' : 'error';
+};
+
 const groupIntoRows = (section, questions, values) =>
   section.repeatId
     ? (values[section.repeatId] ?? []).map((_, rowIndex) =>
@@ -21,8 +39,8 @@ const groupIntoRows = (section, questions, values) =>
 
 /**
  * A submission as its reader sees it: the layout's sections, each with its `score` and `rows`,
- * the lists of its questions. Only a repeating section has other than one row. A question's
- * `redaction` is erased, withheld or null. Questions that were never asked are left out.
+ * the lists of its questions. A section that does not repeat has one row. A question gains a
+ * `scoreTone` and a `redaction`: erased, withheld or null. Questions never asked are left out.
  */
 export const listAnswerSections = (fields, submission) => {
   const { values, withheldFieldIds = [] } = submission;
@@ -38,6 +56,7 @@ export const listAnswerSections = (fields, submission) => {
     .map(question => ({
       ...question,
       redaction: findRedaction(question, submission),
+      scoreTone: findScoreTone(question),
     }));
 
   return layout.sections.flatMap(section => {

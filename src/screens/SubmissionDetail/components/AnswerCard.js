@@ -16,6 +16,16 @@ const MAX_INLINE_ANSWER_LENGTH = 12;
 const QuestionValue = ({ question, submission }) => {
   const { t } = useTranslation();
 
+  if (question.scoreTone) {
+    return (
+      <Row>
+        <Tag
+          tone={question.scoreTone}
+          label={formatAnswer(question.value, question.field)}
+        />
+      </Row>
+    );
+  }
   if (isAnswered(question)) {
     return (
       <AnswerValue
