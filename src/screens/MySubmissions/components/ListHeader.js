@@ -9,9 +9,10 @@ import { selectUnreadableCount } from '../../../store/queueSlice';
 import { selectOwnTasks } from '../../../store/selectors/tasks';
 import { makeStyles } from '../../../theme';
 import NextTaskRow from '../../Home/components/NextTaskRow';
+import SharePdfCard from '../../SubmissionDetail/components/SharePdfCard';
 import QueueSummary from './QueueSummary';
 
-/** `trackedId` is a record that was just submitted. The header then offers the next of today's open tasks. */
+/** `trackedId` is a record that was just submitted. The header then offers its PDF and the next of today's open tasks. */
 const ListHeader = ({ status, records, trackedId, onSync }) => {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -21,11 +22,12 @@ const ListHeader = ({ status, records, trackedId, onSync }) => {
   const hasNextTask = Boolean(trackedId) && today.remainingCount > 0;
   const hasQueueSummary = status === 'queued' && records.length > 0;
 
-  if (!hasNextTask && !hasQueueSummary && unreadableCount === 0) {
+  if (!trackedId && !hasQueueSummary && unreadableCount === 0) {
     return null;
   }
   return (
     <Column gap="md" style={styles.header}>
+      {trackedId && <SharePdfCard submissionId={trackedId} />}
       {hasNextTask && (
         <Card>
           <NextTaskRow task={today.nextTask} now={now} />
