@@ -12,10 +12,21 @@ import PlaceInputs from './components/PlaceInputs';
 import usePlaceArchiving from './hooks/usePlaceArchiving';
 import usePlaceForm from './hooks/usePlaceForm';
 
-const PlaceEditorScreen = ({ route }) => {
+/** Route params: optionally `placeId` to edit, or `returnRoute`, which receives `addedPlaceId`. */
+const PlaceEditorScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
-  const place = useSelector(state => selectPlace(state, route.params?.placeId));
-  const { form, savePlace, isSaving, discardSheet } = usePlaceForm(place);
+  const { placeId, returnRoute } = route.params ?? {};
+  const place = useSelector(state => selectPlace(state, placeId));
+
+  const closeEditor = ({ id }) =>
+    returnRoute
+      ? navigation.popTo(returnRoute, { addedPlaceId: id }, { merge: true })
+      : navigation.goBack();
+
+  const { form, savePlace, isSaving, discardSheet } = usePlaceForm(
+    place,
+    closeEditor,
+  );
   const { archiveSheet, toggleArchived, isArchiving } =
     usePlaceArchiving(place);
 

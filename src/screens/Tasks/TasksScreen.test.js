@@ -133,6 +133,21 @@ test('keeps a typed title when a form is chosen', async () => {
   expect(screen.getByDisplayValue('Price check')).toBeOnTheScreen();
 });
 
+test('selects a site that is added from the editor', async () => {
+  const phone = await createPlannerPhone();
+  const task = addTask(phone);
+  await openTask(phone);
+  await pressElement('Edit');
+
+  await pressElement('Add site');
+  await enterText('Name', 'Westbury Local');
+  await enterText('Position', '51.4935, -2.6181');
+  await pressElement('Save');
+  await pressElement('Save');
+
+  expect(task.placeId).toBe(phone.api.data.places[0].id);
+});
+
 test('a duration sets the end of a task', async () => {
   const phone = await createPlannerPhone();
   const task = addTask(phone, buildPeriod('09:00', '10:00'));

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
@@ -60,7 +59,6 @@ const PlaceCard = ({ place, onPress }) => (
 
 const PlaceList = ({ onOpen, onImport }) => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const activePlaces = useSelector(selectPlaces);
   const archivedPlaces = useSelector(selectArchivedPlaces);
   const [startSync] = useSyncNow();
@@ -81,7 +79,7 @@ const PlaceList = ({ onOpen, onImport }) => {
 
   // Rows measure 0 while their screen is hidden, so FlashList would mount every row that it is given.
   const showNextPage = () => {
-    if (navigation.isFocused() && rowLimit < matches.length) {
+    if (rowLimit < matches.length) {
       setRowLimit(rowLimit + PAGE_SIZE);
     }
   };

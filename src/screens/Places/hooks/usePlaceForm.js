@@ -20,8 +20,8 @@ const buildBody = ({ name, address, positionText }, place) => {
   return { name, address, lat, lng };
 };
 
-/** `place` is undefined for a new place. */
-const usePlaceForm = place => {
+/** `place` is undefined for a new place. `onSaved(savedPlace)` leaves the screen. */
+const usePlaceForm = (place, onSaved) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const navigation = useNavigation();
@@ -38,13 +38,13 @@ const usePlaceForm = place => {
 
   const sendValues = async values => {
     const body = buildBody(values, place);
-    await dispatch(
+    const savedPlace = await dispatch(
       place ? updatePlace({ id: place.id, ...body }) : createPlace(body),
     );
     showToast(t('places.savedToast'));
     allowLeaving();
     if (navigation.isFocused()) {
-      navigation.goBack();
+      onSaved(savedPlace);
     }
   };
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import ChoiceChips from '../../../components/inputs/ChoiceChips';
 import { formatMinutes } from '../../../i18n/formatTasks';
 
-const DURATIONS_MINUTES = [30, 60, 120, 240];
+const DURATIONS_MINUTES = [30, 60, 120];
 
 /** Sets the end of `period` from a common duration. */
 const DurationChips = ({ period: { start, end }, onChangeEnd }) => {

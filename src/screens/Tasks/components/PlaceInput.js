@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import IconButton from '../../../components/IconButton';
@@ -37,6 +37,16 @@ const PlaceInput = ({ form }) => {
   const navigation = useNavigation();
   const { initialValues, values, errors, changeValues } = form;
   const options = usePlaceOptions(initialValues.placeId);
+  const { addedPlaceId } = useRoute().params;
+
+  const selectAddedPlace = useEffectEvent(() =>
+    changeValues({ placeId: addedPlaceId }),
+  );
+  useEffect(() => {
+    if (addedPlaceId) {
+      selectAddedPlace();
+    }
+  }, [addedPlaceId]);
 
   return (
     <LabelledInput label={t('tasks.site')} error={errors.placeId?.message}>
@@ -55,7 +65,11 @@ const PlaceInput = ({ form }) => {
           icon="map-marker-plus-outline"
           color="accent"
           label={t('places.add')}
-          onPress={() => navigation.navigate(ROUTES.placeEditor)}
+          onPress={() =>
+            navigation.navigate(ROUTES.placeEditor, {
+              returnRoute: ROUTES.taskEditor,
+            })
+          }
         />
       </Row>
     </LabelledInput>

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
-import Button from '../../../components/Button';
 import Notice from '../../../components/Notice';
 import { isTaskStatusChange } from '../../../domain/tasks/status';
 import useAsyncAction from '../../../hooks/useAsyncAction';
@@ -17,15 +16,16 @@ const RejectionNotice = ({ record }) => {
 
   return (
     record?.failureKind === 'rejected' && (
-      <Notice tone="error" message={getErrorMessage(record.errorCode)}>
-        {isTaskStatusChange(record) && (
-          <Button
-            variant="link"
-            label={t('tasks.discardChange')}
-            onPress={discardChange}
-          />
-        )}
-      </Notice>
+      <Notice
+        tone="error"
+        message={getErrorMessage(record.errorCode)}
+        action={
+          isTaskStatusChange(record) && {
+            label: t('tasks.discardChange'),
+            onPress: discardChange,
+          }
+        }
+      />
     )
   );
 };
