@@ -10,7 +10,7 @@ export const PERIODS = [
   'thisYear',
   'last365Days',
 ];
-export const INTERVAL_GROUPINGS = ['day', 'week', 'month'];
+const INTERVAL_GROUPINGS = ['day', 'week', 'month'];
 
 const MEASURE_TYPES = ['number', 'decimal', 'rating', 'slider', 'calculated'];
 const OPTION_TYPES = ['singleChoice', 'multiChoice', 'yesNo'];

@@ -42,14 +42,16 @@ const RELATIVE_DAY_KEYS = {
 const formatWallClock = (format, value) =>
   format.format(moment(value).utcOffset(0, true).toDate());
 
+export const preventLineBreaks = text => text.replace(/\s/g, '\u00a0');
+
 export const formatNumber = number => NUMBER_FORMAT.format(number);
 
 export const formatPair = (first, second) =>
   i18next.t('common.pair', { first, second });
 
-/** "05:30", or "5:30 AM" with a no-break space. */
+/** "05:30" or "5:30 AM". */
 export const formatTime = value =>
-  formatWallClock(TIME_FORMAT, value).replace(/\s/g, '\u00a0');
+  preventLineBreaks(formatWallClock(TIME_FORMAT, value));
 
 /** "09:00" or "9 AM" for hour=9. */
 export const formatHour = hour =>

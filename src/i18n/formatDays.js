@@ -1,5 +1,5 @@
 import { addToDay } from '../domain/days';
-import { formatDate } from './format';
+import { formatDate, preventLineBreaks } from './format';
 import i18next from './index';
 
 const MONDAY = '2024-01-01';
@@ -43,7 +43,12 @@ export const formatRange = (start, end) =>
   i18next.t('calendar.range', { start, end });
 
 export const formatDayRange = ({ from, to }, formatDay = formatDate) =>
-  from === to ? formatDay(from) : formatRange(formatDay(from), formatDay(to));
+  from === to
+    ? formatDay(from)
+    : formatRange(
+        preventLineBreaks(formatDay(from)),
+        preventLineBreaks(formatDay(to)),
+      );
 
 /** "4 Jan – 10 Jan". */
 export const formatWeek = days =>

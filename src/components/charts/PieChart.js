@@ -1,17 +1,16 @@
 import { arc, pie } from 'd3-shape';
+import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { G, Path } from 'react-native-svg';
 import { formatCompactNumber, formatShare } from '../../i18n/chartFormat';
 import { makeStyles, useTheme } from '../../theme';
 import { Row } from '../Layout';
 import Text from '../Text';
-import { hasValue } from './chartPoints';
-import ChartSurface from './ChartSurface';
-import ChartText, { truncateToWidth } from './ChartText';
+import ChartSurface, { useChartScale } from './ChartSurface';
+import ChartText from './ChartText';
 
 const RADIUS = 68;
 const INNER_RADIUS = 40;
-const CENTER_LABEL_WIDTH = 64;
 const SELECTION_GROWTH = 4;
 const MIN_LEGEND_WIDTH = 150;
 
@@ -46,7 +45,7 @@ const LegendRow = ({ color, label, valueText, isSelected }) => {
   );
 };
 
-/** With `showsShares`, the legend gives percentages instead of values. */
+/** With `showsShares`, the legend gives percentages instead of values, and the centre their total. */
 const PieChart = ({
   points,
   showsShares,
@@ -55,8 +54,10 @@ const PieChart = ({
   onSelect,
 }) => {
   const styles = useStyles();
+  const { t } = useTranslation();
   const { chartColors, typography } = useTheme();
   const { fontScale } = useWindowDimensions();
+  const scale = useChartScale();
   const slices = buildSlices(points);
   const total = slices.reduce((sum, slice) => sum + slice.value, 0);
 
@@ -78,14 +79,12 @@ const PieChart = ({
             />
           ),
       )}
-      {hasValue(selectedPoint) && (
+      {showsShares && (
         <>
           <ChartText isStrong y={2} fontSize={typography.sheetTitle.fontSize}>
-            {formatCompactNumber(selectedPoint.value)}
+            {formatCompactNumber(total)}
           </ChartText>
-          <ChartText y={18}>
-            {truncateToWidth(selectedPoint.axisLabel, CENTER_LABEL_WIDTH)}
-          </ChartText>
+          <ChartText y={18}>{t('dashboards.metrics.sum')}</ChartText>
         </>
       )}
     </G>
@@ -97,7 +96,7 @@ const PieChart = ({
         height={RADIUS * 2}
         description={description}
         onSelect={location => onSelect(findSlice(slices, location).data)}
-        style={styles.surface}
+        style={{ width: RADIUS * 2 * scale }}
       >
         {renderSlices}
       </ChartSurface>
@@ -121,7 +120,6 @@ const PieChart = ({
 };
 
 const useStyles = makeStyles(({ radii, spacing }) => ({
-  surface: { width: RADIUS * 2 },
   legend: { flexGrow: 1, flexShrink: 1 },
   legendRow: { paddingVertical: spacing.xs + 2 },
   legendLabel: { flex: 1 },

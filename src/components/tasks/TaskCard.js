@@ -1,5 +1,6 @@
 import { useSelector } from 'react-redux';
 import { getDisplayStatus } from '../../domain/tasks/status';
+import useIsTextLarge from '../../hooks/useIsTextLarge';
 import {
   formatAssignees,
   formatPeriod,
@@ -31,16 +32,17 @@ const DetailLine = ({ icon, text }) =>
 /** `showsDay` is for lists whose headings do not name the day. */
 const TaskCard = ({ task, now, showsDay, showsAssignees, onPress }) => {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const namesById = useSelector(selectDisplayNamesById);
   const status = getDisplayStatus(task, now);
 
   return (
     <Card>
       <Touchable onPress={() => onPress(task)} style={styles.row}>
-        <IconBadge {...TASK_APPEARANCES[status]} />
+        {!isTextLarge && <IconBadge {...TASK_APPEARANCES[status]} />}
         <Column fill style={styles.details}>
           <Row wrap justify="space-between" gap="xs">
-            <Text variant="rowTitle" numberOfLines={3} style={styles.title}>
+            <Text variant="rowTitle" style={styles.title}>
               {task.title}
             </Text>
             {status !== 'planned' && <TaskStatusTag status={status} />}

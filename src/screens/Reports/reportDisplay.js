@@ -1,4 +1,5 @@
 import i18next from 'i18next';
+import { preventLineBreaks } from '../../i18n/format';
 import { formatBytes } from '../../i18n/formatBytes';
 import formatRecordCount from '../../i18n/formatRecordCount';
 
@@ -15,4 +16,7 @@ export const joinDetails = (first, second) =>
 
 /** "44 records · 1.2 MB". */
 export const formatReportContent = ({ submissionCount, bytes }) =>
-  joinDetails(formatRecordCount(submissionCount), formatBytes(bytes));
+  joinDetails(
+    formatRecordCount(submissionCount),
+    preventLineBreaks(formatBytes(bytes)),
+  );

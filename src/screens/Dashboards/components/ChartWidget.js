@@ -24,7 +24,7 @@ const ChartWidget = ({ widget, values, onOpenActions, style }) => {
         <Text
           role="heading"
           variant="rowTitle"
-          numberOfLines={3}
+
           style={styles.title}
         >
           {widget.title}

@@ -1,13 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import DividedCard from '../../../components/DividedCard';
-import { Column, Row } from '../../../components/Layout';
+import { Row } from '../../../components/Layout';
 import Text from '../../../components/Text';
 import { formatTimestamp } from '../../../i18n/format';
 import { formatDayRange } from '../../../i18n/formatDays';
+import { makeStyles } from '../../../theme';
 import { formatReportContent } from '../reportDisplay';
 
 const ReportFacts = ({ report }) => {
   const { t } = useTranslation();
+  const styles = useStyles();
   const facts = [
     [t('reports.request.dates'), formatDayRange(report)],
     [t('reports.request.format'), t(`reports.formats.${report.format}`)],
@@ -19,15 +21,24 @@ const ReportFacts = ({ report }) => {
   return (
     <DividedCard>
       {facts.map(([label, value]) => (
-        <Row key={label} gap="md" padding="md" align="flex-start">
+        <Row
+          key={label}
+          wrap
+          padding="md"
+          justify="space-between"
+          style={styles.row}
+        >
           <Text color="textMuted">{label}</Text>
-          <Column fill>
-            <Text align="right">{value}</Text>
-          </Column>
+          <Text style={styles.value}>{value}</Text>
         </Row>
       ))}
     </DividedCard>
   );
 };
+
+const useStyles = makeStyles(({ spacing }) => ({
+  row: { columnGap: spacing.md },
+  value: { flexShrink: 1 },
+}));
 
 export default ReportFacts;
