@@ -2,12 +2,16 @@ import { expect } from '@playwright/test';
 import HomePage from './HomePage';
 import SignInPage from './SignInPage';
 
-// Chromium logs every failed request, and tests cause those on purpose.
-const FAILED_REQUEST_PATTERN = /^Failed to load resource/;
+const BROWSER_ONLY_PATTERNS = [
+  // Chromium logs every failed request, and tests cause those on purpose.
+  /^Failed to load resource/,
+  // The records table fixes its first column on the native thread, which a browser lacks.
+  /^Animated: `useNativeDriver` is not supported/,
+];
 
 const isConsoleProblem = message =>
   ['error', 'warning'].includes(message.type()) &&
-  !FAILED_REQUEST_PATTERN.test(message.text());
+  !BROWSER_ONLY_PATTERNS.some(pattern => pattern.test(message.text()));
 
 /** One installation of the app. */
 export default class Phone {

@@ -85,7 +85,7 @@ test('reports without content', async ({ phone, tenant, captureScreen }) => {
   await captureScreen('reports-layouts-empty');
 });
 
-test('reports offline, loading, saving and without permission', async ({
+test('reports offline, loading and saving', async ({
   phone,
   tenant,
   captureScreen,
@@ -111,7 +111,10 @@ test('reports offline, loading, saving and without permission', async ({
   resumeSaving();
   await reports.getRow('PDF').first().waitFor();
   await captureScreen('reports-requested');
+});
 
+test('reports without permission', async ({ phone, tenant, captureScreen }) => {
+  await ReportsPage.open(await phone.signIn(tenant.manager));
   await withdrawManagerRights({ phone, tenant });
   await captureScreen('reports-no-permission');
 });

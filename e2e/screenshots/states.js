@@ -20,9 +20,14 @@ export const pauseRequests = async (phone, urlPattern) => {
 /** Removes the rights of the tenant's manager, and waits until the open screen says so. */
 export const withdrawManagerRights = async ({ phone, tenant }) => {
   const { token } = tenant.admin;
-  const { items } = await requestApi('GET', '/groups', { token });
-  const { id } = items.find(group => group.name === 'Managers');
 
-  await requestApi('PATCH', `/groups/${id}`, { token, body: { rights: [] } });
+  await requestApi('PATCH', `/groups/${tenant.groupIds.Managers}`, {
+    token,
+    body: { rights: [] },
+  });
+
+  // Reconnecting refreshes the session without waiting for the next interval.
+  await phone.goOffline();
+  await phone.goOnline();
   await phone.page.getByText('You don’t have access to this').last().waitFor();
 };
