@@ -1,4 +1,4 @@
-export const buildErrorBody = (code, fieldErrors = {}) => ({
+const buildErrorBody = (code, fieldErrors = {}) => ({
   code,
   message: `code=${code}`,
   fieldErrors,

@@ -10,7 +10,7 @@ export default class PeoplePage extends BasePage {
   }
 
   searchUsers(text) {
-    return this.getInput('Search by name or e-mail').fill(text);
+    return this.getInput('Search people').fill(text);
   }
 
   async openUser(name) {

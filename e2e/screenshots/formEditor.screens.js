@@ -105,9 +105,9 @@ test('form editor publishing', async ({ phone, tenant, captureScreen }) => {
   const fieldEditor = await editor.openField('Share of shelf');
   await fieldEditor.applySettings({
     inputs: { Maximum: '80', Unit: '%' },
-    switches: ['Personal detail'],
   });
   await captureScreen('editor-number');
+  await fieldEditor.applySettings({ switches: ['Personal detail'] });
   await fieldEditor.finishEditing();
   await editor.getButton('Publish').click();
   await captureScreen('editor-publish');

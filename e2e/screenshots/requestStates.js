@@ -6,7 +6,7 @@ const MISSING_RIGHT_RESPONSE = {
 };
 
 /** Delays the requests that match `url`. Resolves to the function that passes each to `handleRoute`. */
-const holdRequests = async (page, url, handleRoute) => {
+export const holdRequests = async (page, url, handleRoute) => {
   let releaseRequests;
   const released = new Promise(resolve => {
     releaseRequests = resolve;

@@ -81,6 +81,7 @@ const useStyles = makeStyles(({ colors, sizes, spacing }) => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
+    minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget + 2,
     paddingHorizontal: spacing.sm,
     borderBottomWidth: 3,

@@ -1,4 +1,4 @@
-export const createCanvas = ({ width, height }) =>
+const createCanvas = ({ width, height }) =>
   Object.assign(document.createElement('canvas'), { width, height });
 
 export const loadImage = async uri => {

@@ -5,7 +5,7 @@ const MAX_SCALE = 256 * 2 ** 20;
 
 const clampNumber = (number, min, max) => Math.min(Math.max(number, min), max);
 
-export const projectPosition = ({ lat, lng }) => {
+const projectPosition = ({ lat, lng }) => {
   const radians =
     (clampNumber(lat, -MAX_LATITUDE, MAX_LATITUDE) * Math.PI) / 180;
   return {

@@ -1,4 +1,4 @@
-export const DEFAULT_FIX = {
+const DEFAULT_FIX = {
   lat: 51.45021,
   lng: -2.59785,
   accuracyMeters: 8,

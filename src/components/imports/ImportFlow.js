@@ -74,14 +74,15 @@ const ImportFlow = ({ url, columns, description, onImported }) => {
         />
       )}
       <BottomBar>
-        <Button
-          variant={canImport ? 'outline' : 'primary'}
-          icon={canImport ? undefined : 'folder-open-outline'}
-          label={t(canImport ? 'imports.changeFile' : 'imports.chooseFile')}
-          isBusy={isChecking}
-          disabled={isImporting}
-          onPress={pickFile}
-        />
+        {!isImporting && (
+          <Button
+            variant={canImport ? 'outline' : 'primary'}
+            icon={canImport ? undefined : 'folder-open-outline'}
+            label={t(canImport ? 'imports.changeFile' : 'imports.chooseFile')}
+            isBusy={isChecking}
+            onPress={pickFile}
+          />
+        )}
         {canImport && (
           <Button
             label={formatCount('imports.confirm', countChanges(preview))}

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import useAsyncAction from '../../hooks/useAsyncAction';
+import IconBadge from '../IconBadge';
 import ListRow from '../ListRow';
 import Sheet from './Sheet';
 
@@ -20,8 +21,12 @@ const ActionListSheet = ({ sheet, title, actions }) => {
         {actions.map(action => (
           <ListRow
             key={action.key ?? action.label}
-            icon={action.icon}
-            tone={action.isDestructive ? 'error' : 'accent'}
+            leading={
+              <IconBadge
+                icon={action.icon}
+                tone={action.isDestructive ? 'error' : 'accent'}
+              />
+            }
             title={action.label}
             subtitle={action.hint}
             trailing={null}

@@ -66,7 +66,7 @@ const OpenSheet = ({
           <Text
             role="heading"
             variant="sheetTitle"
-            numberOfLines={2}
+            numberOfLines={3}
             style={styles.title}
           >
             {title}
@@ -115,14 +115,18 @@ const useStyles = makeStyles(({ colors, radii, spacing }) => ({
     paddingEnd: spacing.xs,
     paddingBottom: spacing.xs,
   },
-  title: { flex: 1, paddingVertical: spacing.sm },
+  title: { flex: 1, minWidth: 0, paddingVertical: spacing.sm },
   body: { flexGrow: 0, flexShrink: 1 },
   content: {
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.lg,
+    paddingBottom: spacing.md,
   },
-  footer: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  footer: {
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
+  },
 }));
 
 export default Sheet;

@@ -18,7 +18,7 @@ const OPERATIONS = {
 };
 
 /** A formula consists of numbers, `{fieldId}` references, + - * / and brackets. */
-export const tokenizeFormula = formula =>
+const tokenizeFormula = formula =>
   (formula.match(TOKEN_PATTERN) ?? []).map(
     token => OPERATOR_ALIASES[token] ?? token,
   );

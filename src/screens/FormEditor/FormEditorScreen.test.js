@@ -138,8 +138,8 @@ test('summarises the changes before publishing', async () => {
 });
 
 test.each([
-  [null, /^Earlier answers to “Store” become personal.*may not see those\.$/],
-  [365, /Answers older than 1 year will be erased for good\.$/],
+  [null, /^Earlier answers to “Store” will also be hidden .* details\.$/],
+  [365, /Those older than 1 year will be erased for good\.$/],
 ])(
   'warns before a published field becomes personal with retentionDays=%s',
   async (retentionDays, expectedText) => {

@@ -31,7 +31,9 @@ const OrganisationCard = () => {
             style={styles.logo}
           />
           <Column style={styles.details}>
-            <Text variant="sectionTitle">{organisation.name}</Text>
+            <Text variant="sectionTitle" maxFontSizeMultiplier={1.7}>
+              {organisation.name}
+            </Text>
             <Text variant="caption" color="textMuted">
               {t('settings.licenceEnds', {
                 date: formatDate(organisation.licenceEnds),

@@ -7,6 +7,7 @@ import { Column, Row } from '../../../components/Layout';
 import useSheet from '../../../components/sheets/useSheet';
 import Text from '../../../components/Text';
 import { parseHexColor } from '../../../domain/branding';
+import useIsTextLarge from '../../../hooks/useIsTextLarge';
 import { makeStyles } from '../../../theme';
 import { BRAND_SWATCHES } from '../../../theme/swatches';
 import ColorPickerSheet from './ColorPickerSheet';
@@ -16,6 +17,7 @@ import SwatchList from './SwatchList';
 const ColorField = ({ name, color }) => {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const pickerSheet = useSheet();
   const label = t(`branding.${name}`);
   const { field, fieldState } = useController({
@@ -35,7 +37,10 @@ const ColorField = ({ name, color }) => {
     <Column gap="xs" style={styles.field}>
       <Column gap="sm" style={styles.inputArea}>
         <Row wrap gap="sm">
-          <Text variant="label" style={styles.label}>
+          <Text
+            variant="label"
+            style={isTextLarge ? styles.fullWidthLabel : styles.label}
+          >
             {label}
           </Text>
           <TextInput
@@ -85,6 +90,7 @@ const useStyles = makeStyles(({ spacing }) => ({
   field: { paddingVertical: spacing.sm },
   inputArea: { paddingHorizontal: spacing.lg },
   label: { flexGrow: 1, flexBasis: 80 },
+  fullWidthLabel: { width: '100%' },
   input: { width: 164 },
 }));
 

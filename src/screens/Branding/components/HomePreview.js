@@ -4,13 +4,13 @@ import Card from '../../../components/Card';
 import { Column, Row } from '../../../components/Layout';
 import ProgressBar from '../../../components/ProgressBar';
 import Text from '../../../components/Text';
+import useIsTextLarge from '../../../hooks/useIsTextLarge';
 import { getMenuLabel } from '../../../hooks/useMenu';
 import { makeStyles } from '../../../theme';
 import BrandBar from '../../Home/components/BrandBar';
 import BrandBlock from '../../Home/components/BrandBlock';
 import MenuGrid from '../../Home/components/MenuGrid';
 
-const TILE_COUNT = 3;
 const SAMPLE_PROGRESS = 0.6;
 
 /** Shows both colours as they fill controls. */
@@ -41,9 +41,10 @@ const ControlSamples = () => {
 const HomePreview = ({ brand }) => {
   const { t } = useTranslation();
   const styles = useStyles();
+  const tileCount = useIsTextLarge() ? 2 : 3;
   const menuItems = brand.menu
     .filter(item => !item.isHidden)
-    .slice(0, TILE_COUNT)
+    .slice(0, tileCount)
     .map(item => ({ ...item, label: getMenuLabel(item, t) }));
 
   return (

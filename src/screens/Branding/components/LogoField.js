@@ -65,7 +65,7 @@ const LogoField = ({ brand }) => {
             isPreparing ? (
               <ActivityIndicator aria-hidden color={colors.accent} />
             ) : (
-              <Text variant="label" color="accent">
+              <Text variant="label" color="accent" maxFontSizeMultiplier={1.4}>
                 {t(logo ? 'branding.logo.replace' : 'branding.logo.add')}
               </Text>
             )

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Card from '../../../components/Card';
+import IconBadge from '../../../components/IconBadge';
 import { Row } from '../../../components/Layout';
 import ListRow from '../../../components/ListRow';
 import Tag from '../../../components/Tag';
@@ -19,15 +20,20 @@ const MenuItemCard = ({ item, dragHandle, onPress }) => {
     <Card>
       <Row>
         <ListRow
-          icon={item.icon}
-          tone={item.isHidden ? 'textMuted' : 'accent'}
+          leading={
+            <IconBadge
+              icon={item.icon}
+              tone={item.isHidden ? 'textMuted' : 'accent'}
+            />
+          }
           title={getMenuLabel(item, t)}
           subtitle={item.label && t(`menu.${item.key}`)}
-          trailing={
+          tag={
             item.isHidden && (
               <Tag icon="eye-off-outline" label={t('branding.menu.hidden')} />
             )
           }
+          trailing={null}
           onPress={onPress}
           style={styles.row}
         >

@@ -44,7 +44,7 @@ const TypeRow = ({ field }) => {
         {...rowProps}
         subtitle={typeHint}
         trailing={
-          <Text variant="label" color="accent">
+          <Text variant="label" color="accent" maxFontSizeMultiplier={1.4}>
             {t('formEditor.field.change')}
           </Text>
         }

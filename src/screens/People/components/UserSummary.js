@@ -14,7 +14,7 @@ const UserSummary = ({ user }) => {
     <Card padding="lg">
       <Row gap="lg">
         <Avatar name={user.displayName} photoUrl={user.photoUrl} size={64} />
-        <Column fill gap="xs" align="flex-start">
+        <Column fill gap="xs">
           <Text variant="sheetTitle">{user.displayName}</Text>
           <Text variant="caption" color="textMuted">
             {user.lastSignedInAt
@@ -23,7 +23,9 @@ const UserSummary = ({ user }) => {
                 })
               : t('people.user.neverSignedIn')}
           </Text>
-          <UserStatusTag status={getUserStatus(user)} />
+          <Row>
+            <UserStatusTag status={getUserStatus(user)} />
+          </Row>
         </Column>
       </Row>
     </Card>
