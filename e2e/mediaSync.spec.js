@@ -22,7 +22,7 @@ test('a queued photo survives a restart and uploads on reconnect', async ({
   const home = await phone.restartApp();
   const submissions = await home.openMySubmissions('Queued');
   await expect(
-    submissions.getText(/^1 waiting, \d+ KB to send$/),
+    submissions.getText(/^1 waiting, \d+\sKB to send$/),
   ).toBeVisible();
 
   await phone.goOnline();

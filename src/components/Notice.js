@@ -1,7 +1,7 @@
 import { makeStyles, useTheme } from '../theme';
 import Button from './Button';
-import Icon from './Icon';
 import { Column, Row } from './Layout';
+import LineIcon from './LineIcon';
 import Text from './Text';
 
 const DEFAULT_ICONS = {
@@ -33,7 +33,7 @@ const Notice = ({
         { backgroundColor: colors[`${tone}Tint`] },
       ]}
     >
-      <Icon name={icon} size={22} color={tone} />
+      <LineIcon variant="body" name={icon} size={22} color={tone} />
       <Column fill align="flex-start">
         <Text role={tone === 'error' ? 'alert' : undefined} aria-live="polite">
           {message}

@@ -65,7 +65,11 @@ const DarkModal = ({ title, subtitle, action, onClose, children }) => {
 };
 
 const useStyles = makeStyles(({ sizes, spacing }) => ({
-  header: { minHeight: sizes.header, paddingHorizontal: spacing.sm },
+  header: {
+    minHeight: sizes.header,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
   action: { width: sizes.touchTarget },
 }));
 

@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import Button from '../../components/Button';
-import { Column, Row } from '../../components/Layout';
+import TaggedRow from '../../components/TaggedRow';
 import CameraDeniedNotice from '../common/CameraDeniedNotice';
 import TypedInput from '../common/TypedInput';
 import useCameraAccess from '../common/useCameraAccess';
@@ -11,6 +11,7 @@ import ScannerModal from './ScannerModal';
 
 // Android opens no keyboard until the scanner's window has given the focus back.
 const FOCUS_DELAY_MS = 250;
+const MIN_INPUT_WIDTH = 130;
 
 const BarcodeInput = props => {
   const { t } = useTranslation();
@@ -46,25 +47,27 @@ const BarcodeInput = props => {
 
   return (
     <>
-      <Row gap="sm">
-        <Column fill>
-          <TypedInput
-            {...props}
-            inputProps={{
-              ref: inputRef,
-              placeholder: t('capture.barcode.placeholder'),
-              autoCapitalize: 'none',
-              autoCorrect: false,
-            }}
+      <TaggedRow
+        minTextWidth={MIN_INPUT_WIDTH}
+        tag={
+          <Button
+            variant="outline"
+            icon="barcode-scan"
+            label={t('capture.barcode.scan')}
+            onPress={openScanner}
           />
-        </Column>
-        <Button
-          variant="outline"
-          icon="barcode-scan"
-          label={t('capture.barcode.scan')}
-          onPress={openScanner}
+        }
+      >
+        <TypedInput
+          {...props}
+          inputProps={{
+            ref: inputRef,
+            placeholder: t('capture.barcode.placeholder'),
+            autoCapitalize: 'none',
+            autoCorrect: false,
+          }}
         />
-      </Row>
+      </TaggedRow>
       <CameraDeniedNotice access={cameraAccess} />
       {cameraAccess.isOpen && (
         <ScannerModal

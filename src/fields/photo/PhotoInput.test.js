@@ -36,6 +36,14 @@ const pickPhotos = async ({ device }, count) => {
   await pressWithoutDelay('Gallery');
 };
 
+const startSlowImport = async ({ device: { gallery, files } }) => {
+  const photos = [{ uri: files.createTemporaryFile() }];
+  gallery.pickPhotos.mockReturnValueOnce(
+    new Promise(resolve => setTimeout(resolve, 500, photos)),
+  );
+  await pressWithoutDelay('Gallery');
+};
+
 test('keeps both answers when the process is killed as the camera opens', async () => {
   const phone = await openForm(FIELDS);
   await enterText('store', 'Mill Lane');
@@ -158,19 +166,28 @@ test('adds the other picked photos when one cannot be decoded', async () => {
 
 test('submits a photo that was still being imported when Submit was pressed', async () => {
   const phone = await openForm(FIELDS);
-  const { gallery, files } = phone.device;
-  const photos = [{ uri: files.createTemporaryFile() }];
-  gallery.pickPhotos.mockReturnValueOnce(
-    new Promise(resolve => setTimeout(resolve, 500, photos)),
-  );
   await act(() => phone.setOnline(false));
-  await pressWithoutDelay('Gallery');
+  await startSlowImport(phone);
 
   await pressElement('Submit');
 
   expect(phone.selectState(selectQueuedRecords)).toMatchObject([
     { values: { shelf: [{ captureSource: 'gallery' }] } },
   ]);
+});
+
+test('keeps a photo whose import ends after its section was left', async () => {
+  const phone = await openForm([
+    buildField('shelf', 'photo'),
+    buildField('order', 'section'),
+    buildField('cases', 'number'),
+  ]);
+  await startSlowImport(phone);
+
+  await pressElement('Next');
+
+  expect(screen.queryByRole('button', { name: 'Gallery' })).toBeNull();
+  expect(getDraftValues(phone).shelf).toHaveLength(1);
 });
 
 test('switches the torch off when the camera is flipped', async () => {

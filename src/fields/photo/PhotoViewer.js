@@ -48,7 +48,11 @@ const PhotoViewer = ({ title, items, initialIndex, answer, onClose }) => {
       <ScrollView style={styles.details}>
         <Column gap="sm" padding="lg">
           <MediaLoadNotice file={file} />
-          {Boolean(item.caption) && <Text variant="value">{item.caption}</Text>}
+          {Boolean(item.caption) && (
+            <Text variant="value" maxFontSizeMultiplier={1.4}>
+              {item.caption}
+            </Text>
+          )}
           <CaptureDetails item={item} />
         </Column>
       </ScrollView>

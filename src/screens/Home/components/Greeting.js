@@ -17,7 +17,7 @@ const getGreetingKey = hour => {
 const Greeting = () => {
   const { t } = useTranslation();
   const styles = useStyles();
-  const now = new Date(useNow(60000));
+  const now = new Date(useNow());
   const [firstName] = useSelector(selectUser).displayName.split(' ');
 
   return (

@@ -6,6 +6,7 @@ import { Row } from '../../../components/Layout';
 import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
 import { getDisplayStatus } from '../../../domain/tasks/status';
+import useIsTextLarge from '../../../hooks/useIsTextLarge';
 import useTaskAction from '../../../hooks/useTaskAction';
 import useTaskDistance from '../../../hooks/useTaskDistance';
 import { formatPair, formatTime, formatTimestamp } from '../../../i18n/format';
@@ -17,6 +18,7 @@ const NextTaskRow = ({ task, now }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
+  const isTextLarge = useIsTextLarge();
   const action = useTaskAction(task);
   const distance = useTaskDistance(task);
   const status = getDisplayStatus(task, now);
@@ -34,7 +36,10 @@ const NextTaskRow = ({ task, now }) => {
 
   return (
     <Row wrap gap="md" style={styles.row}>
-      <Touchable onPress={openTask} style={styles.details}>
+      <Touchable
+        onPress={openTask}
+        style={[styles.details, isTextLarge && styles.fullWidth]}
+      >
         <Text
           variant="caption"
           color={status === 'overdue' ? 'error' : 'textMuted'}
@@ -55,7 +60,13 @@ const NextTaskRow = ({ task, now }) => {
           </Text>
         )}
       </Touchable>
-      {button && <Button label={button.label} onPress={button.onPress} />}
+      {button && (
+        <Button
+          label={button.label}
+          onPress={button.onPress}
+          style={isTextLarge && styles.fullWidth}
+        />
+      )}
     </Row>
   );
 };
@@ -68,6 +79,7 @@ const useStyles = makeStyles(({ sizes, spacing }) => ({
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
   },
+  fullWidth: { flexBasis: '100%' },
 }));
 
 export default NextTaskRow;

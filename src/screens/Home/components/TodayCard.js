@@ -30,7 +30,7 @@ const getSubtitle = (t, { remainingCount, overdueCount, lastEnd }) =>
 const TodayCard = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const now = useNow(60000);
+  const now = useNow();
   const summary = summarizeToday(useSelector(selectOwnTasks), now);
   const { totalCount, remainingCount, nextTask } = summary;
 

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import Button from '../../../components/Button';
 import DividedCard from '../../../components/DividedCard';
-import { Column, Row } from '../../../components/Layout';
 import { getFailureMessage } from '../../../components/submissions/failureMessages';
 import SubmissionRow from '../../../components/submissions/SubmissionRow';
+import TaggedRow from '../../../components/TaggedRow';
 import Text from '../../../components/Text';
 import useAsyncAction from '../../../hooks/useAsyncAction';
 import { ROUTES } from '../../../navigation/routes';
@@ -52,16 +53,15 @@ const FailedCard = ({ record }) => {
   return (
     <DividedCard>
       <SubmissionRow submission={record} showsStatus />
-      <Row gap="md" style={styles.reason}>
-        <Column fill style={styles.message}>
-          <Text variant="caption" color="textMuted">
+      <View style={styles.reason}>
+        <TaggedRow tag={<RecoveryButton record={record} />}>
+          <Text variant="caption" color="textMuted" style={styles.message}>
             {label
               ? t('mySubmissions.fieldFailure', { label, message })
               : message}
           </Text>
-        </Column>
-        <RecoveryButton record={record} />
-      </Row>
+        </TaggedRow>
+      </View>
     </DividedCard>
   );
 };

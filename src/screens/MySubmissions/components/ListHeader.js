@@ -16,7 +16,7 @@ import QueueSummary from './QueueSummary';
 const ListHeader = ({ status, records, trackedId, onSync }) => {
   const { t } = useTranslation();
   const styles = useStyles();
-  const now = useNow(60000);
+  const now = useNow();
   const today = summarizeToday(useSelector(selectOwnTasks), now);
   const unreadableCount = useSelector(selectUnreadableCount);
   const hasNextTask = Boolean(trackedId) && today.remainingCount > 0;

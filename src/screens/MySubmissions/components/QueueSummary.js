@@ -15,7 +15,7 @@ const QueueSummary = ({ records, onSync }) => {
 
   return (
     <Row gap="md" style={styles.row}>
-      <Column fill>
+      <Column fill style={styles.text}>
         <Text variant="caption" color="textMuted">
           {queuedBytes > 0
             ? t('mySubmissions.waitingCountWithSize', {
@@ -32,6 +32,7 @@ const QueueSummary = ({ records, onSync }) => {
 
 const useStyles = makeStyles(({ spacing }) => ({
   row: { marginVertical: -spacing.md },
+  text: { paddingVertical: spacing.md },
 }));
 
 export default QueueSummary;

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Row } from '../../../components/Layout';
 import MediaThumbnail from '../../../components/MediaThumbnail';
 import Text from '../../../components/Text';
+import useIsTextLarge from '../../../hooks/useIsTextLarge';
 import { makeStyles } from '../../../theme';
 
 const THUMBNAIL_SIZE = 44;
@@ -11,6 +12,7 @@ const MAX_CELL_COUNT = 4;
 const ThumbnailRow = ({ references }) => {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const visibleReferences =
     references.length > MAX_CELL_COUNT
       ? references.slice(0, MAX_CELL_COUNT - 1)
@@ -18,7 +20,7 @@ const ThumbnailRow = ({ references }) => {
   const hiddenCount = references.length - visibleReferences.length;
 
   return (
-    <Row gap="sm" style={styles.row}>
+    <Row gap="sm" style={[styles.row, !isTextLarge && styles.indented]}>
       {visibleReferences.map(({ item, kind }) => (
         <MediaThumbnail
           key={item.mediaId}
@@ -37,11 +39,9 @@ const ThumbnailRow = ({ references }) => {
 };
 
 const useStyles = makeStyles(({ spacing }) => ({
-  row: {
-    // Aligns with the title above, whose badge is as wide as a thumbnail.
-    paddingStart: spacing.lg + THUMBNAIL_SIZE + spacing.md,
-    paddingBottom: spacing.lg,
-  },
+  row: { paddingStart: spacing.lg, paddingBottom: spacing.lg },
+  // Aligns with the title above, whose badge is as wide as a thumbnail. Large text has no badge.
+  indented: { marginStart: THUMBNAIL_SIZE + spacing.md },
 }));
 
 export default ThumbnailRow;

@@ -20,7 +20,7 @@ const UploadProgress = ({ mediaList }) => {
   return (
     <Column gap="sm" style={styles.container}>
       <ProgressBar label={label} progress={sentBytes / totalBytes} />
-      <Row wrap gap="xs" justify="space-between">
+      <Row wrap justify="space-between" style={styles.labels}>
         <Text variant="caption" color="textMuted">
           {label}
         </Text>
@@ -34,6 +34,7 @@ const UploadProgress = ({ mediaList }) => {
 
 const useStyles = makeStyles(({ spacing }) => ({
   container: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  labels: { columnGap: spacing.xl },
 }));
 
 export default UploadProgress;

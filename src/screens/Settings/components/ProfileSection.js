@@ -5,18 +5,24 @@ import Avatar from '../../../components/Avatar';
 import Card from '../../../components/Card';
 import ListRow from '../../../components/ListRow';
 import Text from '../../../components/Text';
+import useIsTextLarge from '../../../hooks/useIsTextLarge';
 import { ROUTES } from '../../../navigation/routes';
 import { selectUser } from '../../../store/sessionSlice';
 
 const ProfileSection = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isTextLarge = useIsTextLarge();
   const { displayName, email, photoUrl } = useSelector(selectUser);
 
   return (
     <Card>
       <ListRow
-        leading={<Avatar name={displayName} photoUrl={photoUrl} size={56} />}
+        leading={
+          !isTextLarge && (
+            <Avatar name={displayName} photoUrl={photoUrl} size={56} />
+          )
+        }
         title={displayName}
         onPress={() => navigation.navigate(ROUTES.profile)}
       >

@@ -7,6 +7,7 @@ import { Column } from '../../../components/Layout';
 import OrganisationLogo from '../../../components/OrganisationLogo';
 import Text from '../../../components/Text';
 import { useDevice } from '../../../device/DeviceContext';
+import useIsTextLarge from '../../../hooks/useIsTextLarge';
 import useIsWindowShort from '../../../hooks/useIsWindowShort';
 import { selectBrand } from '../../../store/selectors/branding';
 import { makeStyles, useTheme } from '../../../theme';
@@ -40,6 +41,7 @@ const SignInLayout = ({ children }) => {
   const brand = useSelector(selectBrand);
   const title = brand?.name ?? t('common.appName');
   const isWindowShort = useIsWindowShort();
+  const isTextLarge = useIsTextLarge();
 
   return (
     <AwareScrollView
@@ -56,7 +58,7 @@ const SignInLayout = ({ children }) => {
           align="flex-start"
           style={[
             styles.hero,
-            !isWindowShort && styles.tallHero,
+            !isWindowShort && !isTextLarge && styles.tallHero,
             { marginTop: insets.top },
           ]}
         >
