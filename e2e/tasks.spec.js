@@ -80,7 +80,9 @@ test('acceptance 5: the task completes when the assignee is offline between Star
   const form = await detail.startForm();
   await form.fillAnswers({ Store: 'Quayside Market' });
   const submissions = await form.submitForm();
-  await submissions.getRow('Task started').click();
+  await submissions.goBack();
+  await submissions.getButton('Calendar').click();
+  await new CalendarPage(phone.page).getBlock(TITLE).click();
   await expect(detail.getText('Done, waiting to sync')).toBeVisible();
 
   await phone.goOnline();

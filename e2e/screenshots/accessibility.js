@@ -7,6 +7,8 @@ const BROWSER_ONLY_RULE = 'scrollable-region-focusable';
 
 /** By rule, a selector for the library containers that break it only in a browser. */
 const EXEMPT_SELECTORS = {
+  // react-native-web removes the role of a Modal that another one covers, and leaves its aria-modal.
+  'aria-allowed-attr': '[aria-modal]:not([role])',
   // react-native-actions-sheet passes no label to its Modal, and a native Modal has none.
   'aria-dialog-name': '[data-testid="sheet"]',
   // On a phone, aria-hidden removes an inactive page, screen or drawer from a screen reader's focus order.

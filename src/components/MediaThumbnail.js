@@ -55,7 +55,14 @@ const MediaThumbnail = ({ item, kind = 'photo', size, label, style }) => {
   const isSignature = kind === 'signature';
 
   return (
-    <View style={[styles.frame, { width: size, height: size }, style]}>
+    <View
+      style={[
+        styles.frame,
+        isSignature && styles.signatureFrame,
+        { width: size, height: size },
+        style,
+      ]}
+    >
       {uri && uri !== undecodableUri ? (
         <Image
           accessible
@@ -80,6 +87,7 @@ const useStyles = makeStyles(({ colors, radii }) => ({
     borderRadius: radii.input,
     backgroundColor: colors.textMutedTint,
   },
+  signatureFrame: { borderWidth: 1, borderColor: colors.border },
   // Signatures are dark strokes, so they need white behind them in dark mode too.
   signature: { backgroundColor: colors.logoBackground },
 }));

@@ -98,6 +98,6 @@ const useStyles = makeStyles(
       borderStartWidth: 1,
       borderColor: colors.inputBorder,
     },
-    message: { flex: 1, paddingVertical: spacing.md },
+    message: { flex: 1, minWidth: 0, paddingVertical: spacing.md },
   }),
 );

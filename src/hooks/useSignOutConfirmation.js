@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
-import { selectUnsentCount } from '../store/queueSlice';
+import { useDispatch } from 'react-redux';
 import { signOut } from '../sync/session';
+import { useUnsentCounts } from './useUnsentRecords';
 
 /** The ConfirmSheet payload for signing out. It names the number of unsent records. */
 const useSignOutConfirmation = () => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const unsentCount = useSelector(selectUnsentCount);
+  const { unsentCount } = useUnsentCounts();
 
   return {
     title: t('settings.signOutTitle'),

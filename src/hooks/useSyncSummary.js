@@ -3,12 +3,12 @@ import { useSelector } from 'react-redux';
 import { getErrorMessage } from '../i18n/errorMessages';
 import { formatElapsedTime } from '../i18n/format';
 import { selectIsOnline } from '../store/connectivitySlice';
-import { selectFailedCount, selectQueuedCount } from '../store/queueSlice';
 import {
   selectLastRefreshedAt,
   selectRefreshErrorCode,
 } from '../store/refreshSlice';
 import useNow from './useNow';
+import { useUnsentCounts } from './useUnsentRecords';
 
 const describeProblem = ({ t, isOnline, errorCode }) => {
   if (!isOnline) {
@@ -51,16 +51,15 @@ const useSyncSummary = () => {
   const now = useNow(30000);
   const isOnline = useSelector(selectIsOnline);
   const errorCode = useSelector(selectRefreshErrorCode);
-  const queuedCount = useSelector(selectQueuedCount);
-  const failedCount = useSelector(selectFailedCount);
+  const { waitingCount, failedCount } = useUnsentCounts();
   const lastRefreshedAt = useSelector(selectLastRefreshedAt);
   const problem = describeProblem({ t, isOnline, errorCode });
 
-  if (queuedCount > 0) {
+  if (waitingCount > 0) {
     return {
       icon: 'cloud-upload-outline',
       tone: 'accent',
-      title: t('sync.waitingCount', { count: queuedCount }),
+      title: t('sync.waitingCount', { count: waitingCount }),
       subtitle: t('sync.sendingHint'),
       ...problem,
     };

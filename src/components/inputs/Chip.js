@@ -24,6 +24,7 @@ const Chip = ({
           variant="captionStrong"
           color={color}
           numberOfLines={1}
+          maxFontSizeMultiplier={1.5}
           style={styles.label}
         >
           {label}

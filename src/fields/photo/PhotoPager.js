@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Image, StyleSheet } from 'react-native';
+import { Image, StyleSheet } from 'react-native';
 import { Gallery } from 'react-native-zoom-toolkit';
 import IconButton from '../../components/IconButton';
 import { Column } from '../../components/Layout';
@@ -8,6 +8,7 @@ import FittedImage from '../../components/media/FittedImage';
 import useLayoutSize from '../../components/media/useLayoutSize';
 import useMediaUri from '../../hooks/useMediaUri';
 import { makeStyles, useTheme } from '../../theme';
+import MediaLoadStatus from '../common/MediaLoadStatus';
 
 const getMediaId = item => item.mediaId;
 
@@ -39,7 +40,7 @@ const PhotoPage = ({ item, uri, containerSize }) => {
 const PhotoPager = ({ items, index, file, onIndexChange }) => {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors, spacing } = useTheme();
+  const { spacing } = useTheme();
   const galleryRef = useRef(null);
   const [containerSize, handleLayout] = useLayoutSize();
 
@@ -70,14 +71,7 @@ const PhotoPager = ({ items, index, file, onIndexChange }) => {
           )}
         />
       )}
-      {file.isLoading && (
-        <ActivityIndicator
-          aria-label={t('common.loading')}
-          size="large"
-          color={colors.text}
-          style={styles.spinner}
-        />
-      )}
+      <MediaLoadStatus file={file} />
       {index > 0 && (
         <IconButton
           icon="chevron-left"
@@ -101,7 +95,6 @@ const PhotoPager = ({ items, index, file, onIndexChange }) => {
 };
 
 const useStyles = makeStyles(({ colors, radii, spacing }) => ({
-  spinner: { position: 'absolute', alignSelf: 'center' },
   arrow: {
     position: 'absolute',
     opacity: 0.85,

@@ -6,7 +6,6 @@ import DarkModal from '../../components/media/DarkModal';
 import Text from '../../components/Text';
 import useMediaUri from '../../hooks/useMediaUri';
 import CaptureDetails from '../common/CaptureDetails';
-import MediaLoadNotice from '../common/MediaLoadNotice';
 import PhotoActions from './PhotoActions';
 import PhotoPager from './PhotoPager';
 
@@ -47,7 +46,6 @@ const PhotoViewer = ({ title, items, initialIndex, answer, onClose }) => {
       />
       <ScrollView style={styles.details}>
         <Column gap="sm" padding="lg">
-          <MediaLoadNotice file={file} />
           {Boolean(item.caption) && (
             <Text variant="value" maxFontSizeMultiplier={1.4}>
               {item.caption}

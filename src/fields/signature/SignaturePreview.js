@@ -1,11 +1,10 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Column, Row } from '../../components/Layout';
 import MediaThumbnail from '../../components/MediaThumbnail';
 import TaggedRow from '../../components/TaggedRow';
 import Text from '../../components/Text';
 import i18next from '../../i18n';
 import { formatTimestamp } from '../../i18n/format';
-import { makeStyles } from '../../theme';
 
 const MIN_TEXT_WIDTH = 110;
 
@@ -17,7 +16,7 @@ export const formatSigner = ({ signerName }) =>
 /** A signature with its signer and time. `children` are actions, which go under large text. */
 const SignaturePreview = ({ item, children }) => (
   <Column gap="sm">
-    <MediaThumbnail item={item} kind="signature" style={useStyles().picture} />
+    <MediaThumbnail item={item} kind="signature" style={styles.picture} />
     <TaggedRow
       minTextWidth={MIN_TEXT_WIDTH}
       tag={children && <Row>{children}</Row>}
@@ -34,8 +33,8 @@ const SignaturePreview = ({ item, children }) => (
   </Column>
 );
 
-const useStyles = makeStyles(({ colors }) => ({
-  picture: { aspectRatio: 2.5, borderWidth: 1, borderColor: colors.border },
-}));
+const styles = StyleSheet.create({
+  picture: { aspectRatio: 2.5 },
+});
 
 export default SignaturePreview;

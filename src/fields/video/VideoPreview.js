@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import IconBadge from '../../components/IconBadge';
 import { Column } from '../../components/Layout';
 import DarkModal from '../../components/media/DarkModal';
@@ -9,32 +9,19 @@ import Tag from '../../components/Tag';
 import Touchable from '../../components/Touchable';
 import useMediaUri from '../../hooks/useMediaUri';
 import { formatDuration } from '../../i18n/formatDuration';
-import { makeStyles, useTheme } from '../../theme';
+import { makeStyles } from '../../theme';
 import CaptureDetails from '../common/CaptureDetails';
-import MediaLoadNotice from '../common/MediaLoadNotice';
+import MediaLoadStatus from '../common/MediaLoadStatus';
 import VideoPlayback from './VideoPlayback';
 
 const VideoViewer = ({ item }) => {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
   const file = useMediaUri(item, { kind: 'video' });
 
   return (
     <>
       <Column fill justify="center">
         {file.uri && <VideoPlayback uri={file.uri} />}
-        {file.isLoading && (
-          <ActivityIndicator
-            aria-label={t('common.loading')}
-            size="large"
-            color={colors.text}
-          />
-        )}
-        {file.errorCode && (
-          <Column padding="lg">
-            <MediaLoadNotice file={file} />
-          </Column>
-        )}
+        <MediaLoadStatus file={file} />
       </Column>
       <Column padding="lg">
         <CaptureDetails item={item} />

@@ -6,13 +6,9 @@ import Screen from '../../components/screen/Screen';
 import Tabs from '../../components/Tabs';
 import useHasRight from '../../hooks/useHasRight';
 import useSyncNow from '../../hooks/useSyncNow';
+import { useUnsentCounts } from '../../hooks/useUnsentRecords';
 import { ROUTES } from '../../navigation/routes';
-import {
-  selectDrafts,
-  selectFailedCount,
-  selectQueuedCount,
-  selectRecord,
-} from '../../store/queueSlice';
+import { selectDrafts, selectRecord } from '../../store/queueSlice';
 import StatusList from './components/StatusList';
 
 /**
@@ -26,14 +22,13 @@ const MySubmissionsScreen = ({ navigation, route }) => {
     state => trackedId && (selectRecord(state, trackedId)?.status ?? 'synced'),
   );
   const draftCount = useSelector(selectDrafts).length;
-  const queuedCount = useSelector(selectQueuedCount);
-  const failedCount = useSelector(selectFailedCount);
+  const { waitingCount, failedCount } = useUnsentCounts();
   const canFillForms = useHasRight('fillForms');
   const [startSync, isSyncing] = useSyncNow();
 
   const tabs = [
     { key: 'draft', count: draftCount },
-    { key: 'queued', count: queuedCount },
+    { key: 'queued', count: waitingCount },
     { key: 'synced' },
     { key: 'failed', count: failedCount, isAlert: failedCount > 0 },
   ].map(item => ({ ...item, label: t(`mySubmissions.tabs.${item.key}`) }));

@@ -30,6 +30,17 @@ const openFailedTab = async rejection => {
   await pressElement(/^1 item wasn’t sent/);
 };
 
+const renderOfflineWithTwoTasks = async () => {
+  const phone = await TestPhone.create();
+  const { templateId } = phone.version;
+  addTask(phone, { templateId });
+  addTask(phone, { templateId });
+  await phone.signIn(phone.user);
+  await phone.setOnline(false);
+  await renderApp(phone);
+  return phone;
+};
+
 const submitNextTask = async store => {
   await pressElement('Start');
   await enterText('Store', store);
@@ -76,13 +87,8 @@ test('says that a video is waiting for Wi-Fi', async () => {
 });
 
 test('starts the next task of the day directly after a submission', async () => {
-  const phone = await TestPhone.create();
-  const { templateId } = phone.version;
-  addTask(phone, { templateId });
-  const secondTask = addTask(phone, { templateId });
-  await phone.signIn(phone.user);
-  await phone.setOnline(false);
-  await renderApp(phone);
+  const phone = await renderOfflineWithTwoTasks();
+  const secondTask = phone.api.data.tasks[1];
   await submitNextTask('Quayside Market');
 
   await submitNextTask('Station Road');
@@ -90,6 +96,15 @@ test('starts the next task of the day directly after a submission', async () => 
   expect(phone.selectState(selectQueuedRecords)).toContainEqual(
     expect.objectContaining({ title: 'Station Road', taskId: secondTask.id }),
   );
+});
+
+test('counts the start of a task and its submission as one item', async () => {
+  await renderOfflineWithTwoTasks();
+
+  await submitNextTask('Quayside Market');
+
+  expect(screen.getByRole('tab', { name: 'Queued 1' })).toBeOnTheScreen();
+  expect(screen.queryByText(/^Task started/)).toBeNull();
 });
 
 test('opens the form to correct an answer that the server refused', async () => {

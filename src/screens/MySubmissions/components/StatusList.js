@@ -5,11 +5,8 @@ import List from '../../../components/screen/List';
 import CachedContent from '../../../components/states/CachedContent';
 import EmptyState from '../../../components/states/EmptyState';
 import SubmissionRow from '../../../components/submissions/SubmissionRow';
-import {
-  selectDrafts,
-  selectFailedRecords,
-  selectQueuedRecords,
-} from '../../../store/queueSlice';
+import { selectWaitingRecords } from '../../../hooks/useUnsentRecords';
+import { selectDrafts, selectFailedRecords } from '../../../store/queueSlice';
 import { selectSyncedSubmissions } from '../../../store/selectors/submissions';
 import DraftCard from './DraftCard';
 import FailedCard from './FailedCard';
@@ -29,7 +26,7 @@ const STATUSES = {
     emptyIcon: 'file-document-edit-outline',
   },
   queued: {
-    selectItems: selectQueuedRecords,
+    selectItems: selectWaitingRecords,
     ItemCard: QueuedCard,
     emptyIcon: 'cloud-check-outline',
   },

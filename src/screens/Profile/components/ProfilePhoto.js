@@ -7,6 +7,7 @@ import { Row } from '../../../components/Layout';
 import { showToast } from '../../../components/Toast';
 import { useDevice } from '../../../device/DeviceContext';
 import useAsyncAction from '../../../hooks/useAsyncAction';
+import useIsWindowShort from '../../../hooks/useIsWindowShort';
 import { removeProfilePhoto, saveProfilePhoto } from '../../../sync/profile';
 import { makeStyles } from '../../../theme';
 
@@ -16,6 +17,7 @@ const ProfilePhoto = ({ user, confirmSheet }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const dispatch = useDispatch();
+  const isWindowShort = useIsWindowShort();
   const { files, gallery } = useDevice();
 
   const [choosePhoto, isUploading] = useAsyncAction(async () => {
@@ -42,7 +44,11 @@ const ProfilePhoto = ({ user, confirmSheet }) => {
 
   return (
     <Card gap="xs" align="center" style={styles.card}>
-      <Avatar name={user.displayName} photoUrl={user.photoUrl} size={112} />
+      <Avatar
+        name={user.displayName}
+        photoUrl={user.photoUrl}
+        size={isWindowShort ? 64 : 112}
+      />
       <Row wrap justify="center" style={styles.actions}>
         <Button
           variant="link"
