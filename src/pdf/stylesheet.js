@@ -78,6 +78,8 @@ h2::after { content: ''; display: block; height: 60pt; }
 .headingScore { float: right; margin-left: 12pt; }
 
 .answer { display: table; table-layout: fixed; width: 100%; break-inside: avoid; }
+/* A signature is not left alone on a page. */
+.answer:has(.signature) { break-before: avoid; }
 .answer.long { break-inside: auto; }
 .answer, td { border-bottom: 0.5pt solid ${colors.border}; }
 .label, .value, td, th { display: table-cell; padding: 4pt 6pt; vertical-align: top; }
