@@ -6,6 +6,7 @@ import {
   renderApp,
   settleApp,
 } from '../../../dev/testing/renderApp';
+import { addTask } from '../../../dev/testing/taskBuilders';
 import TestPhone from '../../../dev/testing/TestPhone';
 import { selectDrafts } from '../../store/queueSlice';
 import { refreshNow } from '../../sync/synchronize';
@@ -100,6 +101,20 @@ test('submits once on a double tap', async () => {
   await pressElement('Submit');
 
   expect(phone.api.data.revisions).toHaveLength(1);
+});
+
+test('names the site in the title of a form that a task started', async () => {
+  const phone = await TestPhone.create();
+  const { templateId } = phone.version;
+  addTask(phone, { templateId, placeName: 'Quayside Market' });
+  await phone.signIn(phone.user);
+  await renderApp(phone);
+
+  await pressElement(/^Start/);
+
+  expect(
+    screen.getByRole('heading', { name: 'Quayside Market, Store visit' }),
+  ).toBeOnTheScreen();
 });
 
 test('shows 0.1 + 0.2 as 0.3', async () => {

@@ -13,8 +13,10 @@ import SectionOverviewSheet from '../../../fields/form/SectionOverviewSheet';
 import { useAnswerForm } from '../../../fields/form/useAnswerForm';
 import useFormPages from '../../../fields/form/useFormPages';
 import useAsyncAction from '../../../hooks/useAsyncAction';
+import { formatPair } from '../../../i18n/format';
 import { resetToMySubmissions } from '../../../navigation/actions';
 import { selectIsOnline } from '../../../store/connectivitySlice';
+import { selectOwnTask } from '../../../store/selectors/tasks';
 import { sendDueRecords } from '../../../sync/synchronize';
 import { waitWithTimeout } from '../../../sync/waitWithTimeout';
 import useDraftWriter from '../hooks/useDraftWriter';
@@ -30,6 +32,9 @@ const DraftForm = ({ draft, version, isUnchangedCopy }) => {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const isOnline = useSelector(selectIsOnline);
+  const placeName = useSelector(
+    state => draft.taskId && selectOwnTask(state, draft.taskId)?.placeName,
+  );
   const answerForm = useAnswerForm(version, draft.values);
   const paging = useFormPages(answerForm, {
     initialPath: Object.keys(draft.fieldErrors ?? {})[0],
@@ -74,7 +79,7 @@ const DraftForm = ({ draft, version, isUnchangedCopy }) => {
   return (
     <SaveStatusScreen
       writer={writer}
-      title={version.name}
+      title={placeName ? formatPair(placeName, version.name) : version.name}
       action={{
         icon: 'format-list-checks',
         label: t('formFill.overview'),
