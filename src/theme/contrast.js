@@ -5,7 +5,7 @@ import { BLACK, NEUTRAL_COLORS, WHITE } from './tokens';
 
 extend([a11yPlugin, labPlugin]);
 
-export const MIN_TEXT_CONTRAST = 4.5;
+const MIN_TEXT_CONTRAST = 4.5;
 // CIEDE2000, on colord's scale of 0 to 1.
 const MIN_COLOR_DIFFERENCE = 0.14;
 const LIGHTNESS_STEP = 0.02;
