@@ -233,7 +233,9 @@ test('a report from a widget’s records has its template and period', async ({
   await dashboard.getButton('New report').click();
   await dashboard.getButton('Create report').click();
 
-  await expect(dashboard.getText('5 records')).toBeVisible();
+  await expect(
+    dashboard.getRow(/^Store visit.*(Waiting|Creating|Ready)/),
+  ).toBeVisible();
   const {
     items: [report],
   } = await requestApi('GET', '/reports', tenant.manager);

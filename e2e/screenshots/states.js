@@ -1,21 +1,12 @@
 import { requestApi } from '../support/api';
+import { holdRequests } from './requestStates';
 
 export const LONG_NAME =
   'Quarterly refrigeration and food safety inspection, northern';
 
 /** Keeps the requests that match `urlPattern` pending. Returns the function that sends them. */
-export const pauseRequests = async (phone, urlPattern) => {
-  let resumeRequests;
-  const resumption = new Promise(resolve => {
-    resumeRequests = resolve;
-  });
-
-  await phone.page.route(urlPattern, async route => {
-    await resumption;
-    await route.continue();
-  });
-  return resumeRequests;
-};
+export const pauseRequests = (phone, urlPattern) =>
+  holdRequests(phone.page, urlPattern, route => route.continue());
 
 /** Removes the rights of the tenant's manager, and waits until the open screen says so. */
 export const withdrawManagerRights = async ({ phone, tenant }) => {
