@@ -115,7 +115,7 @@ const useStyles = makeStyles(({ colors, radii, spacing }) => ({
     paddingEnd: spacing.xs,
     paddingBottom: spacing.xs,
   },
-  title: { flex: 1, minWidth: 0, paddingVertical: spacing.sm },
+  title: { flex: 1, minWidth: 0, marginVertical: spacing.sm },
   body: { flexGrow: 0, flexShrink: 1 },
   content: {
     gap: spacing.md,
