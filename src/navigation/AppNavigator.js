@@ -4,7 +4,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useTheme } from '../theme';
 import HomeDrawer from './HomeDrawer';
@@ -15,6 +15,7 @@ import { STACK_SCREENS } from './stackScreens';
 
 const Stack = createStackNavigator();
 
+const FORM_PRELOAD_DELAY_MS = 500;
 const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 const STILL_SCREEN_OPTIONS = { ...SCREEN_OPTIONS, animation: 'none' };
 
@@ -42,6 +43,15 @@ const AppNavigator = () => {
   const isMotionReduced = useReducedMotion();
   const navigationRef = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
+
+  // A form is the likeliest next screen, so its modules are evaluated while the user reads Home.
+  useEffect(() => {
+    const timer = setTimeout(
+      STACK_SCREENS[ROUTES.formFill],
+      FORM_PRELOAD_DELAY_MS,
+    );
+    return () => clearTimeout(timer);
+  }, []);
 
   return (
     <NavigationContainer
