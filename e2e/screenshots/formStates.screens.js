@@ -18,6 +18,25 @@ const INSPECTION = {
   ],
 };
 
+const CHOICE_FIELDS = [
+  { id: 'isDisplayed', type: 'yesNo', label: 'Is the promotion on display?' },
+  {
+    id: 'share',
+    type: 'slider',
+    label: 'Share of shelf',
+    min: 0,
+    max: 100,
+    step: 5,
+  },
+  { id: 'tidiness', type: 'rating', label: 'Tidiness' },
+  {
+    id: 'gaps',
+    type: 'multiChoice',
+    label: 'Aisles with gaps',
+    options: ['Dairy', 'Bakery'].map(label => ({ id: label, label })),
+  },
+];
+
 /** Replaces the site's name with a number, which the server rejects. */
 const corruptSubmissions = page =>
   page.route('**/submissions{,/batch}', route =>
@@ -67,6 +86,21 @@ test('form states: consent, repeat, queued and rejected', async ({
 
   await detail.goBack();
   await captureScreen('my-submissions-failed');
+});
+
+test('form states: answered choices', async ({
+  phone,
+  tenant,
+  captureScreen,
+}) => {
+  await tenant.publishTemplate({ fields: CHOICE_FIELDS });
+  const home = await phone.signIn(tenant.fieldUser);
+  const form = await home.startForm('Store visit');
+  await form.chooseOption('gaps', 'Bakery');
+  await form.chooseOption('tidiness', '4 stars');
+  await phone.page.getByRole('slider').click();
+  await form.chooseOption('isDisplayed', 'Yes');
+  await captureScreen('form-answered-choices');
 });
 
 test('form states: erased record', async ({ phone, tenant, captureScreen }) => {

@@ -20,15 +20,20 @@ const FORM_NAMES = [
 const LIST_URL_PATTERN =
   /\/(templates|submissions|notifications|passkeys)(\?|$)/;
 
-const ROUTE_HANDLERS = {
-  skeleton: () => {},
-  error: route => route.abort(),
-};
+const FIRST_LOAD_STATES = [
+  { state: 'skeleton', homeText: 'Getting your forms…', handleRoute: () => {} },
+  {
+    state: 'error',
+    homeText: 'Not ready to work offline',
+    handleRoute: route => route.abort(),
+  },
+];
 
-for (const [state, handleRoute] of Object.entries(ROUTE_HANDLERS)) {
+for (const { state, homeText, handleRoute } of FIRST_LOAD_STATES) {
   test(`first load: ${state}`, async ({ phone, tenant, captureScreen }) => {
     await phone.page.route(LIST_URL_PATTERN, handleRoute);
     const home = await phone.signIn(tenant.fieldUser);
+    await home.getText(homeText).waitFor();
     await captureScreen(`home-${state}`);
 
     await home.openMenuItem('Forms');

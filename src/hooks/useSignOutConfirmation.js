@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
+import { selectUnsentCount } from '../store/queueSlice';
 import { signOut } from '../sync/session';
-import { useUnsentCounts } from './useUnsentRecords';
 
 /** The ConfirmSheet payload for signing out. It names the number of unsent records. */
 const useSignOutConfirmation = () => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { unsentCount } = useUnsentCounts();
+  const unsentCount = useSelector(selectUnsentCount);
 
   return {
     title: t('settings.signOutTitle'),

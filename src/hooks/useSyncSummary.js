@@ -3,12 +3,12 @@ import { useSelector } from 'react-redux';
 import { getErrorMessage } from '../i18n/errorMessages';
 import { formatElapsedTime } from '../i18n/format';
 import { selectIsOnline } from '../store/connectivitySlice';
+import { selectFailedCount, selectWaitingCount } from '../store/queueSlice';
 import {
   selectLastRefreshedAt,
   selectRefreshErrorCode,
 } from '../store/refreshSlice';
 import useNow from './useNow';
-import { useUnsentCounts } from './useUnsentRecords';
 
 const describeProblem = ({ t, isOnline, errorCode }) => {
   if (!isOnline) {
@@ -51,7 +51,8 @@ const useSyncSummary = () => {
   const now = useNow(30000);
   const isOnline = useSelector(selectIsOnline);
   const errorCode = useSelector(selectRefreshErrorCode);
-  const { waitingCount, failedCount } = useUnsentCounts();
+  const waitingCount = useSelector(selectWaitingCount);
+  const failedCount = useSelector(selectFailedCount);
   const lastRefreshedAt = useSelector(selectLastRefreshedAt);
   const problem = describeProblem({ t, isOnline, errorCode });
 

@@ -1,4 +1,5 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { isTaskStatusChange } from '../domain/tasks/status';
 import { userDataLoaded } from './lifecycleActions';
 
 /** Drafts and unacknowledged writes. domain/queue.js describes a record. */
@@ -69,7 +70,24 @@ export const selectQueuedRecords = createStatusSelector('queued');
 export const selectFailedRecords = createStatusSelector('failed');
 export const selectQueuedCount = state => selectQueuedRecords(state).length;
 export const selectFailedCount = state => selectFailedRecords(state).length;
+
+/** The queued records as users count them: a task's start is part of that task's queued submission. */
+export const selectWaitingRecords = createSelector(
+  [selectQueuedRecords],
+  records => {
+    const submittedTaskIds = new Set(
+      records
+        .filter(record => !isTaskStatusChange(record))
+        .map(record => record.taskId),
+    );
+    return records.filter(
+      record =>
+        !(isTaskStatusChange(record) && submittedTaskIds.has(record.taskId)),
+    );
+  },
+);
+export const selectWaitingCount = state => selectWaitingRecords(state).length;
 export const selectUnsentCount = state =>
-  selectQueuedCount(state) + selectFailedCount(state);
+  selectWaitingCount(state) + selectFailedCount(state);
 
 export default queueSlice;

@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Column } from '../../components/Layout';
 import Notice from '../../components/Notice';
 import { getErrorMessage } from '../../i18n/errorMessages';
-import { makeStyles, useTheme } from '../../theme';
+import { useTheme } from '../../theme';
 
 const LoadErrorNotice = ({ errorCode, onRetry }) => {
   const { t } = useTranslation();
@@ -23,17 +23,20 @@ const LoadErrorNotice = ({ errorCode, onRetry }) => {
   );
 };
 
-/** A spinner or an error in the centre of a viewer, until `file`, a result of useMediaUri, has loaded. */
+/** Covers a viewer with a spinner, or with an error that leaves a thumbnail visible, until `file`, a result of useMediaUri, has loaded. */
 const MediaLoadStatus = ({ file: { uri, errorCode, retry } }) => {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { colors } = useTheme();
 
   if (uri) {
     return null;
   }
   return (
-    <Column justify="center" style={[StyleSheet.absoluteFill, styles.overlay]}>
+    <Column
+      justify={errorCode ? 'flex-start' : 'center'}
+      padding="lg"
+      style={[StyleSheet.absoluteFill, styles.overlay]}
+    >
       {errorCode ? (
         <LoadErrorNotice errorCode={errorCode} onRetry={retry} />
       ) : (
@@ -47,12 +50,8 @@ const MediaLoadStatus = ({ file: { uri, errorCode, retry } }) => {
   );
 };
 
-const useStyles = makeStyles(({ sizes, spacing }) => ({
-  // The padding leaves room for the photo viewer's arrows.
-  overlay: {
-    paddingHorizontal: sizes.touchTarget + spacing.md,
-    pointerEvents: 'box-none',
-  },
-}));
+const styles = StyleSheet.create({
+  overlay: { pointerEvents: 'box-none' },
+});
 
 export default MediaLoadStatus;

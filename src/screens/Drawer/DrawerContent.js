@@ -2,11 +2,12 @@ import { useDrawerStatus } from '@react-navigation/drawer';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSelector } from 'react-redux';
 import Divider from '../../components/Divider';
 import { Column } from '../../components/Layout';
 import { useMenuItems } from '../../hooks/useMenu';
-import { useUnsentCounts } from '../../hooks/useUnsentRecords';
 import { ROUTES } from '../../navigation/routes';
+import { selectUnsentCount } from '../../store/queueSlice';
 import { makeStyles } from '../../theme';
 import DrawerBrand from './DrawerBrand';
 import DrawerItem from './DrawerItem';
@@ -16,7 +17,7 @@ const DrawerContent = ({ navigation }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { unsentCount } = useUnsentCounts();
+  const unsentCount = useSelector(selectUnsentCount);
   const menuItems = useMenuItems();
   const isOpen = useDrawerStatus() === 'open';
 

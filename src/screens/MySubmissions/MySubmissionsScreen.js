@@ -6,9 +6,13 @@ import Screen from '../../components/screen/Screen';
 import Tabs from '../../components/Tabs';
 import useHasRight from '../../hooks/useHasRight';
 import useSyncNow from '../../hooks/useSyncNow';
-import { useUnsentCounts } from '../../hooks/useUnsentRecords';
 import { ROUTES } from '../../navigation/routes';
-import { selectDrafts, selectRecord } from '../../store/queueSlice';
+import {
+  selectDrafts,
+  selectFailedCount,
+  selectWaitingCount,
+  selectRecord,
+} from '../../store/queueSlice';
 import StatusList from './components/StatusList';
 
 /**
@@ -22,7 +26,8 @@ const MySubmissionsScreen = ({ navigation, route }) => {
     state => trackedId && (selectRecord(state, trackedId)?.status ?? 'synced'),
   );
   const draftCount = useSelector(selectDrafts).length;
-  const { waitingCount, failedCount } = useUnsentCounts();
+  const waitingCount = useSelector(selectWaitingCount);
+  const failedCount = useSelector(selectFailedCount);
   const canFillForms = useHasRight('fillForms');
   const [startSync, isSyncing] = useSyncNow();
 

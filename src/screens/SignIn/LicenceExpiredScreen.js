@@ -1,18 +1,19 @@
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import ConfirmSheet from '../../components/sheets/ConfirmSheet';
 import useSheet from '../../components/sheets/useSheet';
 import useSignOutConfirmation from '../../hooks/useSignOutConfirmation';
 import useSyncNow from '../../hooks/useSyncNow';
-import { useUnsentCounts } from '../../hooks/useUnsentRecords';
+import { selectUnsentCount } from '../../store/queueSlice';
 import LicenceMessage from './components/LicenceMessage';
 import SignInLayout from './components/SignInLayout';
 
 /** Blocks a signed-in user until a refresh succeeds again. */
 const LicenceExpiredScreen = () => {
   const { t } = useTranslation();
-  const { unsentCount } = useUnsentCounts();
+  const unsentCount = useSelector(selectUnsentCount);
   const [startSync, isSyncing] = useSyncNow();
   const confirmSheet = useSheet();
   const signOutConfirmation = useSignOutConfirmation();

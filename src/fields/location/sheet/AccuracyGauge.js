@@ -55,12 +55,7 @@ const AccuracyGauge = ({ accuracyMeters, targetAccuracyMeters }) => {
       <Animated.View style={[styles.circle, styles.accuracy, animatedStyle]} />
       <View style={[styles.circle, styles.target]} />
       {accuracyMeters !== undefined && <MapPin />}
-      <Text
-        variant="tag"
-        color="success"
-        maxFontSizeMultiplier={1.2}
-        style={styles.label}
-      >
+      <Text variant="tag" maxFontSizeMultiplier={1.2} style={styles.label}>
         {t('location.targetAccuracy', {
           distance: formatDistance(targetAccuracyMeters),
         })}

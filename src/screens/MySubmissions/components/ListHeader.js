@@ -12,22 +12,24 @@ import NextTaskRow from '../../Home/components/NextTaskRow';
 import SharePdfCard from '../../SubmissionDetail/components/SharePdfCard';
 import QueueSummary from './QueueSummary';
 
-/** `trackedId` is a record that was just submitted. The header then offers its PDF and the next of today's open tasks. */
+/** `trackedId` is a record that was just submitted. Unless it has failed, the header offers its PDF and the next of today's open tasks. */
 const ListHeader = ({ status, records, trackedId, onSync }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const now = useNow();
   const today = summarizeToday(useSelector(selectOwnTasks), now);
   const unreadableCount = useSelector(selectUnreadableCount);
-  const hasNextTask = Boolean(trackedId) && today.remainingCount > 0;
+  const hasNextSteps =
+    Boolean(trackedId) && ['queued', 'synced'].includes(status);
+  const hasNextTask = hasNextSteps && today.remainingCount > 0;
   const hasQueueSummary = status === 'queued' && records.length > 0;
 
-  if (!trackedId && !hasQueueSummary && unreadableCount === 0) {
+  if (!hasNextSteps && !hasQueueSummary && unreadableCount === 0) {
     return null;
   }
   return (
     <Column gap="md" style={styles.header}>
-      {trackedId && <SharePdfCard submissionId={trackedId} />}
+      {hasNextSteps && <SharePdfCard submissionId={trackedId} />}
       {hasNextTask && (
         <Card>
           <NextTaskRow task={today.nextTask} now={now} />

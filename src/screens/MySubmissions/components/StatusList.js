@@ -5,8 +5,11 @@ import List from '../../../components/screen/List';
 import CachedContent from '../../../components/states/CachedContent';
 import EmptyState from '../../../components/states/EmptyState';
 import SubmissionRow from '../../../components/submissions/SubmissionRow';
-import { selectWaitingRecords } from '../../../hooks/useUnsentRecords';
-import { selectDrafts, selectFailedRecords } from '../../../store/queueSlice';
+import {
+  selectDrafts,
+  selectFailedRecords,
+  selectWaitingRecords,
+} from '../../../store/queueSlice';
 import { selectSyncedSubmissions } from '../../../store/selectors/submissions';
 import DraftCard from './DraftCard';
 import FailedCard from './FailedCard';
