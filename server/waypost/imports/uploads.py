@@ -12,7 +12,7 @@ async def receive_spreadsheet(
     request: Request, session: AsyncSession, *, columns: list[SpreadsheetColumn]
 ) -> Spreadsheet:
     """Read the request's body as a CSV or XLSX file. Call it before the route writes anything."""
-    # Ends the transaction of the token look-up, so a slow upload holds no connection.
+    # Releases the connection of the token look-up, so that a slow upload holds none.
     await session.commit()
     content = b"".join([chunk async for chunk in stream_body(request, max_bytes=MAX_FILE_BYTES)])
     return await run_in_threadpool(read_spreadsheet, content, columns)
