@@ -4,6 +4,7 @@ A field whose latest definition is personal is personal in every version. That i
 which a version changes, so an entry is valid for one latest version number.
 """
 
+from collections import defaultdict
 from collections.abc import Collection, Mapping
 from dataclasses import dataclass
 from uuid import UUID
@@ -34,27 +35,24 @@ SELECT_LATEST_MARKS = text("""
 
 @dataclass(frozen=True)
 class ParsedVersion:
-    """`consent_field_ids` are the fields for which this version asks for consent."""
+    """`consent_field_ids` are the fields for which this version asks for consent.
+
+    `later_marked_field_ids` are personal because a later version marks them.
+    """
 
     name: str
     consent_notice: str
     consent_field_ids: frozenset[str]
+    later_marked_field_ids: frozenset[str]
     layout: FormLayout
 
 
 parsed_versions: LRUCache[tuple[VersionKey, int], ParsedVersion] = LRUCache(maxsize=1000)
 
 
-async def parse_version(
-    session: AsyncSession, *, key: VersionKey, latest_number: int
-) -> ParsedVersion:
-    row = await session.get_one(TemplateVersion, key)
+def parse_version(row: TemplateVersion, latest_personal_ids: set[str]) -> ParsedVersion:
     fields = FIELD_LIST.validate_python(row.fields)
-    marks = await session.execute(
-        SELECT_LATEST_MARKS,
-        {"template_id": row.template_id, "number": row.version, "latest_number": latest_number},
-    )
-    marked_ids = [mark.field_id for mark in marks if mark.is_personal]
+    later_marked_ids = {field.id for field in fields if not field.is_personal} & latest_personal_ids
 
     return ParsedVersion(
         name=row.name,
@@ -62,8 +60,26 @@ async def parse_version(
         consent_field_ids=frozenset(
             field.id for field in fields if field.is_personal and row.consent_notice
         ),
-        layout=mark_personal_fields(FormLayout(fields), marked_ids),
+        later_marked_field_ids=frozenset(later_marked_ids),
+        layout=mark_personal_fields(FormLayout(fields), later_marked_ids),
     )
+
+
+async def fetch_versions(
+    session: AsyncSession, *, template_id: UUID, numbers: list[int], latest_number: int
+) -> dict[VersionKey, ParsedVersion]:
+    marks = await session.execute(
+        SELECT_LATEST_MARKS,
+        {"template_id": template_id, "number": min(numbers), "latest_number": latest_number},
+    )
+    latest_personal_ids = {mark.field_id for mark in marks if mark.is_personal}
+
+    rows = await session.scalars(
+        select(TemplateVersion).where(
+            TemplateVersion.template_id == template_id, TemplateVersion.version.in_(numbers)
+        )
+    )
+    return {(template_id, row.version): parse_version(row, latest_personal_ids) for row in rows}
 
 
 async def load_versions_as_of(
@@ -71,15 +87,22 @@ async def load_versions_as_of(
 ) -> dict[VersionKey, ParsedVersion]:
     """`latest_numbers` maps a template id to its latest version. Unknown keys are omitted."""
     versions = {}
-    for key in dict.fromkeys(keys):
+    missing_numbers = defaultdict(list)
+    for key in set(keys):
         template_id, number = key
         latest_number = latest_numbers.get(template_id, 0)
-        if not 1 <= number <= latest_number:
-            continue
-        if (key, latest_number) not in parsed_versions:
-            version = await parse_version(session, key=key, latest_number=latest_number)
-            parsed_versions[key, latest_number] = version
-        versions[key] = parsed_versions[key, latest_number]
+        if version := parsed_versions.get((key, latest_number)):
+            versions[key] = version
+        elif 1 <= number <= latest_number:
+            missing_numbers[template_id].append(number)
+
+    for template_id, numbers in missing_numbers.items():
+        latest_number = latest_numbers[template_id]
+        fetched_versions = await fetch_versions(
+            session, template_id=template_id, numbers=numbers, latest_number=latest_number
+        )
+        for key, version in fetched_versions.items():
+            versions[key] = parsed_versions[key, latest_number] = version
     return versions
 
 
