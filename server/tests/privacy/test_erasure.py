@@ -4,7 +4,7 @@ from uuid import uuid4
 
 from sqlalchemy import text
 
-from tests.builders import build_edit, create_submission
+from tests.builders import build_edit, build_field, create_submission
 from tests.media_uploads import build_jpeg, upload_media
 from waypost.core.clock import get_now
 from waypost.core.paging import encode_cursor
@@ -81,7 +81,8 @@ async def test_erasure_covers_a_row_of_a_revision_without_the_contact(tenant, wr
     assert await get_values(tenant, write) == {"guests": [{"rowId": "own", "values": {}}]}
 
 
-async def test_erasure_covers_an_edit_in_progress(monkeypatch, tenant, write):
+async def post_edit_during_erasure(monkeypatch, tenant, edit):
+    """Start the erasure after `edit` has locked its media, and before it locks its submission."""
     erasures = []
 
     async def lock_after_erasure_starts(session, **arguments):
@@ -90,10 +91,35 @@ async def test_erasure_covers_an_edit_in_progress(monkeypatch, tenant, write):
         return await lock_submission(session, **arguments)
 
     monkeypatch.setattr(writing, "lock_submission", lock_after_erasure_starts)
+    response = await tenant.manager.post("/submissions", json=edit)
+    await asyncio.gather(*erasures)
+    return response
+
+
+async def test_erasure_does_not_deadlock_with_an_edit_that_restores_a_photo(
+    monkeypatch, tenant, write
+):
+    await tenant.manager.post("/submissions", json=build_edit(write, {"email": "sam@example.com"}))
+    edit = build_edit(write, write["values"])
+
+    response = await post_edit_during_erasure(monkeypatch, tenant, edit)
+
+    assert response.status_code == 200
+
+
+async def test_erasure_covers_a_field_whose_id_is_media_id(tenant):
+    template = await tenant.publish_template([build_field("mediaId", "email")])
+    write = await create_submission(tenant.manager, template, {"mediaId": "sam@example.com"})
+
+    await erase_contact(tenant)
+
+    assert await get_values(tenant, write) == {}
+
+
+async def test_erasure_covers_an_edit_in_progress(monkeypatch, tenant, write):
     values = write["values"] | {"guests": [{"rowId": "own", "values": {"diet": "Vegan"}}]}
 
-    response = await tenant.manager.post("/submissions", json=build_edit(write, values))
-    await asyncio.gather(*erasures)
+    response = await post_edit_during_erasure(monkeypatch, tenant, build_edit(write, values))
 
     assert response.status_code == 200
     expected = {"store": "Mill Lane", "guests": [{"rowId": "own", "values": {}}]}

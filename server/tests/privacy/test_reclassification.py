@@ -5,7 +5,7 @@ from datetime import timedelta
 import pytest
 import time_machine
 
-from tests.builders import build_field, build_write, create_submission
+from tests.builders import build_edit, build_field, build_write, create_submission
 from tests.media_uploads import build_jpeg, upload_media
 from tests.reports.builders import request_report
 from waypost.core.clock import get_now
@@ -59,6 +59,10 @@ async def get_submission(client, write):
     return (await client.get(f"/submissions/{write['id']}")).json()
 
 
+async def get_portrait(client, write):
+    return await client.get(f"/media/{write['values']['portrait'][0]['mediaId']}/content")
+
+
 async def test_earlier_answers_and_their_formulas_are_withheld_at_once(
     tenant, template, write, analyst
 ):
@@ -79,12 +83,26 @@ async def test_earlier_answer_leaves_the_search(write, analyst, publish_marks):
     assert (await analyst.get("/search", params={"q": "okafor"})).json()["items"] == []
 
 
-async def test_earlier_photo_is_withheld(write, analyst, publish_marks):
+async def test_earlier_photo_is_withheld_at_once(tenant, template, write, analyst):
+    await tenant.field_user.post("/submissions", json=build_edit(write, {}))
+
+    await tenant.publish_next_version(template, fields=build_fields(is_personal=True))
+
+    assert (await get_portrait(analyst, write)).status_code == 404
+
+
+async def test_earlier_photo_stays_withheld_after_reclassification(write, analyst, publish_marks):
     await publish_marks()
 
-    response = await analyst.get(f"/media/{write['values']['portrait'][0]['mediaId']}/content")
+    assert (await get_portrait(analyst, write)).status_code == 404
 
-    assert response.status_code == 404
+
+async def test_photo_stays_readable_when_another_field_is_marked(tenant, template, write, analyst):
+    fields = [build_field("contact", "text", isPersonal=True)]
+
+    await tenant.publish_next_version(template, fields=fields)
+
+    assert (await get_portrait(analyst, write)).status_code == 200
 
 
 async def test_report_that_shows_earlier_answers_without_the_right_is_removed(
@@ -105,6 +123,14 @@ async def test_erasure_finds_an_earlier_answer(tenant, write, publish_marks):
     await tenant.admin.post("/privacy/erasures", json={"contact": "sam@example.com"})
 
     assert (await get_submission(tenant.admin, write))["values"] == {}
+
+
+async def test_erasure_before_reclassification_also_clears_the_title(tenant, template, write):
+    await tenant.publish_next_version(template, fields=build_fields(is_personal=True))
+
+    await tenant.admin.post("/privacy/erasures", json={"contact": "sam@example.com"})
+
+    assert (await get_submission(tenant.admin, write))["title"] == "Store visit"
 
 
 async def test_retention_erases_an_earlier_answer(tenant, resources, write, publish_marks):
@@ -132,3 +158,30 @@ async def test_removing_the_mark_restores_the_earlier_submission(write, analyst,
     await publish_marks(is_personal=False)
 
     assert await get_submission(analyst, write) == expected_submission
+
+
+async def test_retention_keeps_a_submission_editable_right_after_the_mark_is_removed(
+    tenant, resources, template, write, publish_marks
+):
+    await publish_marks()
+    await tenant.publish_next_version(template, fields=build_fields(is_personal=False))
+
+    with time_machine.travel(get_now() + timedelta(days=31)):
+        await erase_expired_personal_values(resources)
+
+    response = await tenant.field_user.post("/submissions", json=build_edit(write, {}))
+    assert response.status_code == 200
+
+
+async def test_removing_a_mark_that_every_version_had_keeps_the_reports(tenant, resources, analyst):
+    template = await tenant.publish_template(build_fields(is_personal=True))
+    await create_submission(tenant.field_user, template, {"contact": "Sam Okafor"})
+    report = await request_report(analyst, template)
+    while await run_next_report(resources):
+        pass
+
+    await tenant.publish_next_version(template, fields=build_fields(is_personal=False))
+    with time_machine.travel(get_now() + RECLASSIFICATION_DELAY):
+        await reclassify_due_templates(resources)
+
+    assert (await analyst.get(f"/reports/{report['id']}")).json()["status"] == "ready"

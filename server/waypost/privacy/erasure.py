@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import any_, bindparam, func, select
+from sqlalchemy import any_, bindparam, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm.attributes import flag_modified
 
@@ -20,17 +20,25 @@ from waypost.privacy.personal_answers import (
     list_personal_answers,
     load_revisions,
     load_version,
+    update_derived_columns,
 )
 from waypost.reports.removal import remove_reports_with_submissions
 from waypost.submissions.changes import record_changes
 from waypost.submissions.models import Submission, SubmissionRevision
 
-SELECT_MEDIA_IDS = select(func.unnest(Submission.media_ids)).where(
-    Submission.id == any_(bindparam("ids"))
-)
-LOCK_MEDIA = (
-    select(Media.id).where(Media.id.in_(SELECT_MEDIA_IDS)).order_by(Media.id).with_for_update()
-)
+# Covers every revision, because an edit can restore the media of an earlier one.
+LOCK_MEDIA = text("""
+    SELECT id FROM media
+    WHERE id = ANY(ARRAY(
+        SELECT CAST(item ->> 'mediaId' AS uuid)
+        FROM submission_revisions, jsonb_path_query(
+            answers, 'strict $.** ? (@.type() == "array")[*] ? (exists(@.mediaId))'
+        ) AS item
+        WHERE submission_id = ANY(:ids)
+    ))
+    ORDER BY id
+    FOR UPDATE
+""")
 LOCK_SUBMISSIONS = (
     select(Submission)
     .where(Submission.id == any_(bindparam("ids")))
@@ -50,7 +58,8 @@ async def erase_submission(
     session: AsyncSession, submission: Submission, row_ids: RowIds
 ) -> set[UUID]:
     """Return the ids of the media that the erased answers held."""
-    layout = (await load_version(session, submission)).layout
+    version = await load_version(session, submission)
+    layout = version.layout
     copies: list[Submission | SubmissionRevision] = [
         submission,
         *await load_revisions(session, submission.id),
@@ -64,6 +73,8 @@ async def erase_submission(
             del answer.container[answer.field.id]
         flag_modified(copy, "answers")
 
+    # Until the reclassification, derived columns can contain a newly personal answer.
+    update_derived_columns(submission, version)
     submission.media_ids = [
         media_id for media_id in submission.media_ids if media_id not in media_ids
     ]

@@ -6,6 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypost.forms.layout import Answer, FormLayout, Values
 from waypost.submissions.models import Submission, SubmissionRevision
+from waypost.submissions.validation import derive_columns
 from waypost.templates.version_cache import ParsedVersion, load_versions
 
 # The row ids that concern one person, where a row id of None is the top level of the submission.
@@ -19,6 +20,12 @@ def list_personal_answers(layout: FormLayout, values: Values, row_ids: RowIds) -
         for answer in layout.iterate_answers(values)
         if answer.field.is_personal and (row_ids is None or answer.row_id in row_ids)
     ]
+
+
+def update_derived_columns(submission: Submission, version: ParsedVersion) -> None:
+    answers = list(version.layout.iterate_answers(submission.answers))
+    for column_name, value in derive_columns(answers, version).items():
+        setattr(submission, column_name, value)
 
 
 async def load_version(session: AsyncSession, submission: Submission) -> ParsedVersion:

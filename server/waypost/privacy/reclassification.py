@@ -12,10 +12,10 @@ from waypost.core.resources import Resources
 from waypost.forms.media_items import list_media_ids
 from waypost.media.models import Media
 from waypost.privacy.erasure import lock_submissions
+from waypost.privacy.personal_answers import update_derived_columns
 from waypost.reports.removal import remove_unrestricted_reports
 from waypost.submissions.changes import record_changes
 from waypost.submissions.models import Submission, SubmissionRevision
-from waypost.submissions.validation import derive_columns
 from waypost.templates.models import Template
 from waypost.templates.version_cache import load_versions
 
@@ -35,10 +35,7 @@ async def reclassify_submissions(session: AsyncSession, submission_ids: list[UUI
     versions = await load_versions(session, keys=keys.values())
 
     for submission in submissions.values():
-        version = versions[keys[submission.id]]
-        answers = list(version.layout.iterate_answers(submission.answers))
-        for column_name, value in derive_columns(answers, version).items():
-            setattr(submission, column_name, value)
+        update_derived_columns(submission, versions[keys[submission.id]])
 
     revisions = await session.scalars(
         select(SubmissionRevision).where(SubmissionRevision.submission_id.in_(submission_ids))

@@ -24,7 +24,10 @@ async def erase_expired_batch(
         await acquire_lock(session, f"retention/{template_id}")
         submission_ids = await session.scalars(
             select(Submission.id)
+            .join(Template, Template.id == Submission.template_id)
             .where(
+                # Until the reclassification, has_personal_values can reflect a removed mark.
+                Template.reclassification_due_at.is_(None),
                 Submission.template_id == template_id,
                 Submission.has_personal_values,
                 Submission.created_at < get_now() - timedelta(days=retention_days),

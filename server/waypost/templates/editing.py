@@ -12,10 +12,9 @@ from waypost.core.clock import get_now
 from waypost.core.errors import ApiError, NotFoundError
 from waypost.forms.definition import find_compatibility_errors, find_definition_errors
 from waypost.forms.fields.registry import FIELD_LIST, FieldDef
-from waypost.forms.layout import FormLayout
 from waypost.templates.models import Template, TemplateStatus, TemplateVersion
 from waypost.templates.schemas import TemplateCreate, TemplateUpdate
-from waypost.templates.version_cache import load_versions
+from waypost.templates.version_cache import ParsedVersion, load_versions
 from waypost.users.service import list_groups
 
 # Writes that were validated before the publication have committed by then.
@@ -76,28 +75,32 @@ async def update_template(
     )
 
 
-async def load_published_layouts(session: AsyncSession, *, template: Template) -> list[FormLayout]:
+async def load_published_versions(
+    session: AsyncSession, *, template: Template
+) -> list[ParsedVersion]:
     """Oldest first."""
     keys = [(template.id, version) for version in range(1, template.version + 1)]
     versions = await load_versions(session, keys=keys)
-    return [versions[key].layout for key in keys]
+    return [versions[key] for key in keys]
 
 
 def find_publishing_errors(
-    fields: Sequence[FieldDef], published_layouts: Sequence[FormLayout]
+    fields: Sequence[FieldDef], published_versions: Sequence[ParsedVersion]
 ) -> dict[str, str]:
     """Every version counts, because a field that the latest one lacks still has answers."""
     errors: dict[str, str] = {}
-    for layout in published_layouts:
-        errors |= find_compatibility_errors(fields, layout.fields)
+    for version in published_versions:
+        errors |= find_compatibility_errors(fields, version.layout.fields)
     return errors | find_definition_errors(fields)
 
 
-def has_changed_personal_mark(
-    fields: Sequence[FieldDef], published_layouts: Sequence[FormLayout]
-) -> bool:
-    marks = {field.id: field.is_personal for layout in published_layouts for field in layout.fields}
-    return any(field.id in marks and field.is_personal != marks[field.id] for field in fields)
+def changes_personal_mark(field: FieldDef, version: ParsedVersion) -> bool:
+    """Whether publishing `field` changes which answers of the earlier `version` are personal."""
+    if not field.is_personal:
+        return field.id in version.later_marked_field_ids
+
+    published_field = version.layout.fields_by_id.get(field.id)
+    return published_field is not None and not published_field.is_personal
 
 
 async def publish_template(session: AsyncSession, *, template: Template) -> None:
@@ -105,11 +108,11 @@ async def publish_template(session: AsyncSession, *, template: Template) -> None
     fields = FIELD_LIST.validate_python(template.fields)
     if not fields:
         raise ApiError(422, "template_empty", f"template_id={template.id} has no fields")
-    published_layouts = await load_published_layouts(session, template=template)
-    if errors := find_publishing_errors(fields, published_layouts):
+    versions = await load_published_versions(session, template=template)
+    if errors := find_publishing_errors(fields, versions):
         raise ApiError(422, "template_invalid", f"{len(errors)} field(s) have errors", errors)
 
-    if has_changed_personal_mark(fields, published_layouts):
+    if any(changes_personal_mark(field, version) for field in fields for version in versions):
         template.reclassification_due_at = get_now() + RECLASSIFICATION_DELAY
     if template.has_unpublished_changes:
         template.version += 1
