@@ -4,6 +4,7 @@ import Svg, { G, Rect } from 'react-native-svg';
 import DrawingCanvas from '../../components/media/drawing/DrawingCanvas';
 import StrokePaths from '../../components/media/drawing/StrokePaths';
 import { getStrokeBounds } from '../../components/media/drawing/strokes';
+import useLayoutSize from '../../components/media/useLayoutSize';
 import Text from '../../components/Text';
 import { makeStyles } from '../../theme';
 import { SIGNATURE_COLORS } from '../../theme/drawingColors';
@@ -11,6 +12,7 @@ import { SIGNATURE_COLORS } from '../../theme/drawingColors';
 const BRUSH = { tool: 'pen', color: SIGNATURE_COLORS.ink, width: 3 };
 const EXPORT_SIZE = { width: 250, height: 100 };
 const EXPORT_MARGIN = 10;
+const GUIDE_HEIGHT_RATIO = 0.64;
 
 /** Centres `strokes` in the exported picture, and shrinks them to fit. */
 const buildFitTransform = strokes => {
@@ -30,9 +32,13 @@ const SignatureCanvas = ({ drawing, exportRef }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const { strokes, isEmpty } = drawing;
+  const [emptySize, storeEmptySize] = useLayoutSize();
+
+  // Strokes stay where they are when the canvas is resized, so the guide must too.
+  const handleLayout = event => isEmpty && storeEmptySize(event);
 
   return (
-    <View style={styles.frame}>
+    <View onLayout={handleLayout} style={styles.frame}>
       <View
         ref={exportRef}
         aria-hidden
@@ -49,11 +55,18 @@ const SignatureCanvas = ({ drawing, exportRef }) => {
         </Svg>
       </View>
       <View style={[StyleSheet.absoluteFill, styles.paper]}>
-        <View style={styles.guide}>
-          <Text variant="caption" align="center" style={styles.guideText}>
-            {t('capture.signature.guide')}
-          </Text>
-        </View>
+        {emptySize && (
+          <View
+            style={[
+              styles.guide,
+              { top: emptySize.height * GUIDE_HEIGHT_RATIO },
+            ]}
+          >
+            <Text variant="caption" align="center" style={styles.guideText}>
+              {t('capture.signature.guide')}
+            </Text>
+          </View>
+        )}
       </View>
       <DrawingCanvas
         label={t('capture.signature.area')}
@@ -76,7 +89,6 @@ const useStyles = makeStyles(({ colors, radii, spacing }) => ({
   paper: { backgroundColor: SIGNATURE_COLORS.paper },
   guide: {
     position: 'absolute',
-    top: '64%',
     start: spacing.xl,
     end: spacing.xl,
     paddingTop: spacing.sm,

@@ -88,7 +88,7 @@ const useStyles = makeStyles(({ colors, radii, spacing }) => ({
   label: {
     position: 'absolute',
     start: '50%',
-    end: 0,
+    end: spacing.sm,
     marginStart: TARGET_DIAMETER / 2 + spacing.sm,
   },
 }));
