@@ -40,12 +40,11 @@ const DragPreview = ({ block, days, drag }) => {
       }
     },
   );
+  // Not animated, because the block would trail its label while the timeline scrolls.
   const rowStyle = useAnimatedStyle(() => {
     const { minuteOffset } = getSnappedOffset(drag, dragLimits);
     return {
-      transform: [
-        { translateY: withTiming(minuteOffset * MINUTE_HEIGHT, SNAP_TIMING) },
-      ],
+      transform: [{ translateY: minuteOffset * MINUTE_HEIGHT }],
     };
   });
   const blockStyle = useAnimatedStyle(() => {

@@ -1,3 +1,4 @@
+import moment from 'moment';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
@@ -23,7 +24,7 @@ const DEFAULT_FIRST_MINUTE = 8 * 60;
 const VISIBLE_PAST_MINUTES = 120;
 const SCROLL_MARGIN = 24;
 
-/** The first block, or for a day in progress the last two hours. */
+/** The first block, or for a day in progress the last two whole hours. */
 const getInitialTop = (blocks, days, now) => {
   if (blocks.length === 0) {
     return getMinuteTop(DEFAULT_FIRST_MINUTE);
@@ -39,7 +40,9 @@ const getInitialTop = (blocks, days, now) => {
   const tops = startingBlocks.map(block => block.frame.top);
   const isToday = days.length === 1 && days[0] === getDay(now);
   const recentTop = isToday
-    ? getMinuteTop(getMinuteOfDay(now) - VISIBLE_PAST_MINUTES)
+    ? getMinuteTop(
+        getMinuteOfDay(moment(now).startOf('hour')) - VISIBLE_PAST_MINUTES,
+      )
     : 0;
   return Math.max(Math.min(...tops), Math.min(recentTop, Math.max(...tops)));
 };

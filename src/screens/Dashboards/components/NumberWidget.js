@@ -8,6 +8,7 @@ import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
 import { isTargetMet } from '../../../domain/widgets';
 import { formatFigure } from '../../../i18n/chartFormat';
+import { preventLineBreaks } from '../../../i18n/format';
 import { makeStyles } from '../../../theme';
 import { formatTarget } from '../widgetDisplay';
 
@@ -85,7 +86,9 @@ const NumberWidget = ({ widget, values, onOpenActions, style }) => {
           {widget.period
             ? t('dashboards.titleWithPeriod', {
                 title: widget.title,
-                period: t(`dashboards.periods.${widget.period}`),
+                period: preventLineBreaks(
+                  t(`dashboards.periods.${widget.period}`),
+                ),
               })
             : widget.title}
         </Text>
