@@ -19,7 +19,7 @@ test('acceptance 7: a PDF for the current month lists the five submissions', asy
   await reports.getButton('Create report').click();
   await expect(reports.getText(/^(Waiting|Creating)$/)).toBeVisible();
   await reports.waitUntilReady();
-  const file = await reports.shareFile('Open or share Store visit');
+  const file = await reports.shareFile('Share Store visit');
 
   // Each submission has a bookmark, whose title is not compressed.
   expect(file.content.match(/(?<=\/Title \(\d\. )\w+/g)).toEqual(STORES);
@@ -42,7 +42,7 @@ test('opens a report from its notification', async ({ phone, tenant }) => {
 
   await reports.getButton('Notifications, 1 unread').click();
   await reports.getRow('report is ready').first().click();
-  const file = await reports.shareFile('Open or share');
+  const file = await reports.shareFile('Open');
 
   expect(file.name).toBe('Store visit 2025-03-01 to 2025-03-31.xlsx');
 });

@@ -1,14 +1,11 @@
-const downloadUri = (uri, fileName) =>
+const downloadFile = async ({ uri, fileName }) => {
+  // The PDF stand-in returns HTML when it cannot print.
+  const { type } = await (await fetch(uri)).blob();
   Object.assign(document.createElement('a'), {
     href: uri,
-    download: fileName,
+    download: type === 'text/html' ? `${fileName}.html` : fileName,
   }).click();
-
-/** Sharing is a browser download. */
-export default {
-  shareFile: async ({ uri, fileName }) => {
-    // The PDF stand-in returns HTML when it cannot print.
-    const { type } = await (await fetch(uri)).blob();
-    downloadUri(uri, type === 'text/html' ? `${fileName}.html` : fileName);
-  },
 };
+
+/** Opening and sharing are both a browser download. */
+export default { openFile: downloadFile, shareFile: downloadFile };

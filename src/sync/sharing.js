@@ -3,15 +3,22 @@ import { getDownloadDirectory } from '../domain/filePaths';
 import { downloadToPath } from './downloads';
 import { createUserThunk } from './userScope';
 
-/** Downloads the API's file at `url` into the share sheet. It may hold personal values, so it is not cached. */
-export const shareServerFile = createUserThunk(
-  async (scope, { url, fileName, contentType }) => {
-    const path = `${getDownloadDirectory(scope.userId)}/${generateUuid()}`;
-    const uri = await downloadToPath(scope, { url, path });
-    try {
-      await scope.device.sharing.shareFile({ uri, fileName, contentType });
-    } finally {
-      await scope.storage.files.removePath(path);
-    }
-  },
+/** The API's file at `url` may hold personal values, so it is removed after `handleFile`. */
+const downloadTemporarily = async (scope, { url, ...file }, handleFile) => {
+  const path = `${getDownloadDirectory(scope.userId)}/${generateUuid()}`;
+  const uri = await downloadToPath(scope, { url, path });
+  try {
+    await handleFile({ uri, ...file });
+  } finally {
+    await scope.storage.files.removePath(path);
+  }
+};
+
+/** `file` is `{ url, fileName, contentType }`. */
+export const shareServerFile = createUserThunk((scope, file) =>
+  downloadTemporarily(scope, file, scope.device.sharing.shareFile),
+);
+
+export const openServerFile = createUserThunk((scope, file) =>
+  downloadTemporarily(scope, file, scope.device.sharing.openFile),
 );

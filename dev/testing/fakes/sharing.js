@@ -1,3 +1,4 @@
 export const createFakeSharing = () => ({
+  openFile: jest.fn(async () => {}),
   shareFile: jest.fn(async () => {}),
 });

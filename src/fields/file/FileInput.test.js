@@ -4,13 +4,13 @@ import { pressElement } from '../../../dev/testing/renderApp';
 
 const FIELDS = [buildField('papers', 'file')];
 
-test('opens an attached file in the share sheet under its own name', async () => {
+test('opens an attached file under its own name', async () => {
   const phone = await openForm(FIELDS);
   await pressElement('Attach a file');
 
   await pressElement('Open Delivery note.pdf');
 
-  expect(phone.device.sharing.shareFile).toHaveBeenCalledWith({
+  expect(phone.device.sharing.openFile).toHaveBeenCalledWith({
     uri: expect.stringMatching(/^file:.*\.pdf$/),
     fileName: 'Delivery note.pdf',
     contentType: 'application/pdf',

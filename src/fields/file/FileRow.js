@@ -25,7 +25,7 @@ const getFileIcon = ({ contentType }) =>
 export const getFileName = item =>
   item.fileName ?? i18next.t('media.kinds.file');
 
-/** An attached file. A tap hands it to the share sheet, which lists the apps that open it. */
+/** An attached file. A tap opens it. */
 const FileRow = ({ item, onRemove }) => {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -38,7 +38,7 @@ const FileRow = ({ item, onRemove }) => {
     const uri = await dispatch(
       loadMediaUri({ item, kind: 'file', variant: 'content' }),
     );
-    await sharing.shareFile({ uri, fileName, contentType: item.contentType });
+    await sharing.openFile({ uri, fileName, contentType: item.contentType });
   });
 
   return (

@@ -109,7 +109,7 @@ test('retries a failed report', async () => {
 test('shares a report under the name of its template and dates', async () => {
   const phone = await renderReports([buildReadyReport()]);
 
-  await pressElement('Open or share Store visit');
+  await pressElement('Share Store visit');
 
   expect(phone.device.sharing.shareFile.mock.calls).toMatchObject([
     [
@@ -121,11 +121,20 @@ test('shares a report under the name of its template and dates', async () => {
   ]);
 });
 
+test('opens a report in the viewer', async () => {
+  const phone = await renderReports([buildReadyReport()]);
+
+  await pressElement(/Ready/);
+  await pressElement('Open');
+
+  expect(phone.device.sharing.openFile).toHaveBeenCalledTimes(1);
+});
+
 test('explains a report whose content the user may no longer read', async () => {
   await renderReports([buildReadyReport({ fileUrl: null })]);
 
   await pressElement(/No access/);
 
   expect(screen.getByText(/you can no longer see/)).toBeOnTheScreen();
-  expect(screen.queryByLabelText(/Open or share/)).toBeNull();
+  expect(screen.queryByLabelText(/Share/)).toBeNull();
 });

@@ -9,7 +9,7 @@ import Text from '../../../components/Text';
 import { isReportUnfinished } from '../../../domain/reports';
 import { formatDayRange } from '../../../i18n/formatDays';
 import { makeStyles, useTheme } from '../../../theme';
-import useReportSharing from '../hooks/useReportSharing';
+import useReportFile from '../hooks/useReportFile';
 import {
   FORMAT_ICONS,
   formatReportContent,
@@ -19,7 +19,7 @@ import ReportStateTag from './ReportStateTag';
 
 const ShareButton = ({ report }) => {
   const { t } = useTranslation();
-  const [shareReport, isSharing] = useReportSharing(report);
+  const { shareReport, isSharing } = useReportFile(report);
 
   return (
     <IconButton

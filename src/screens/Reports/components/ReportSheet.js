@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../../components/Button';
+import { Column, Row } from '../../../components/Layout';
 import Notice from '../../../components/Notice';
 import Sheet from '../../../components/sheets/Sheet';
 import {
@@ -11,7 +12,7 @@ import {
 import useAsyncAction from '../../../hooks/useAsyncAction';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import { useRetryReportMutation } from '../../../store/endpoints/reports';
-import useReportSharing from '../hooks/useReportSharing';
+import useReportFile from '../hooks/useReportFile';
 import ReportFacts from './ReportFacts';
 
 const StateNotice = ({ report }) => {
@@ -47,29 +48,45 @@ const ReportSheet = ({ sheet, report, onDelete }) => {
   const { t } = useTranslation();
   const [retryReport] = useRetryReportMutation();
   // A toast would appear behind the sheet.
-  const [shareErrorCode, setShareErrorCode] = useState(null);
-  const [shareReport, isSharing] = useReportSharing(report, {
-    onError: error => setShareErrorCode(error.code ?? 'unknown'),
-  });
+  const [fileErrorCode, setFileErrorCode] = useState(null);
+  const { openReport, isOpening, shareReport, isSharing } = useReportFile(
+    report,
+    {
+      onError: error => setFileErrorCode(error.code ?? 'unknown'),
+    },
+  );
   const [closeAndRun] = useAsyncAction(async action => {
     await sheet.close();
     await action();
   });
 
-  const handleShare = () => {
-    setShareErrorCode(null);
-    shareReport();
+  const runFileAction = action => {
+    setFileErrorCode(null);
+    action();
   };
 
   const footer = (
     <>
       {report.fileUrl && (
-        <Button
-          icon="export-variant"
-          label={t('reports.files.share')}
-          isBusy={isSharing}
-          onPress={handleShare}
-        />
+        <Row gap="sm">
+          <Column fill>
+            <Button
+              variant="outline"
+              icon="export-variant"
+              label={t('reports.files.share')}
+              isBusy={isSharing}
+              onPress={() => runFileAction(shareReport)}
+            />
+          </Column>
+          <Column fill>
+            <Button
+              icon="open-in-new"
+              label={t('reports.files.open')}
+              isBusy={isOpening}
+              onPress={() => runFileAction(openReport)}
+            />
+          </Column>
+        </Row>
       )}
       {report.status === 'failed' && !isSizeRefusal(report.errorCode) && (
         <Button
@@ -92,8 +109,8 @@ const ReportSheet = ({ sheet, report, onDelete }) => {
 
   return (
     <Sheet sheet={sheet} title={report.templateName} footer={footer}>
-      {shareErrorCode && (
-        <Notice tone="error" message={getErrorMessage(shareErrorCode)} />
+      {fileErrorCode && (
+        <Notice tone="error" message={getErrorMessage(fileErrorCode)} />
       )}
       <StateNotice report={report} />
       <ReportFacts report={report} />
