@@ -173,6 +173,21 @@ async def test_groups_by_option_in_form_order(
     assert list_points(values) == expected_points
 
 
+async def test_bar_chart_of_averages_keeps_the_lowest_categories(tenant):
+    options = [{"id": f"shelf{cost}", "label": str(cost)} for cost in range(1, 10)]
+    fields = [build_field("shelf", "singleChoice", options=options), build_field("cost", "number")]
+    template = await tenant.publish_template(fields)
+    for cost in range(1, 10):
+        await create_submission(
+            tenant.field_user, template, {"shelf": f"shelf{cost}", "cost": cost}
+        )
+    grouping = {"chart": "bar", "groupBy": "option", "groupFieldId": "shelf"}
+
+    values = await calculate_widget(tenant, template, metric="avg", fieldId="cost", **grouping)
+
+    assert list_points(values)[3:] == [("6", 6), ("$other", 4.5), ("3", 3), ("2", 2), ("1", 1)]
+
+
 async def test_other_averages_answers_rather_than_averages(tenant, template, submit_values):
     costs = [("a", 90), ("b", 80), ("c", 70), ("d", 60), ("e", 50), ("f", 1), ("f", 1), ("g", 10)]
     await submit_values(*({"aisle": aisle, "cost": cost} for aisle, cost in costs))

@@ -109,8 +109,12 @@ def arrange_categories(categories: list[Category], definition: WidgetDefinition)
     if len(ranked) <= max_count:
         return ranked
 
-    remainder = sum((category.subtotal for category in ranked[max_count - 1 :]), Subtotal())
-    return [*ranked[: max_count - 1], Category("other", "$other", None, remainder)]
+    # The lowest averages matter as much as the highest, so a chart of averages folds the middle.
+    lowest_count = (max_count - 1) // 2 if definition.metric == "avg" and not is_pie else 0
+    start_index, end_index = max_count - 1 - lowest_count, len(ranked) - lowest_count
+    remainder = sum((category.subtotal for category in ranked[start_index:end_index]), Subtotal())
+    other = Category("other", "$other", None, remainder)
+    return [*ranked[:start_index], other, *ranked[end_index:]]
 
 
 def build_points(categories: list[Category], definition: WidgetDefinition) -> list[ChartPoint]:
