@@ -34,9 +34,11 @@ from waypost.submissions.visibility import submissions
 
 # The planner has no statistics for the group keys and expects one group per row. It would sort
 # whole submissions on one core, which takes three times as long as a parallel hash aggregate.
+# cpu_tuple_cost reflects the cost of reading a row's JSON, so that large ranges run in parallel.
 TUNE_PLANNER = text("""
     SELECT set_config('enable_sort', 'off', true),
            set_config('enable_memoize', 'off', true),
+           set_config('cpu_tuple_cost', '0.1', true),
            set_config('parallel_tuple_cost', '0', true),
            set_config('max_parallel_workers_per_gather', '3', true),
            set_config('jit', 'off', true),
