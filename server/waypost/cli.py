@@ -14,7 +14,6 @@ import uvicorn
 from pydantic import ValidationError
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from waypost import worker
 from waypost.app import create_api, create_app
 from waypost.core.database import create_engine
 from waypost.core.errors import ApiError
@@ -83,6 +82,9 @@ def run_server(port: int = 8000, host: str = "127.0.0.1") -> None:
 @report_input_errors()
 def run_worker() -> None:
     """Run the background jobs."""
+    # Imported here, so that an API process does not load the report renderers.
+    from waypost import worker
+
     settings = Settings()
     configure_logging()
     resources = Resources(settings, SmtpMailer(settings), create_file_store(settings))

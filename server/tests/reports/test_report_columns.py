@@ -72,6 +72,26 @@ async def test_csv_keeps_text_as_text(tenant, text, expected_cell):
     assert row["'=Note"] == expected_cell
 
 
+@pytest.mark.parametrize(
+    ("field_type", "value", "expected_cell"),
+    [
+        ("number", 0, "0"),
+        ("number", None, ""),
+        ("decimal", -1234.5, "-1234.5"),
+        ("date", "2027-03-01", "2027-03-01"),
+        ("time", "06:00", "06:00"),
+        ("dateTime", "2027-03-01T06:00:30.5+13:00", "2027-03-01T06:00:30+13:00"),
+    ],
+)
+async def test_csv_formats_numbers_and_dates(tenant, field_type, value, expected_cell):
+    template = await tenant.publish_template([build_field("answer", field_type)])
+    await create_submission(tenant.field_user, template, {"answer": value})
+
+    [row] = await export_csv(tenant.manager, template)
+
+    assert row["Answer"] == expected_cell
+
+
 async def test_csv_streams_every_batch_in_order(tenant, template, monkeypatch):
     monkeypatch.setattr(source, "SELECT_BATCH", source.SELECT_BATCH.limit(2))
     for share in range(-2, 3):

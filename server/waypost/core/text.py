@@ -6,4 +6,6 @@ UNSTORABLE_CHARACTERS = re.compile("[\x00-\x08\x0b\x0c\x0e-\x1f\ud800-\udfff\uff
 
 def sanitize_text(text: str) -> str:
     """Remove unstorable characters and surrounding whitespace."""
+    if text.isprintable():
+        return text.strip()
     return UNSTORABLE_CHARACTERS.sub("", text).strip()

@@ -7,7 +7,7 @@ from typing import NamedTuple
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from pydantic_core import from_json
+import orjson
 from sqlalchemy import ColumnElement, Text, cast, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker
 
@@ -34,7 +34,7 @@ SELECT_BATCH = (
         submissions.c.score,
         submissions.c.created_at,
         submissions.c.updated_at,
-        # pydantic_core parses JSON faster than the driver's json module.
+        # orjson parses JSON faster than the driver's json module.
         cast(submissions.c.answers, Text),
     )
     .join(users, users.c.id == submissions.c.author_id)
@@ -108,8 +108,7 @@ async def iterate_batches(
         batch = []
         for *attributes, created_at, updated_at, answers in rows:
             timestamps = [created_at.astimezone(time_zone), updated_at.astimezone(time_zone)]
-            values = from_json(answers, cache_strings="keys")
-            submission = ReportSubmission._make([*attributes, *timestamps, values])
+            submission = ReportSubmission._make([*attributes, *timestamps, orjson.loads(answers)])
             withhold_personal_values(
                 submission.values,
                 principal=principal,

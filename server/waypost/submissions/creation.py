@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from functools import cache
 from uuid import UUID
 
-from pydantic_core import to_json
+import orjson
 from sqlalchemy import text
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -54,7 +54,8 @@ async def insert_new_submissions(
 
     rows = list(rows_by_id.values())
     statement = build_insert_statement(tuple(rows[0]))
-    result = await statement.fetch_rows(session, rows=to_json(rows).decode())
+    # orjson passes asyncpg's UUID subclass to `default`.
+    result = await statement.fetch_rows(session, rows=orjson.dumps(rows, default=str).decode())
     return {(row.submission_id, row.id) for row in result}
 
 

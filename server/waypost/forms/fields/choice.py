@@ -67,7 +67,7 @@ class MultiChoiceField(ChoiceField):
         return [option.id for option in self.options if option.id in selected_ids]
 
     def format_value(self, value: Any) -> str:
-        return ", ".join(self.options_by_id[option_id].label for option_id in value)
+        return ", ".join([self.options_by_id[option_id].label for option_id in value])
 
 
 class YesNoField(BaseField):

@@ -22,6 +22,8 @@ class CellConverter(NamedTuple):
 
 MAIN_PART = ""
 UNIT_PART = "unit"
+# Joins a column's texts, to escape them in one pass. PostgreSQL cannot store it in a text.
+TEXT_SEPARATOR = "\x00"
 
 CONVERTERS_BY_FIELD_TYPE = {
     "date": {MAIN_PART: CellConverter("date", date.fromisoformat)},

@@ -20,28 +20,29 @@ from waypost.reports.tables.columns import (
     Column,
 )
 
+ATTRIBUTE_GETTERS: dict[str, Callable[[ReportSubmission], Any]] = {
+    CREATED_AT.key: attrgetter("created_at"),
+    AUTHOR.key: attrgetter("author_name"),
+    TITLE.key: attrgetter("title"),
+    SCORE.key: attrgetter("score"),
+    UPDATED_AT.key: attrgetter("updated_at"),
+    VERSION.key: attrgetter("template_version"),
+    SUBMISSION_ID.key: lambda submission: str(submission.id),
+}
+
 
 class CellReader(NamedTuple):
     key: str
     convert_value: Callable[[Any], Any] | None = None
 
-    def read_cells(self, rows: Sequence[Values]) -> list[Any]:
+    def read_cells(self, submissions: list[ReportSubmission], rows: list[Values]) -> Iterable[Any]:
+        """`submissions` has the submission of each of `rows`."""
         key, convert_value = self
+        if key in ATTRIBUTE_GETTERS:
+            return map(ATTRIBUTE_GETTERS[key], submissions)
         if convert_value is None:
             return [row.get(key) for row in rows]
         return [convert_value(row[key]) if key in row else None for row in rows]
-
-
-def get_attribute_values(submission: ReportSubmission) -> Values:
-    return {
-        CREATED_AT.key: submission.created_at,
-        AUTHOR.key: submission.author_name,
-        TITLE.key: submission.title,
-        SCORE.key: submission.score,
-        UPDATED_AT.key: submission.updated_at,
-        VERSION.key: submission.template_version,
-        SUBMISSION_ID.key: str(submission.id),
-    }
 
 
 def build_cell_reader(column: Column, version: FormLayout) -> CellReader:
@@ -66,22 +67,27 @@ class Table:
             for number, version in template.versions.items()
         }
 
-    def list_row_values(self, submission: ReportSubmission) -> list[Values]:
-        attributes = get_attribute_values(submission)
+    def split_into_rows(
+        self, submissions: list[ReportSubmission]
+    ) -> tuple[list[ReportSubmission], list[Values]]:
+        """Return each row's submission and each row's values."""
         if self.section_id is None:
-            return [submission.values | attributes]
-        return [
-            row["values"] | attributes | {ROW_NUMBER.key: number}
-            for number, row in enumerate(submission.values.get(self.section_id, []), start=1)
-        ]
+            return submissions, [submission.values for submission in submissions]
+
+        row_submissions, rows = [], []
+        for submission in submissions:
+            for number, row in enumerate(submission.values.get(self.section_id, []), start=1):
+                row_submissions.append(submission)
+                rows.append(row["values"] | {ROW_NUMBER.key: number})
+        return row_submissions, rows
 
     def read_cells(self, submissions: Iterable[ReportSubmission]) -> list[list[Any]]:
         """Return the cells of each column. An unanswered cell is None."""
         cell_columns: list[list[Any]] = [[] for _ in self.columns]
         for version, group in groupby(submissions, attrgetter("template_version")):
-            rows = [values for submission in group for values in self.list_row_values(submission)]
+            row_submissions, rows = self.split_into_rows(list(group))
             for cells, reader in zip(cell_columns, self.readers_by_version[version], strict=True):
-                cells.extend(reader.read_cells(rows))
+                cells.extend(reader.read_cells(row_submissions, rows))
         return cell_columns
 
 

@@ -8,7 +8,7 @@ from xml.sax.saxutils import escape
 
 from openpyxl.utils import get_column_letter
 
-from waypost.reports.tables.cells import CellType
+from waypost.reports.tables.cells import TEXT_SEPARATOR, CellType
 
 EPOCH_ORDINAL = date(1899, 12, 30).toordinal()
 # Excel has no dates before 1900, and it counts a 29 February 1900.
@@ -16,8 +16,6 @@ FIRST_VALID_ORDINAL = date(1900, 3, 1).toordinal()
 SECONDS_PER_DAY = 86_400
 # Excel decodes "_x0041_" as "A" unless its underscore is escaped.
 CHARACTER_ESCAPE_START = re.compile("_(?=x[0-9A-Fa-f]{4}_)")
-# PostgreSQL cannot store this character, so no text contains it.
-TEXT_SEPARATOR = "\x00"
 
 
 def get_day_number(value: date) -> float:
