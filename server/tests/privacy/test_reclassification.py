@@ -7,11 +7,10 @@ import time_machine
 
 from tests.builders import build_edit, build_field, build_write, create_submission
 from tests.media_uploads import build_jpeg, upload_media
-from tests.reports.builders import request_report
+from tests.reports.builders import clear_report_queue, generate_report
 from waypost.core.clock import get_now
 from waypost.privacy.reclassification import reclassify_due_templates
 from waypost.privacy.retention import erase_expired_personal_values
-from waypost.reports.queue import run_next_report
 from waypost.templates.editing import RECLASSIFICATION_DELAY
 
 
@@ -106,11 +105,10 @@ async def test_photo_stays_readable_when_another_field_is_marked(tenant, templat
 
 
 async def test_report_that_shows_earlier_answers_without_the_right_is_removed(
-    resources, template, write, analyst, publish_marks
+    tenant, resources, template, write, analyst, publish_marks
 ):
-    report = await request_report(analyst, template)
-    while await run_next_report(resources):
-        pass
+    await clear_report_queue(resources)
+    report = await generate_report(tenant, template, client=analyst)
 
     await publish_marks()
 
@@ -176,9 +174,8 @@ async def test_retention_keeps_a_submission_editable_right_after_the_mark_is_rem
 async def test_removing_a_mark_that_every_version_had_keeps_the_reports(tenant, resources, analyst):
     template = await tenant.publish_template(build_fields(is_personal=True))
     await create_submission(tenant.field_user, template, {"contact": "Sam Okafor"})
-    report = await request_report(analyst, template)
-    while await run_next_report(resources):
-        pass
+    await clear_report_queue(resources)
+    report = await generate_report(tenant, template, client=analyst)
 
     await tenant.publish_next_version(template, fields=build_fields(is_personal=False))
     with time_machine.travel(get_now() + RECLASSIFICATION_DELAY):

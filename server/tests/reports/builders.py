@@ -7,14 +7,23 @@ from uuid import uuid4
 import docx
 from openpyxl import load_workbook
 from pypdf import PdfReader
+from sqlalchemy import delete
 
 from tests.builders import build_field, create_submission
 from tests.media_uploads import upload_media
+from waypost.reports.models import ReportJob, ReportSchedule
 from waypost.reports.queue import run_next_report
 
 
 def build_options(**labels):
     return [{"id": option_id, "label": label} for option_id, label in labels.items()]
+
+
+async def clear_report_queue(resources):
+    """The queue spans organisations, so a test would otherwise run an earlier test's jobs."""
+    async with resources.session_factory.begin() as session:
+        await session.execute(delete(ReportJob))
+        await session.execute(delete(ReportSchedule))
 
 
 async def post_report(client, template, file_format="xlsx", **attributes):

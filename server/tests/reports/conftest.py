@@ -1,16 +1,12 @@
 import pytest
-from sqlalchemy import delete
 
 from tests.builders import build_field
-from waypost.reports.models import ReportJob, ReportSchedule
+from tests.reports.builders import clear_report_queue
 
 
 @pytest.fixture(autouse=True)
-async def clear_report_queue(resources):
-    """The queue spans organisations, so a test would otherwise run an earlier test's jobs."""
-    async with resources.session_factory.begin() as session:
-        await session.execute(delete(ReportJob))
-        await session.execute(delete(ReportSchedule))
+async def empty_report_queue(resources):
+    await clear_report_queue(resources)
 
 
 @pytest.fixture
