@@ -93,7 +93,8 @@ async def test_csv_formats_numbers_and_dates(tenant, field_type, value, expected
 
 
 async def test_csv_streams_every_batch_in_order(tenant, template, monkeypatch):
-    monkeypatch.setattr(source, "SELECT_BATCH", source.SELECT_BATCH.limit(2))
+    monkeypatch.setattr(source, "BATCH_SIZE", 1)
+    monkeypatch.setattr(source, "SELECT_ROWS", source.SELECT_ROWS.limit(2))
     for share in range(-2, 3):
         await create_submission(tenant.field_user, template, {"share": share})
 

@@ -121,7 +121,7 @@ async def test_writes_a_header_that_resembles_a_formula_as_text(tenant):
 async def test_continues_a_full_sheet_on_another(tenant, template, monkeypatch):
     # The patched limits do not reach a child process.
     monkeypatch.setattr(queue, "render_in_process", render_process.serve_request)
-    monkeypatch.setattr(source, "SELECT_BATCH", source.SELECT_BATCH.limit(1))
+    monkeypatch.setattr(source, "SELECT_ROWS", source.SELECT_ROWS.limit(1))
     monkeypatch.setattr(xlsx_writer, "MAX_SHEET_ROWS", 3)
     for share in range(3):
         await create_submission(tenant.field_user, template, {"share": share})

@@ -1,14 +1,16 @@
 """Reads the submissions of a report or export, as far as the principal may see them."""
 
-from collections.abc import AsyncIterator, Mapping
+import asyncio
+from collections.abc import AsyncIterator, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import datetime
-from typing import NamedTuple
+from operator import methodcaller
+from typing import Any, NamedTuple
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
 import orjson
-from sqlalchemy import ColumnElement, Text, cast, select, tuple_
+from sqlalchemy import ColumnElement, Row, Text, bindparam, cast, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker
 
 from waypost.core.errors import ApiError
@@ -20,11 +22,13 @@ from waypost.templates.version_cache import load_versions
 from waypost.users.models import User
 from waypost.users.rights import Principal
 
-BATCH_SIZE = 600
+FETCH_SIZE = 1200
+# The parsed answers of a batch fit in the CPU's cache.
+BATCH_SIZE = 150
 
 users = User.__table__
 
-SELECT_BATCH = (
+SELECT_ROWS = (
     select(
         submissions.c.id,
         submissions.c.template_version,
@@ -39,8 +43,14 @@ SELECT_BATCH = (
     )
     .join(users, users.c.id == submissions.c.author_id)
     .order_by(submissions.c.created_at, submissions.c.id)
-    .limit(BATCH_SIZE)
+    .limit(FETCH_SIZE)
 )
+IS_AFTER_CURSOR = tuple_(submissions.c.created_at, submissions.c.id) > tuple_(
+    bindparam("last_created_at", type_=submissions.c.created_at.type),
+    bindparam("last_id", type_=submissions.c.id.type),
+)
+# Without a BEGIN before it, a query is sent as soon as its task starts.
+AUTOCOMMIT = {"isolation_level": "AUTOCOMMIT"}
 
 
 class ReportSubmission(NamedTuple):
@@ -84,6 +94,30 @@ def build_report_conditions(
     return build_conditions(principal, filters.model_copy(update={"status": "synced"}))
 
 
+def build_submissions(
+    rows: Sequence[Sequence[Any]], principal: Principal, template: PublishedTemplate
+) -> list[ReportSubmission]:
+    *attributes, created_ats, updated_ats, answers = zip(*rows, strict=True)
+    convert_timestamp = methodcaller("astimezone", ZoneInfo(principal.time_zone))
+    converted_rows = zip(
+        *attributes,
+        map(convert_timestamp, created_ats),
+        map(convert_timestamp, updated_ats),
+        map(orjson.loads, answers),
+        strict=True,
+    )
+
+    batch = list(map(ReportSubmission._make, converted_rows))
+    for submission in batch:
+        withhold_personal_values(
+            submission.values,
+            principal=principal,
+            author_id=submission.author_id,
+            layout=template.versions[submission.template_version],
+        )
+    return batch
+
+
 async def iterate_batches(
     session_factory: async_sessionmaker[AsyncSession],
     *,
@@ -91,32 +125,28 @@ async def iterate_batches(
     filters: SubmissionFilters,
     template: PublishedTemplate,
 ) -> AsyncIterator[list[ReportSubmission]]:
-    """Oldest first. Each batch has its own transaction, so a slow reader holds no connection."""
-    time_zone = ZoneInfo(principal.time_zone)
-    first_statement = statement = SELECT_BATCH.where(
+    """Oldest first. Each query has its own session, so a slow reader holds no connection."""
+    first_statement = SELECT_ROWS.where(
         *build_report_conditions(principal, filters),
         # A version that is published during the export has no columns in it.
         submissions.c.template_version <= max(template.versions),
     )
+    next_statement = first_statement.where(IS_AFTER_CURSOR)
 
-    while True:
+    async def fetch_rows(cursor: dict[str, Any]) -> Sequence[Row[*tuple[Any, ...]]]:
         async with session_factory() as session:
-            rows = (await session.execute(statement)).all()
-        if not rows:
-            return
+            connection = await session.connection(execution_options=AUTOCOMMIT)
+            statement = next_statement if cursor else first_statement
+            return (await connection.execute(statement, cursor)).all()
 
-        batch = []
-        for *attributes, created_at, updated_at, answers in rows:
-            timestamps = [created_at.astimezone(time_zone), updated_at.astimezone(time_zone)]
-            submission = ReportSubmission._make([*attributes, *timestamps, orjson.loads(answers)])
-            withhold_personal_values(
-                submission.values,
-                principal=principal,
-                author_id=submission.author_id,
-                layout=template.versions[submission.template_version],
-            )
-            batch.append(submission)
-        yield batch
+    rows = await fetch_rows({})
+    while rows:
+        # PostgreSQL reads the next rows while these are processed.
+        cursor = {"last_created_at": rows[-1].created_at, "last_id": rows[-1].id}
+        next_rows = asyncio.create_task(fetch_rows(cursor))
 
-        sort_key = tuple_(submissions.c.created_at, submissions.c.id)
-        statement = first_statement.where(sort_key > (rows[-1].created_at, rows[-1].id))
+        for start in range(0, len(rows), BATCH_SIZE):
+            # Lets that query, and other requests, run between batches.
+            await asyncio.sleep(0)
+            yield build_submissions(rows[start : start + BATCH_SIZE], principal, template)
+        rows = await next_rows

@@ -21,7 +21,7 @@ def build_visibility_filter(principal: Principal) -> ColumnElement[bool]:
 
 
 def can_read_personal_values(principal: Principal, author_id: UUID) -> bool:
-    return author_id == principal.user_id or Right.VIEW_PERSONAL_DATA in principal.rights
+    return Right.VIEW_PERSONAL_DATA in principal.rights or author_id == principal.user_id
 
 
 def remove_personal_values(layout: FormLayout, values: Values) -> list[str]:

@@ -1,6 +1,5 @@
 """Streams a table as CSV. Text is always quoted, and numbers never are."""
 
-import asyncio
 import re
 from codecs import BOM_UTF8
 from collections.abc import AsyncIterator, Callable, Iterable, Sequence
@@ -63,9 +62,5 @@ async def stream_csv(
     # Excel reads a file without a byte order mark in the system's legacy encoding.
     yield BOM_UTF8 + encode_rows([format_texts([column.label for column in table.columns])])
 
-    # PostgreSQL reads the next batch while the current one is encoded.
-    batch = await anext(batches, None)
-    while batch:
-        encoding = asyncio.create_task(asyncio.to_thread(encode_batch, table, batch))
-        batch = await anext(batches, None)
-        yield await encoding
+    async for batch in batches:
+        yield encode_batch(table, batch)
