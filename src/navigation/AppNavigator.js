@@ -9,6 +9,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useTheme } from '../theme';
 import HomeDrawer from './HomeDrawer';
 import NotificationObserver from './NotificationObserver';
+import PausableStoreProvider from './PausableStoreProvider';
 import { ROUTES } from './routes';
 import ScreenErrorBoundary from './ScreenErrorBoundary';
 import { STACK_SCREENS } from './stackScreens';
@@ -32,8 +33,16 @@ const buildNavigationTheme = ({ mode, colors }) => ({
   },
 });
 
-const renderScreenLayout = ({ children }) => (
-  <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
+const renderScreenLayout = ({ route, navigation, children }) => (
+  <ScreenErrorBoundary>
+    {route.name === ROUTES.formFill ? (
+      children
+    ) : (
+      <PausableStoreProvider navigation={navigation}>
+        {children}
+      </PausableStoreProvider>
+    )}
+  </ScreenErrorBoundary>
 );
 
 /** The screens of a signed-in user. */

@@ -1,6 +1,7 @@
+import { lruMemoize } from '@reduxjs/toolkit';
 import { v4 as generateUuid } from 'uuid';
 import AppError from '../domain/AppError';
-import { evaluateForm } from '../domain/forms/evaluation';
+import { createEvaluator } from '../domain/forms/evaluation';
 import { buildLayout, isAnswered } from '../domain/forms/layout';
 import { countAnswers, findTitle } from '../domain/forms/summary';
 import { transitionRecord } from '../domain/queue';
@@ -14,6 +15,11 @@ import { createUserThunk } from './userScope';
 // The server accepts a body of 5 MiB; the difference leaves room for the other attributes.
 const MAX_VALUES_BYTES = 5000000;
 
+// Consecutive autosaves share one evaluator.
+const getEvaluator = lruMemoize(({ fields, consentNotice }) =>
+  createEvaluator(buildLayout(fields, consentNotice)),
+);
+
 /** `input` has `id`, `templateId`, `templateVersion` and the raw `values`, valid or not. */
 const buildDraft = (state, input) => {
   const stored = selectRecord(state, input.id);
@@ -25,10 +31,7 @@ const buildDraft = (state, input) => {
   }
 
   const version = selectTemplateVersion(state, input);
-  const evaluation = evaluateForm(
-    buildLayout(version.fields, version.consentNotice),
-    input.values,
-  );
+  const evaluation = getEvaluator(version)(input.values);
   const now = new Date().toISOString();
   const draft = {
     operation: 'saveSubmission',

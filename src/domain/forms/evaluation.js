@@ -151,7 +151,6 @@ class FormEvaluation {
 /**
  * Turns raw input into stored values. `values` holds the valid, visible answers,
  * `errors` maps an answer path to its code, and `questions` lists the visible questions.
- * Calls with one `layout` can share a `resultCache`, and then compute only what has changed.
  */
 export const evaluateForm = (layout, rawValues, resultCache = new Map()) => {
   const { values, errors, hiddenPaths } = new FormEvaluation(
@@ -174,4 +173,10 @@ export const evaluateForm = (layout, rawValues, resultCache = new Map()) => {
     hiddenPaths,
     questions,
   };
+};
+
+/** Returns an evaluateForm for `layout` that recomputes only the answers and formulas whose inputs changed. */
+export const createEvaluator = layout => {
+  const resultCache = new Map();
+  return rawValues => evaluateForm(layout, rawValues, resultCache);
 };

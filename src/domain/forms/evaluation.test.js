@@ -1,5 +1,5 @@
 import { buildField } from '../../../dev/testing/builders';
-import { evaluateForm } from './evaluation';
+import { createEvaluator } from './evaluation';
 import { FIELD_RULES } from './fieldRules';
 import { buildLayout } from './layout';
 
@@ -18,11 +18,11 @@ const buildValues = (price, quantities) => ({
   })),
 });
 
-let resultCache;
+let evaluateValues;
 
 beforeEach(() => {
-  resultCache = new Map();
-  evaluateForm(LAYOUT, buildValues('2', ['3', '4']), resultCache);
+  evaluateValues = createEvaluator(LAYOUT);
+  evaluateValues(buildValues('2', ['3', '4']));
 });
 
 test.each([
@@ -30,7 +30,7 @@ test.each([
   ['an operand becomes invalid', buildValues('x', ['3', '4']), undefined],
   ['a row is removed', buildValues('2', ['4']), 8],
 ])('recomputes a cached formula when %s', (_, rawValues, expectedTotal) => {
-  const { values } = evaluateForm(LAYOUT, rawValues, resultCache);
+  const { values } = evaluateValues(rawValues);
 
   expect(values.total).toBe(expectedTotal);
 });
@@ -38,7 +38,7 @@ test.each([
 test('parses only the answer that differs from the cached one', () => {
   const parseValue = jest.spyOn(FIELD_RULES.number, 'parseValue');
 
-  evaluateForm(LAYOUT, buildValues('5', ['3', '4']), resultCache);
+  evaluateValues(buildValues('5', ['3', '4']));
 
   expect(parseValue.mock.calls.map(([rawValue]) => rawValue)).toEqual(['5']);
 });
