@@ -1,4 +1,5 @@
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
+import { memo } from 'react';
 import { useTheme } from '../theme';
 
 /** A decorative Material Design icon. `color` is a key of theme.colors. */
@@ -16,4 +17,4 @@ const Icon = ({ name, size = 24, color = 'text', style }) => {
   );
 };
 
-export default Icon;
+export default memo(Icon);

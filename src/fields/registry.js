@@ -22,6 +22,7 @@ import yesNo from './yesNo';
  * - `formatValue(value, field)`, the stored value as text
  * - `Display` (optional), with the props `field`, `value` and `submission`
  * - `Badge` (optional), shown beside the label, with the props `field` and `value`
+ * - `isBadgeVisible(value, field)` (optional), for a `Badge` that only some values have
  */
 export const FIELD_TYPES = {
   calculated,

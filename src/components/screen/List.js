@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useLayoutEffect, useRef } from 'react';
+import { useCallback, useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useTheme } from '../../theme';
+import { makeStyles, useTheme } from '../../theme';
 import { FLOATING_BUTTON_CLEARANCE } from '../FloatingButton';
 import usePullToRefresh from './usePullToRefresh';
 
@@ -43,13 +43,16 @@ const List = ({
   ...props
 }) => {
   const { spacing } = useTheme();
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const refreshControl = usePullToRefresh(onRefresh);
   const isFocused = useIsFocused();
-  const itemStyle = {
-    paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.md,
-  };
+  const renderCell = useCallback(
+    ({ item, index }) => (
+      <View style={styles.item}>{renderItem(item, index)}</View>
+    ),
+    [renderItem, styles],
+  );
   const bottomPadding = hasFloatingButton
     ? FLOATING_BUTTON_CLEARANCE
     : spacing.xs;
@@ -58,15 +61,13 @@ const List = ({
     <FlashList
       data={items}
       keyExtractor={getItemId}
-      renderItem={({ item, index }) => (
-        <View style={itemStyle}>{renderItem(item, index)}</View>
-      )}
+      renderItem={renderCell}
       CellRendererComponent={ListCell}
       ListHeaderComponent={
-        header ? <View style={itemStyle}>{header}</View> : null
+        header ? <View style={styles.item}>{header}</View> : null
       }
       ListFooterComponent={
-        footer ? <View style={itemStyle}>{footer}</View> : null
+        footer ? <View style={styles.item}>{footer}</View> : null
       }
       ListEmptyComponent={empty}
       refreshControl={refreshControl}
@@ -82,5 +83,9 @@ const List = ({
     />
   );
 };
+
+const useStyles = makeStyles(({ spacing }) => ({
+  item: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+}));
 
 export default List;

@@ -1,10 +1,11 @@
-import CharacterCount from '../common/CharacterCount';
+import CharacterCount, { isNearMaxLength } from '../common/CharacterCount';
 import BarcodeInput from './BarcodeInput';
 
 export default {
   icon: 'barcode-scan',
   Input: BarcodeInput,
   Badge: CharacterCount,
+  isBadgeVisible: isNearMaxLength,
   isTyped: true,
   formatValue: String,
 };

@@ -5,18 +5,18 @@ import { countCodePoints } from '../../domain/text';
 
 const VISIBLE_FROM_RATIO = 0.8;
 
-/** Shows the length limit once the answer is near it. */
+export const isNearMaxLength = (value, field) =>
+  countCodePoints(value ?? '') >= getMaxLength(field) * VISIBLE_FROM_RATIO;
+
 const CharacterCount = ({ field, value }) => {
   const { t } = useTranslation();
-  const used = countCodePoints(value ?? '');
+  const used = countCodePoints(value);
   const max = getMaxLength(field);
 
   return (
-    used >= max * VISIBLE_FROM_RATIO && (
-      <Text variant="caption" color={used > max ? 'error' : 'textMuted'}>
-        {t('fields.characterCount', { used, max })}
-      </Text>
-    )
+    <Text variant="caption" color={used > max ? 'error' : 'textMuted'}>
+      {t('fields.characterCount', { used, max })}
+    </Text>
   );
 };
 

@@ -7,17 +7,15 @@ import { makeStyles } from '../../theme';
 import { useFormContext } from '../FormContext';
 import { useEvaluation } from './useAnswerForm';
 
+const selectCounts = ({ questions }) => countAnswers(questions);
+
 const FormProgress = ({ paging: { page, pageIndex, pages } }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const { answerForm } = useFormContext();
-  const answeredCount = useEvaluation(
+  const { answeredCount, questionCount } = useEvaluation(
     answerForm,
-    ({ questions }) => countAnswers(questions).answeredCount,
-  );
-  const questionCount = useEvaluation(
-    answerForm,
-    ({ questions }) => countAnswers(questions).questionCount,
+    selectCounts,
   );
   const answeredText = t('formFill.answeredCount', {
     answeredCount,

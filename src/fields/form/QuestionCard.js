@@ -17,7 +17,7 @@ const QuestionCard = ({ field, path, isChecked, rejectionCode }) => {
   const { answerForm } = useFormContext();
   const { control } = answerForm.form;
   const { field: input, fieldState } = useController({ control, name: path });
-  const { Input, Badge, isTyped } = FIELD_TYPES[field.type];
+  const { Input, Badge, isBadgeVisible, isTyped } = FIELD_TYPES[field.type];
 
   const value = input.value ?? null;
   const isErrorVisible = fieldState.isTouched || isChecked;
@@ -35,9 +35,10 @@ const QuestionCard = ({ field, path, isChecked, rejectionCode }) => {
     }
   };
 
-  const tags = (Badge || field.isPersonal) && (
+  const hasBadge = isBadgeVisible?.(value, field) ?? Boolean(Badge);
+  const tags = (hasBadge || field.isPersonal) && (
     <Row gap="sm">
-      {Badge && <Badge field={field} value={value} />}
+      {hasBadge && <Badge field={field} value={value} />}
       {field.isPersonal && (
         <Tag icon="lock-outline" label={i18next.t('fields.personal')} />
       )}

@@ -1,4 +1,5 @@
 import {
+  useCallback,
   useDeferredValue,
   useEffect,
   useEffectEvent,
@@ -9,8 +10,11 @@ import List from '../../components/screen/List';
 import Text from '../../components/Text';
 import { useDevice } from '../../device/DeviceContext';
 import { useTheme } from '../../theme';
+import { useFormContext } from '../FormContext';
 import ConsentCard from './ConsentCard';
+import { listPageItems } from './pageItems';
 import QuestionCard from './QuestionCard';
+import { useEvaluation } from './useAnswerForm';
 
 const DRAW_DISTANCE = 600;
 
@@ -25,10 +29,14 @@ const QuestionList = ({ paging, rejectionCodes, renderRowItem }) => {
   // The questions below the screen render after the visible ones have been painted.
   const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
   const { page, position, checkedPaths } = paging;
+  const items = useEvaluation(
+    useFormContext().answerForm,
+    useCallback(evaluation => listPageItems(page, evaluation), [page]),
+  );
   const hint = page.section.header?.hint;
 
   const scrollToPath = useEffectEvent(path => {
-    const index = page.items.findIndex(item => item.path === path);
+    const index = items.findIndex(item => item.path === path);
     listRef.current?.scrollToIndex({
       index,
       viewOffset: -spacing.lg,
@@ -42,30 +50,34 @@ const QuestionList = ({ paging, rejectionCodes, renderRowItem }) => {
     }
   }, [isLoaded, position]);
 
-  const renderItem = item => {
-    const isChecked = checkedPaths.has(item.path);
-    if (item.kind === 'consent') {
-      return <ConsentCard isChecked={isChecked} />;
-    }
-    if (item.kind !== 'question') {
-      return renderRowItem(item);
-    }
-    // The key stops FlashList from recycling one question's input state into another.
-    return (
-      <QuestionCard
-        key={item.id}
-        field={item.field}
-        path={item.path}
-        isChecked={isChecked}
-        rejectionCode={rejectionCodes?.[item.path]}
-      />
-    );
-  };
+  // While this function and its item are unchanged, FlashList does not re-render a cell's content.
+  const renderItem = useCallback(
+    item => {
+      const isChecked = checkedPaths.has(item.path);
+      if (item.kind === 'consent') {
+        return <ConsentCard isChecked={isChecked} />;
+      }
+      if (item.kind !== 'question') {
+        return renderRowItem(item);
+      }
+      // The key stops FlashList from recycling one question's input state into another.
+      return (
+        <QuestionCard
+          key={item.id}
+          field={item.field}
+          path={item.path}
+          isChecked={isChecked}
+          rejectionCode={rejectionCodes?.[item.path]}
+        />
+      );
+    },
+    [checkedPaths, rejectionCodes, renderRowItem],
+  );
 
   return (
     <List
       ref={listRef}
-      items={page.items}
+      items={items}
       renderItem={renderItem}
       getItemType={getItemType}
       header={Boolean(hint) && <Text color="textMuted">{hint}</Text>}

@@ -1,7 +1,9 @@
 import { buildField } from '../../../dev/testing/builders';
 import { openForm } from '../../../dev/testing/openForm';
 import { enterText, settleApp } from '../../../dev/testing/renderApp';
+import * as Header from '../../components/screen/Header';
 import { FIELD_TYPES } from '../registry';
+import * as FormActionBar from './FormActionBar';
 
 const FIELDS = Array.from({ length: 125 }, (_, index) => [
   buildField(`amount${index}`, 'number'),
@@ -44,3 +46,19 @@ test.each([
     expect(renderedPaths).toEqual(new Set(expectedPaths));
   },
 );
+
+test.each([
+  ['header', Header],
+  ['action bar', FormActionBar],
+])('showing a question does not re-render the %s', async (_, module) => {
+  const Component = jest.spyOn(module, 'default');
+  await openForm(FIELDS);
+  await enterText('amount0', '1');
+  const renderCount = Component.mock.calls.length;
+
+  await enterText('amount0', '10');
+  await settleApp();
+
+  expect(renderCount).toBeGreaterThan(0);
+  expect(Component).toHaveBeenCalledTimes(renderCount);
+});

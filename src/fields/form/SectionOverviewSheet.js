@@ -5,10 +5,11 @@ import Sheet from '../../components/sheets/Sheet';
 import Text from '../../components/Text';
 import { countAnswers } from '../../domain/forms/summary';
 import { makeStyles } from '../../theme';
-import { findResumePath, listInvalidPaths, listPageQuestions } from './pages';
+import { listPageQuestions } from './pageItems';
+import { findResumePath, listInvalidPaths } from './pages';
 
 const describePage = ({ t, page, evaluation, checkedPaths }) => {
-  const invalidPaths = listInvalidPaths(page, evaluation.errors);
+  const invalidPaths = listInvalidPaths(page, evaluation);
   const errorCount = invalidPaths.filter(
     path => checkedPaths.has(path) || evaluation.errors[path] !== 'required',
   ).length;

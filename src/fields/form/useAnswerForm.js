@@ -1,26 +1,24 @@
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { evaluateForm } from '../../domain/forms/evaluation';
+import { shallowEqual } from 'react-redux';
+import { useSyncExternalStoreWithSelector } from 'use-sync-external-store/with-selector';
+import { createEvaluator } from '../../domain/forms/evaluation';
 import { buildLayout } from '../../domain/forms/layout';
 import { buildInputValues } from './inputValues';
 
 const createAnswerForm = (form, layout) => {
   const listeners = new Set();
   const pendingImports = new Set();
-  const resultCache = new Map();
+  const evaluateValues = createEvaluator(layout);
   let serializedValues = JSON.stringify(form.getValues());
-
-  /** An independent copy: react-hook-form mutates its values, and Redux freezes what it stores. */
-  const getRawValues = () => JSON.parse(serializedValues);
-  const evaluateValues = () =>
-    evaluateForm(layout, getRawValues(), resultCache);
-  let evaluation = evaluateValues();
+  let evaluation = evaluateValues(form.getValues());
 
   return {
     form,
     layout,
     getEvaluation: () => evaluation,
-    getRawValues,
+    /** An independent copy: react-hook-form mutates its values, and Redux freezes what it stores. */
+    getRawValues: () => JSON.parse(serializedValues),
     /** Calls `listener` after each change of an answer. Returns the function that unsubscribes. */
     subscribe: listener => {
       listeners.add(listener);
@@ -39,7 +37,7 @@ const createAnswerForm = (form, layout) => {
       const nextSerializedValues = JSON.stringify(rawValues);
       if (nextSerializedValues !== serializedValues) {
         serializedValues = nextSerializedValues;
-        evaluation = evaluateValues();
+        evaluation = evaluateValues(rawValues);
         listeners.forEach(listener => listener());
       }
     },
@@ -70,8 +68,12 @@ export const useAnswerForm = ({ fields, consentNotice }, initialValues) => {
   return answerForm;
 };
 
-/** Re-renders only when `selectValue(evaluation)`, which must be a primitive, changes. */
+/** Re-renders only when `selectValue(evaluation)` changes, by shallow comparison. */
 export const useEvaluation = (answerForm, selectValue) =>
-  useSyncExternalStore(answerForm.subscribe, () =>
-    selectValue(answerForm.getEvaluation()),
+  useSyncExternalStoreWithSelector(
+    answerForm.subscribe,
+    answerForm.getEvaluation,
+    undefined,
+    selectValue,
+    shallowEqual,
   );

@@ -1,20 +1,23 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { showToast } from '../../components/Toast';
+import { listPageItems } from './pageItems';
 import {
   buildPages,
   findResumePath,
-  getStructureKey,
   isPageStarted,
+  isPageVisible,
   listInvalidPaths,
 } from './pages';
 import { useEvaluation } from './useAnswerForm';
 
-const findPosition = (pages, path) => {
-  const page = pages.find(
-    ({ items }) => path && items.some(item => item.path === path),
-  );
+const findPosition = (pages, evaluation, path) => {
+  const page =
+    path &&
+    pages.find(candidate =>
+      listPageItems(candidate, evaluation).some(item => item.path === path),
+    );
   return page
     ? { sectionIndex: page.sectionIndex, targetPath: path }
     : { sectionIndex: 0 };
@@ -36,16 +39,14 @@ const findResumePosition = (pages, evaluation) => {
  */
 const useFormPages = (answerForm, { initialPath, shouldResume } = {}) => {
   const { t } = useTranslation();
-  const structureKey = useEvaluation(answerForm, getStructureKey);
-  const pages = useMemo(
-    () => buildPages(answerForm.layout, answerForm.getEvaluation()),
-    // eslint-disable-next-line react-hooks/exhaustive-deps -- structureKey stands for the evaluation.
-    [answerForm, structureKey],
+  const [allPages] = useState(() => buildPages(answerForm.layout));
+  const pages = useEvaluation(answerForm, evaluation =>
+    allPages.filter(page => isPageVisible(page, evaluation)),
   );
   const [position, setPosition] = useState(() =>
     shouldResume && !initialPath
       ? findResumePosition(pages, answerForm.getEvaluation())
-      : findPosition(pages, initialPath),
+      : findPosition(pages, answerForm.getEvaluation(), initialPath),
   );
   // Errors of untouched inputs stay hidden until Next or Submit has checked them.
   const [checkedPaths, setCheckedPaths] = useState(() => new Set());
@@ -63,9 +64,9 @@ const useFormPages = (answerForm, { initialPath, shouldResume } = {}) => {
 
   /** Returns whether `checkedPages` are valid. If not, shows their errors and goes to the first. */
   const validatePages = checkedPages => {
-    const { errors } = answerForm.getEvaluation();
+    const evaluation = answerForm.getEvaluation();
     const invalidPaths = checkedPages.flatMap(page =>
-      listInvalidPaths(page, errors),
+      listInvalidPaths(page, evaluation),
     );
     if (invalidPaths.length === 0) {
       return true;
@@ -73,7 +74,7 @@ const useFormPages = (answerForm, { initialPath, shouldResume } = {}) => {
 
     Keyboard.dismiss();
     setCheckedPaths(new Set([...checkedPaths, ...invalidPaths]));
-    setPosition(findPosition(pages, invalidPaths[0]));
+    setPosition(findPosition(pages, evaluation, invalidPaths[0]));
     showToast(t('formFill.errorCount', { count: invalidPaths.length }), {
       tone: 'warning',
     });

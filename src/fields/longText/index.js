@@ -1,4 +1,4 @@
-import CharacterCount from '../common/CharacterCount';
+import CharacterCount, { isNearMaxLength } from '../common/CharacterCount';
 import TypedInput from '../common/TypedInput';
 
 const Input = props => (
@@ -9,6 +9,7 @@ export default {
   icon: 'text-long',
   Input,
   Badge: CharacterCount,
+  isBadgeVisible: isNearMaxLength,
   isTyped: true,
   formatValue: String,
 };
