@@ -1,6 +1,6 @@
 """Runs the few statements of every write directly on asyncpg, for about half the CPU time."""
 
-from typing import Any
+from types import SimpleNamespace
 
 import asyncpg
 from sqlalchemy import ClauseElement, make_url
@@ -9,14 +9,19 @@ from sqlalchemy.orm import Session
 
 DIALECT = make_url("postgresql+asyncpg://").get_dialect()()
 
-
-class DriverRow(asyncpg.Record):  # type: ignore[misc]
-    def __getattr__(self, column_name: str) -> Any:
-        return self[column_name]
+DriverRow = SimpleNamespace
 
 
-def get_driver_connection(session: Session) -> asyncpg.Connection:
-    return session.connection().connection.driver_connection
+def check_out_connection(session: Session) -> asyncpg.Connection:
+    connection = session.connection().connection.driver_connection
+    session.info[session.get_transaction()] = connection
+    return connection
+
+
+async def get_driver_connection(session: AsyncSession) -> asyncpg.Connection:
+    """Cached until the session's transaction ends, because each run_sync starts a greenlet."""
+    connection = session.info.get(session.sync_session.get_transaction())
+    return connection or await session.run_sync(check_out_connection)
 
 
 class DriverStatement:
@@ -32,10 +37,9 @@ class DriverStatement:
         self.parameter_names = compiled.positiontup or []
 
     async def fetch_rows(self, session: AsyncSession, **parameters: object) -> list[DriverRow]:
-        connection = await session.run_sync(get_driver_connection)
+        connection = await get_driver_connection(session)
         if connection.is_closed():
             raise ConnectionError("PostgreSQL closed the session's connection")
 
         arguments = [parameters[name] for name in self.parameter_names]
-        rows: list[DriverRow] = await connection.fetch(self.sql, *arguments, record_class=DriverRow)
-        return rows
+        return [DriverRow(**record) for record in await connection.fetch(self.sql, *arguments)]

@@ -2,11 +2,12 @@
 
 import logging
 import re
+import secrets
 import sys
 import time
 import traceback
-from uuid import uuid4
 
+import orjson
 import structlog
 from starlette.datastructures import Headers, MutableHeaders
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
@@ -35,13 +36,12 @@ def configure_logging(*, level: int = logging.INFO) -> None:
     logging.basicConfig(level=logging.WARNING, handlers=[LibraryLogHandler()])
     structlog.configure(
         processors=[
-            structlog.contextvars.merge_contextvars,
             structlog.processors.add_log_level,
             structlog.processors.TimeStamper(fmt="iso"),
-            structlog.processors.JSONRenderer(),
+            structlog.processors.JSONRenderer(serializer=orjson.dumps),
         ],
         wrapper_class=structlog.make_filtering_bound_logger(level),
-        logger_factory=structlog.WriteLoggerFactory(sys.stderr),
+        logger_factory=structlog.BytesLoggerFactory(sys.stderr.buffer),
         cache_logger_on_first_use=True,
     )
 
@@ -61,7 +61,7 @@ def log_error(event: str, error: BaseException, **context: object) -> None:
 def get_request_id(scope: Scope) -> str:
     """Reuse a proxy's id, so that its log lines and ours can be joined."""
     request_id = Headers(scope=scope).get(REQUEST_ID_HEADER, "")
-    return request_id if REQUEST_ID_PATTERN.fullmatch(request_id) else uuid4().hex
+    return request_id if REQUEST_ID_PATTERN.fullmatch(request_id) else secrets.token_hex(16)
 
 
 class RequestLogMiddleware:

@@ -1,5 +1,6 @@
 """The long-lived resources of a server or worker process, and their FastAPI dependencies."""
 
+import asyncio
 from collections.abc import AsyncIterator
 from typing import Annotated, cast
 
@@ -28,9 +29,14 @@ async def get_resources(request: Request) -> Resources:
 async def open_session(request: Request) -> AsyncIterator[AsyncSession]:
     """Commit when the route returns, and roll back when it raises."""
     resources = await get_resources(request)
-    async with resources.session_factory() as session:
+    session = resources.session_factory()
+    try:
         yield session
         await session.commit()
+    except BaseException:
+        # Only a failure needs close(), which costs a task: a commit releases the connection.
+        await asyncio.shield(session.close())
+        raise
 
 
 AppResources = Annotated[Resources, Depends(get_resources)]

@@ -38,7 +38,7 @@ async def get_own_media(session: AsyncSession, *, author_id: UUID, media_id: UUI
     rows = await SELECT_OWN_MEDIA.fetch_rows(session, media_id=media_id, author_id=author_id)
     if not rows:
         raise NotFoundError("media", media_id)
-    return Media(**rows[0])
+    return Media(**vars(rows[0]))
 
 
 async def compare_and_set(
