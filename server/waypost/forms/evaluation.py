@@ -47,9 +47,9 @@ class FormEvaluation:
         self._hidden_section_ids: set[str] = set()
 
         self._add_scope(Scope("", None, raw_values, self.values))
-        for field in layout.evaluation_order:
-            for scope in self._scopes.get(layout.get_repeat_id(field.id), []):
-                self._evaluate_field(field, scope)
+        for repeat_id, fields in layout.evaluation_groups:
+            for scope in self._scopes.get(repeat_id, []):
+                self._evaluate_fields(fields, scope)
 
         self.answers = list(layout.iterate_answers(self.values))
         self.errors |= find_media_limit_errors(self.answers)
@@ -59,20 +59,23 @@ class FormEvaluation:
         for key in scope.raw_values.keys() - self._layout.field_ids_by_repeat_id[scope.repeat_id]:
             self.errors[scope.path_prefix + key] = "unknown_field"
 
-    def _evaluate_field(self, field: FieldDef, scope: Scope) -> None:
-        if not self._is_visible(field, scope):
-            if field.type == "section":
-                self._hidden_section_ids.add(field.id)
-            return
+    def _evaluate_fields(self, fields: list[FieldDef], scope: Scope) -> None:
+        conditional_ids = self._layout.conditional_field_ids
+        for field in fields:
+            field_id = field.id
+            if field_id in conditional_ids and not self._is_visible(field, scope):
+                if field.type == "section":
+                    self._hidden_section_ids.add(field_id)
+                continue
 
-        try:
-            value = self._compute_value(field, scope)
-        except AnswerError as error:
-            self.errors[scope.path_prefix + field.id] = error.code
-            return
+            try:
+                value = self._compute_value(field, scope)
+            except AnswerError as error:
+                self.errors[scope.path_prefix + field_id] = error.code
+                continue
 
-        if value is not None:
-            scope.values[field.id] = value
+            if value is not None:
+                scope.values[field_id] = value
 
     def _is_visible(self, field: FieldDef, scope: Scope) -> bool:
         section = self._layout.sections_by_field_id.get(field.id)
@@ -84,9 +87,9 @@ class FormEvaluation:
         )
 
     def _compute_value(self, field: FieldDef, scope: Scope) -> Any:
-        if field.type == "calculated":
+        if type(field) is CalculatedField:
             return self._calculate_value(field, scope)
-        if field.type == "section":
+        if type(field) is SectionField:
             return self._parse_rows(field, scope) if field.is_repeating else None
         return parse_answer(field, scope.raw_values.get(field.id))
 

@@ -2,8 +2,10 @@
 
 from collections import defaultdict
 from collections.abc import Iterator, Sequence
+from dataclasses import dataclass
 from functools import cached_property
 from graphlib import TopologicalSorter
+from itertools import groupby
 from typing import Any, NamedTuple
 
 from waypost.forms.fields.numeric import CalculatedField
@@ -25,7 +27,8 @@ class Section(NamedTuple):
         return self.header.id if self.header and self.header.is_repeating else None
 
 
-class Answer(NamedTuple):
+@dataclass(slots=True)
+class Answer:
     """`container` is the dict that holds the value: the submission's values or a row's."""
 
     field: FieldDef
@@ -40,12 +43,15 @@ def build_row_prefix(section_id: str, row_index: int) -> str:
     return f"{section_id}.{row_index}.values."
 
 
-def iterate_row_answers(section: Section, row: Values, path_prefix: str) -> Iterator[Answer]:
-    container = row["values"]
-    for field in section.fields:
-        if field.id in container:
-            path = path_prefix + field.id
-            yield Answer(field, container[field.id], path, container, section, row["rowId"])
+def list_rows(section: Section, values: Values) -> list[tuple[str | None, str, Values]]:
+    """Return each row's id, path prefix and values. A section that does not repeat is one row."""
+    repeat_id = section.repeat_id
+    if repeat_id is None:
+        return [(None, "", values)]
+    return [
+        (row["rowId"], build_row_prefix(repeat_id, index), row["values"])
+        for index, row in enumerate(values.get(repeat_id, []))
+    ]
 
 
 class FormLayout:
@@ -94,12 +100,26 @@ class FormLayout:
         field_ids = TopologicalSorter(graph).static_order()
         return [self.fields_by_id[field_id] for field_id in field_ids if field_id in graph]
 
+    @cached_property
+    def evaluation_groups(self) -> list[tuple[str | None, list[FieldDef]]]:
+        """evaluation_order, with consecutive fields grouped by their repeat id."""
+        groups = groupby(self.evaluation_order, lambda field: self.get_repeat_id(field.id))
+        return [(repeat_id, list(fields)) for repeat_id, fields in groups]
+
+    @cached_property
+    def conditional_field_ids(self) -> set[str]:
+        """The fields that their own condition or their section's can hide."""
+        field_ids = {field.id for field in self.fields if field.visibility_condition}
+        for header, fields in self.sections:
+            if header and header.visibility_condition:
+                field_ids.update(field.id for field in fields)
+        return field_ids
+
     def iterate_answers(self, values: Values) -> Iterator[Answer]:
         """Visit every stored answer in form order, including those in repeating sections."""
         for section in self.sections:
-            rows = [{"rowId": None, "values": values}]
-            if section.repeat_id:
-                rows = values.get(section.repeat_id, [])
-            for index, row in enumerate(rows):
-                prefix = build_row_prefix(section.repeat_id, index) if section.repeat_id else ""
-                yield from iterate_row_answers(section, row, prefix)
+            for row_id, path_prefix, container in list_rows(section, values):
+                for field in section.fields:
+                    if (field_id := field.id) in container:
+                        path = path_prefix + field_id
+                        yield Answer(field, container[field_id], path, container, section, row_id)

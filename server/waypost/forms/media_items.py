@@ -1,6 +1,6 @@
 """The media of a whole submission."""
 
-from collections import Counter
+from collections import defaultdict
 from collections.abc import Iterable, Iterator
 from typing import Any
 from uuid import UUID
@@ -22,7 +22,7 @@ def list_media_ids(answers: Iterable[Answer]) -> list[UUID]:
 
 
 def find_media_limit_errors(answers: Iterable[Answer]) -> dict[str, str]:
-    counts: Counter[str] = Counter()
+    counts: defaultdict[str, int] = defaultdict(int)
     errors = {}
     for answer, _ in iterate_media_items(answers):
         kind = answer.field.type

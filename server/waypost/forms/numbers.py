@@ -18,7 +18,7 @@ AMBIGUOUS_PATTERN = re.compile(r"[+-]?[1-9][0-9]{0,2},[0-9]{3}")
 
 
 def normalize_digits(text: str) -> str:
-    return text.translate(DIGIT_TABLE)
+    return text if text.isascii() else text.translate(DIGIT_TABLE)
 
 
 def parse_number_text(text: str) -> float:
@@ -32,7 +32,7 @@ def parse_number_text(text: str) -> float:
 
 def parse_number(raw_value: object) -> int | float:
     number = parse_number_text(raw_value) if isinstance(raw_value, str) else raw_value
-    if isinstance(number, bool) or not isinstance(number, int | float):
+    if isinstance(number, bool) or not isinstance(number, (int, float)):
         raise AnswerError("invalid_number")
     # The negated comparison also rejects NaN.
     if not abs(number) <= MAX_MAGNITUDE:

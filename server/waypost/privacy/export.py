@@ -89,10 +89,9 @@ async def write_export(
         for revision in await load_revisions(session, UUID(submission_id)):
             answers = list_exported_answers(version.layout, revision.answers, row_ids)
             saved_at = f"{revision.updated_at.astimezone(ZoneInfo(time_zone)):%Y-%m-%d %H:%M}"
-            rows += [
-                [submission_id, version.name, saved_at, field.label, field.format_value(value)]
-                for field, value, *_ in answers
-            ]
+            for answer in answers:
+                text = answer.field.format_value(answer.value)
+                rows.append([submission_id, version.name, saved_at, answer.field.label, text])
             media_ids.update(
                 UUID(item["mediaId"])
                 for answer, item in iterate_media_items(answers)

@@ -104,6 +104,11 @@ def derive_columns(answers: list[Answer], version: ParsedVersion) -> dict[str, A
     }
 
 
+def requires_consent(answers: list[Answer], version: ParsedVersion) -> bool:
+    field_ids = version.consent_field_ids
+    return bool(field_ids) and any(answer.field.id in field_ids for answer in answers)
+
+
 def validate_write(write: SubmissionWrite, context: WriteContext) -> ValidWrite:
     version = get_permitted_version(write, context)
 
@@ -112,8 +117,7 @@ def validate_write(write: SubmissionWrite, context: WriteContext) -> ValidWrite:
         message = f"submission_id={write.id} has {len(evaluation.errors)} invalid answer(s)"
         raise ApiError(422, "invalid_answers", message, evaluation.errors)
 
-    answered_ids = {answer.field.id for answer in evaluation.answers}
-    if answered_ids & version.consent_field_ids and not write.consented_at:
+    if not write.consented_at and requires_consent(evaluation.answers, version):
         message = f"submission_id={write.id} has personal answers but no consentedAt"
         raise ApiError(422, "consent_required", message)
 

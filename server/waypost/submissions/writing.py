@@ -25,7 +25,7 @@ async def save_submissions(
 
     results: dict[WriteKey, WriteAcknowledgement | ApiError] = {}
     # Sorted by submission id, so that concurrent batches lock rows in the same order.
-    for key in sorted(validations, key=lambda key: key[0]):
+    for key in sorted(validations, key=lambda key: key[0].int):
         submission_id, revision_id = key
         try:
             current_revision_id = revision_id

@@ -46,6 +46,10 @@ class BaseField(ApiModel):
         """Return a stored value as users read it."""
         return str(value)
 
+    def list_search_texts(self, value: Any) -> list[str]:
+        """Return the texts by which a search finds a stored value."""
+        return [self.format_value(value)]
+
     def find_definition_error(self) -> str | None:
         """Return the code of a setting that prevents publishing."""
         return None

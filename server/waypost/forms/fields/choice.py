@@ -80,3 +80,7 @@ class YesNoField(BaseField):
 
     def format_value(self, value: Any) -> str:
         return "Yes" if value else "No"
+
+    def list_search_texts(self, value: Any) -> list[str]:
+        # "No" means nothing without its question, and would match most submissions.
+        return []

@@ -37,3 +37,6 @@ class LocationField(BaseField):
     def format_value(self, value: Any) -> str:
         coordinates = f"{value['lat']:.5f}, {value['lng']:.5f}"
         return f"{value['placeName']} ({coordinates})" if value.get("placeName") else coordinates
+
+    def list_search_texts(self, value: Any) -> list[str]:
+        return [value["placeName"]] if value.get("placeName") else []

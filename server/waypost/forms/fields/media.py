@@ -30,6 +30,7 @@ class MediaItem(ApiModel):
 
 MEDIA_FIELD_TYPES = frozenset({"photo", "video", "signature", "file"})
 MEDIA_ITEM_LIST = TypeAdapter(list[MediaItem])
+SEARCHABLE_KEYS = ("caption", "fileName", "signerName")
 # A recorder that is stopped at 60 s writes a few more frames.
 MAX_VIDEO_SECONDS = 61
 
@@ -44,6 +45,9 @@ class MediaField(BaseField):
         if any(item.get("durationSeconds", 0) > MAX_VIDEO_SECONDS for item in items):
             raise AnswerError("video_too_long")
         return items
+
+    def list_search_texts(self, value: Any) -> list[str]:
+        return [item[key] for item in value for key in SEARCHABLE_KEYS if item.get(key)]
 
 
 class PhotoField(MediaField):

@@ -64,6 +64,10 @@ class RatingField(IntegerField):
     def format_value(self, value: Any) -> str:
         return f"{value} / {self.max}"
 
+    def list_search_texts(self, value: Any) -> list[str]:
+        # "4 / 5" means nothing without its question, and would match most submissions.
+        return []
+
 
 class SliderField(RangedField):
     type: Literal["slider"]

@@ -49,7 +49,8 @@ def iterate_statistic_rows(label: str, answers: Sequence[Answer]) -> Iterator[li
     """Versions that differ in unit or rating scale get a row each."""
     fields_by_scale = {}
     numbers_by_scale = defaultdict(list)
-    for field, value, *_ in answers:
+    for answer in answers:
+        field, value = answer.field, answer.value
         if isinstance(field, NumericField):
             scale = field.format_value(1)
             fields_by_scale[scale] = field
@@ -74,7 +75,8 @@ def build_bars(answers: Sequence[Answer]) -> list[Bar]:
     """Counts by option id, so a renamed option is one bar with its most recent label."""
     selections = []
     labels, colors = {}, {}
-    for field, value, *_ in answers:
+    for answer in answers:
+        field, value = answer.field, answer.value
         if field.type == "multiChoice":
             selections.append(value)
             labels.update({key: field.options_by_id[key].label for key in value})
