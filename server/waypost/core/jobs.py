@@ -1,8 +1,8 @@
 """The worker's scheduler."""
 
 import asyncio
-from collections.abc import Awaitable, Callable, Sequence
-from contextlib import suppress
+from collections.abc import Awaitable, Callable, Iterator, Sequence
+from contextlib import contextmanager, suppress
 from dataclasses import dataclass
 from datetime import timedelta
 
@@ -18,12 +18,19 @@ class PeriodicJob:
     interval: timedelta
 
 
+@contextmanager
+def isolate_failure(job_name: str, **context: str) -> Iterator[None]:
+    """Log an exception instead of raising it, so that the caller's remaining work still runs."""
+    try:
+        yield
+    except Exception as error:
+        log_error("job_failed", error, job=job_name, **context)
+
+
 async def repeat_job(job: PeriodicJob, resources: Resources, stop_event: asyncio.Event) -> None:
     while not stop_event.is_set():
-        try:
+        with isolate_failure(job.function.__name__):
             await job.function(resources)
-        except Exception as error:
-            log_error("job_failed", error, job=job.function.__name__)
 
         with suppress(TimeoutError):
             await asyncio.wait_for(stop_event.wait(), job.interval.total_seconds())

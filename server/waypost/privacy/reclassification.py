@@ -7,6 +7,7 @@ from sqlalchemy import any_, bindparam, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypost.core.clock import get_now
+from waypost.core.jobs import isolate_failure
 from waypost.core.locks import acquire_lock
 from waypost.core.resources import Resources
 from waypost.forms.media_items import list_media_ids
@@ -84,4 +85,5 @@ async def reclassify_due_templates(resources: Resources) -> None:
         )
 
     for template in templates:
-        await reclassify_template(resources, template_id=template.id, due_at=template.due_at)
+        with isolate_failure("reclassify_due_templates", template_id=str(template.id)):
+            await reclassify_template(resources, template_id=template.id, due_at=template.due_at)

@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from waypost.core.clock import get_now
+from waypost.core.jobs import isolate_failure
 from waypost.core.locks import acquire_lock
 from waypost.core.resources import Resources
 from waypost.privacy.erasure import apply_erasure
@@ -57,7 +58,8 @@ async def erase_expired_personal_values(resources: Resources) -> None:
 
     for template_id, retention_days in rows:
         erased_count = BATCH_SIZE
-        while retention_days and erased_count == BATCH_SIZE:
-            erased_count = await erase_expired_batch(
-                resources, template_id=template_id, retention_days=retention_days
-            )
+        with isolate_failure("erase_expired_personal_values", template_id=str(template_id)):
+            while retention_days and erased_count == BATCH_SIZE:
+                erased_count = await erase_expired_batch(
+                    resources, template_id=template_id, retention_days=retention_days
+                )
