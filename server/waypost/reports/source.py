@@ -25,6 +25,8 @@ from waypost.users.rights import Principal
 FETCH_SIZE = 1200
 # The parsed answers of a batch fit in the CPU's cache.
 BATCH_SIZE = 150
+# Other requests wait while a batch is processed, so a wide form gets smaller batches.
+MAX_ANSWERS_PER_BATCH = 15_000
 
 users = User.__table__
 
@@ -133,6 +135,9 @@ async def iterate_batches(
     )
     next_statement = first_statement.where(IS_AFTER_CURSOR)
 
+    field_count = max(len(layout.fields) for layout in template.versions.values())
+    batch_size = min(BATCH_SIZE, MAX_ANSWERS_PER_BATCH // field_count)
+
     async def fetch_rows(cursor: dict[str, Any]) -> Sequence[Row[*tuple[Any, ...]]]:
         async with session_factory() as session:
             connection = await session.connection(execution_options=AUTOCOMMIT)
@@ -145,8 +150,8 @@ async def iterate_batches(
         cursor = {"last_created_at": rows[-1].created_at, "last_id": rows[-1].id}
         next_rows = asyncio.create_task(fetch_rows(cursor))
 
-        for start in range(0, len(rows), BATCH_SIZE):
+        for start in range(0, len(rows), batch_size):
             # Lets that query, and other requests, run between batches.
             await asyncio.sleep(0)
-            yield build_submissions(rows[start : start + BATCH_SIZE], principal, template)
+            yield build_submissions(rows[start : start + batch_size], principal, template)
         rows = await next_rows
