@@ -30,7 +30,10 @@ const ListCell = ({ index, onLayout, ...props }) => {
   return <View {...props} onLayout={handleLayout} />;
 };
 
-/** A virtualised list of cards. `renderItem(item, index)` returns one; other props go to FlashList. */
+/**
+ * A virtualised list of cards. `renderItem(item, index)` returns one; other props go to FlashList.
+ * A cell re-renders when its item or `renderItem` changes, but not when only its index does.
+ */
 const List = ({
   items,
   renderItem,

@@ -175,7 +175,10 @@ export const evaluateForm = (layout, rawValues, resultCache = new Map()) => {
   };
 };
 
-/** Returns an evaluateForm for `layout` that recomputes only the answers and formulas whose inputs changed. */
+/**
+ * Returns an evaluateForm for `layout` that recomputes only the answers and formulas whose inputs changed.
+ * Answers are compared by identity: a caller may mutate `rawValues` and its rows, but must replace an answer.
+ */
 export const createEvaluator = layout => {
   const resultCache = new Map();
   return rawValues => evaluateForm(layout, rawValues, resultCache);

@@ -92,29 +92,36 @@ export const buildLayout = (fields, consentNotice = '') => {
   };
 };
 
-const listSectionQuestions = (section, values) => {
-  const rows = section.repeatId
-    ? (values[section.repeatId] ?? [])
-    : [{ rowId: null, values }];
-
-  return rows.flatMap((row, rowIndex) => {
-    const pathPrefix = section.repeatId
-      ? buildRowPrefix(section.repeatId, rowIndex)
-      : '';
-    return section.fields.map(field => ({
-      field,
-      section,
-      rowId: row.rowId,
-      rowIndex,
-      path: pathPrefix + field.id,
-      value: row.values[field.id],
-    }));
-  });
-};
+/** A section that does not repeat is one row. */
+const listRows = ({ repeatId }, values) =>
+  repeatId
+    ? (values[repeatId] ?? []).map((row, rowIndex) => ({
+        rowId: row.rowId,
+        values: row.values,
+        rowIndex,
+        pathPrefix: buildRowPrefix(repeatId, rowIndex),
+      }))
+    : [{ rowId: null, values, rowIndex: 0, pathPrefix: '' }];
 
 /** Visits every field in form order, once per row in a repeating section, answered or not. */
-export const listQuestions = (layout, values) =>
-  layout.sections.flatMap(section => listSectionQuestions(section, values));
+export const listQuestions = (layout, values) => {
+  const questions = [];
+  for (const section of layout.sections) {
+    for (const row of listRows(section, values)) {
+      for (const field of section.fields) {
+        questions.push({
+          field,
+          section,
+          rowId: row.rowId,
+          rowIndex: row.rowIndex,
+          path: row.pathPrefix + field.id,
+          value: row.values[field.id],
+        });
+      }
+    }
+  }
+  return questions;
+};
 
 export const isAnswered = question =>
   question.value !== undefined && question.value !== null;

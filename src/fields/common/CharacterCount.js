@@ -10,7 +10,7 @@ export const isNearMaxLength = (value, field) =>
 
 const CharacterCount = ({ field, value }) => {
   const { t } = useTranslation();
-  const used = countCodePoints(value);
+  const used = countCodePoints(value ?? '');
   const max = getMaxLength(field);
 
   return (
