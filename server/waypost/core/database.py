@@ -13,6 +13,7 @@ from sqlalchemy.orm import DeclarativeBase
 from waypost.core.settings import DatabaseSettings
 
 POOL_SIZE = 16
+CONNECT_TIMEOUT_SECONDS = 20
 
 
 class Base(DeclarativeBase):
@@ -48,6 +49,7 @@ def create_engine(settings: DatabaseSettings) -> AsyncEngine:
         settings.get_driver_url(),
         pool_size=POOL_SIZE,
         max_overflow=0,
+        connect_args={"timeout": CONNECT_TIMEOUT_SECONDS},
         # Bound parameters contain answers, which must not appear in logged exceptions.
         hide_parameters=True,
     )

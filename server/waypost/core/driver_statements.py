@@ -1,5 +1,6 @@
 """Runs the few statements of every write directly on asyncpg, for about half the CPU time."""
 
+import asyncio
 from types import SimpleNamespace
 
 import asyncpg
@@ -8,6 +9,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Session
 
 DIALECT = make_url("postgresql+asyncpg://").get_dialect()()
+
+# Below the phone's request timeout of 30 s.
+STATEMENT_TIMEOUT_SECONDS = 20
 
 DriverRow = SimpleNamespace
 
@@ -19,7 +23,10 @@ def check_out_connection(session: Session) -> asyncpg.Connection:
 
 
 async def get_driver_connection(session: AsyncSession) -> asyncpg.Connection:
-    """Cached until the session's transaction ends, because each run_sync starts a greenlet."""
+    """Cached, because each run_sync starts a greenlet.
+
+    The key is the session's transaction, so a connection that a commit released is not found again.
+    """
     connection = session.info.get(session.sync_session.get_transaction())
     return connection or await session.run_sync(check_out_connection)
 
@@ -42,4 +49,12 @@ class DriverStatement:
             raise ConnectionError("PostgreSQL closed the session's connection")
 
         arguments = [parameters[name] for name in self.parameter_names]
-        return [DriverRow(**record) for record in await connection.fetch(self.sql, *arguments)]
+        try:
+            records = await connection.fetch(
+                self.sql, *arguments, timeout=STATEMENT_TIMEOUT_SECONDS
+            )
+        except (TimeoutError, asyncio.CancelledError):
+            # The result is still outstanding. The pool replaces a terminated connection.
+            connection.terminate()
+            raise
+        return [DriverRow(**record) for record in records]
