@@ -1,12 +1,27 @@
 import asyncio
 
 import asyncpg
+import pytest
 from alembic import command
-from alembic.autogenerate import compare_metadata
-from alembic.migration import MigrationContext
+from sqlalchemy import text
 
 from tests.databases import build_alembic_config, create_temporary_database
-from waypost.core.database import Base
+from waypost.core.database import Base, create_engine
+from waypost.core.settings import DatabaseSettings
+
+# Alembic's own comparison ignores an index's method, predicate and included columns.
+SELECT_DEFINITIONS = text("""
+    SELECT concat_ws(
+        ' ', table_name, column_name, udt_name, character_maximum_length, is_nullable,
+        column_default, identity_generation, generation_expression, collation_name
+    )
+    FROM information_schema.columns WHERE table_schema = 'public'
+    UNION ALL
+    SELECT indexdef FROM pg_indexes WHERE schemaname = 'public'
+    UNION ALL
+    SELECT concat_ws(' ', CAST(conrelid AS regclass), conname, pg_get_constraintdef(oid))
+    FROM pg_constraint WHERE connamespace = CAST('public' AS regnamespace)
+""")
 
 # Two templates with two versions each. Version 2 of "Marked" makes its field personal.
 INSERT_TEMPLATES = """
@@ -38,16 +53,23 @@ async def fetch_value(database_url, statement):
         return await pool.fetchval(statement)
 
 
-def find_schema_differences(connection):
-    context = MigrationContext.configure(connection, opts={"compare_server_default": True})
-    return compare_metadata(context, Base.metadata)
+@pytest.fixture
+def migrated_database_url():
+    with create_temporary_database() as database_url:
+        yield database_url
 
 
-async def test_migrations_produce_the_schema_of_the_models(resources):
-    async with resources.engine.connect() as connection:
-        differences = await connection.run_sync(find_schema_differences)
+async def test_migrations_produce_the_schema_of_the_models(migrated_database_url):
+    engine = create_engine(DatabaseSettings(database_url=migrated_database_url))
 
-    assert differences == []
+    async with engine.connect() as connection:
+        migrated_definitions = set(await connection.scalars(SELECT_DEFINITIONS))
+        await connection.run_sync(Base.metadata.drop_all)
+        await connection.run_sync(Base.metadata.create_all)
+        model_definitions = set(await connection.scalars(SELECT_DEFINITIONS))
+    await engine.dispose()
+
+    assert migrated_definitions == model_definitions
 
 
 def test_upgrade_from_0001_reclassifies_only_templates_whose_personal_marks_changed():
