@@ -13,7 +13,7 @@ from tests.routes.entities import create_entities
 from waypost.app import create_api
 
 EXAMPLE_COUNT = int(os.environ.get("GENERATED_REQUEST_COUNT", "10"))
-# The response of the event stream never ends.
+# The event stream has no input to generate, and its response never ends.
 SCHEMA = schemathesis.openapi.from_dict(create_api().openapi()).exclude(
     path="/notifications/stream"
 )

@@ -5,6 +5,7 @@ import pytest
 from tests.builders import build_field, build_write
 from tests.routes.entities import create_entities
 from waypost.app import create_api
+from waypost.core.errors import MAX_REPORTED_ERRORS
 
 BODY_ROUTES = [
     (method, path)
@@ -23,7 +24,7 @@ async def test_body_of_a_gigabyte_is_not_read(tenant, method, path):
         read_chunks.append(b"{}")
         yield read_chunks[-1]
 
-    await tenant.admin.request(
+    response = await tenant.admin.request(
         method,
         path.format(**ids),
         params={"offset": 0},
@@ -31,7 +32,7 @@ async def test_body_of_a_gigabyte_is_not_read(tenant, method, path):
         headers={"Content-Length": str(2**30)},
     )
 
-    assert read_chunks == []
+    assert (response.status_code, read_chunks) == (413, [])
 
 
 @pytest.mark.parametrize(
@@ -62,3 +63,21 @@ async def test_repeat_of_201_rows_is_refused(tenant):
     response = await tenant.admin.post("/submissions", json=write)
 
     assert response.json()["fieldErrors"] == {"parts": "too_many_rows"}
+
+
+async def test_photo_count_is_refused_before_the_items_are_validated(tenant):
+    template = await tenant.publish_template([build_field("shelf", "photo")])
+    write = build_write(template, {"shelf": [{}] * 11})
+
+    response = await tenant.admin.post("/submissions", json=write)
+
+    assert response.json()["fieldErrors"] == {"shelf": "too_many_items"}
+
+
+async def test_response_lists_a_limited_number_of_unknown_fields(tenant):
+    template = await tenant.publish_template([build_field("store", "text")])
+    write = build_write(template, {f"unknown{index}": 1 for index in range(1000)})
+
+    response = await tenant.admin.post("/submissions", json=write)
+
+    assert len(response.json()["fieldErrors"]) == MAX_REPORTED_ERRORS

@@ -2,8 +2,10 @@
 
 from dataclasses import dataclass
 from decimal import Decimal
+from itertools import islice
 from typing import Any
 
+from waypost.core.errors import MAX_REPORTED_ERRORS
 from waypost.core.text import sanitize_text
 from waypost.forms.conditions import is_condition_met
 from waypost.forms.fields.base import AnswerError
@@ -56,7 +58,8 @@ class FormEvaluation:
 
     def _add_scope(self, scope: Scope) -> None:
         self._scopes.setdefault(scope.repeat_id, []).append(scope)
-        for key in scope.raw_values.keys() - self._layout.field_ids_by_repeat_id[scope.repeat_id]:
+        known_ids = self._layout.field_ids_by_repeat_id[scope.repeat_id]
+        for key in islice(scope.raw_values.keys() - known_ids, MAX_REPORTED_ERRORS):
             self.errors[scope.path_prefix + key] = "unknown_field"
 
     def _evaluate_fields(self, fields: list[FieldDef], scope: Scope) -> None:
@@ -87,6 +90,7 @@ class FormEvaluation:
         )
 
     def _compute_value(self, field: FieldDef, scope: Scope) -> Any:
+        # This runs for every answer, and type() is faster than reading a Pydantic attribute.
         if type(field) is CalculatedField:
             return self._calculate_value(field, scope)
         if type(field) is SectionField:

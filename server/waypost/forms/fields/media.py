@@ -39,9 +39,9 @@ class MediaField(BaseField):
     max_count: int = Field(default=1, ge=1, le=1)
 
     def parse_value(self, raw_value: object) -> Any:
-        items = parse_structured_value(MEDIA_ITEM_LIST, raw_value)
-        if len(items) > self.max_count:
+        if isinstance(raw_value, list) and len(raw_value) > self.max_count:
             raise AnswerError("too_many_items")
+        items = parse_structured_value(MEDIA_ITEM_LIST, raw_value)
         if any(item.get("durationSeconds", 0) > MAX_VIDEO_SECONDS for item in items):
             raise AnswerError("video_too_long")
         return items
