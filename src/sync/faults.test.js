@@ -6,6 +6,7 @@ import {
   expectDelivery,
   expectIntactDrafts,
   expectOnlyOwnRecords,
+  expectTaskStatuses,
 } from '../../dev/testing/faults/invariants';
 import { USER_STEPS } from '../../dev/testing/faults/userSteps';
 import { advanceTime } from '../../dev/testing/TestPhone';
@@ -62,10 +63,11 @@ const waitForRecovery = async phone => {
 
 const runSequence = async (phone, steps) => {
   const model = [];
+  const statusesByTaskId = new Map();
   await waitForRecovery(phone);
 
   for (const [stepIndex, { step, ...parameters }] of steps.entries()) {
-    const context = { phone, model, stepIndex };
+    const context = { phone, model, statusesByTaskId, stepIndex };
     await phone.resumeSession();
     if (step in FAULT_STEPS || canOpenForm(phone)) {
       await STEPS[step].run(context, parameters);
@@ -79,13 +81,14 @@ const runSequence = async (phone, steps) => {
 
   phone.stopFaults();
   await waitForRecovery(phone);
-  if (model.some(({ userId }) => userId !== phone.user.id)) {
+  if (steps.some(({ step }) => step === 'switchUser')) {
     await phone.switchUser();
     await waitForRecovery(phone);
   }
 
   expectIntactDrafts({ phone, model });
   model.forEach(expectation => expectDelivery(phone, expectation));
+  expectTaskStatuses(phone, statusesByTaskId);
 };
 
 test(

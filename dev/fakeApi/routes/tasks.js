@@ -55,7 +55,12 @@ export default {
     return { status: 204, data: '' };
   }),
 
-  'POST /tasks/{task_id}/start': createStatusHandler('inProgress'),
+  'POST /tasks/{task_id}/start': withTask(task => {
+    if (task.status === 'planned') {
+      task.status = 'inProgress';
+    }
+    return buildResponse(task);
+  }),
 
   'POST /tasks/{task_id}/complete': createStatusHandler('done'),
 

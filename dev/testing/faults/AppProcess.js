@@ -1,11 +1,15 @@
 import { waitForDelay } from '../TestPhone';
 
 const WRITE_DURATION_MS = 1;
-const WRITE_METHODS = [
+// SQLite needs space for its journal even to remove a row.
+const SPACE_CONSUMING_METHODS = [
   'setMany',
   'removeMany',
   'moveFile',
   'renameFile',
+];
+const WRITE_METHODS = [
+  ...SPACE_CONSUMING_METHODS,
   'removePath',
   'saveCredentials',
   'removeCredentials',
@@ -18,6 +22,10 @@ const WRITE_METHODS = [
 export default class AppProcess {
   isAlive = true;
   remainingKillPoints = Infinity;
+
+  constructor({ isDiskFull }) {
+    this.isDiskFull = isDiskFull;
+  }
 
   kill() {
     this.isAlive = false;
@@ -44,10 +52,13 @@ export default class AppProcess {
       this.blockIfKilled() ?? call(...args).finally(() => this.blockIfKilled());
   }
 
-  bindWrite(write) {
-    const writeIfAlive = this.bindCall((...args) =>
-      write(...args).finally(() => this.passKillPoint()),
-    );
+  bindWrite(name, write) {
+    const writeIfAlive = this.bindCall(async (...args) => {
+      if (this.isDiskFull() && SPACE_CONSUMING_METHODS.includes(name)) {
+        throw new Error(`simulated full disk in method=${name}`);
+      }
+      return write(...args).finally(() => this.passKillPoint());
+    });
     return async (...args) => {
       await waitForDelay(WRITE_DURATION_MS);
       this.passKillPoint();
@@ -60,7 +71,7 @@ export default class AppProcess {
       Object.entries(adapter).map(([name, method]) => [
         name,
         WRITE_METHODS.includes(name)
-          ? this.bindWrite(method)
+          ? this.bindWrite(name, method)
           : this.bindCall(method),
       ]),
     );

@@ -8,6 +8,7 @@ import {
   watchConnectivity,
 } from '../../../src/sync/triggers';
 import { MEDIA_TEMPLATE } from '../mediaRecords';
+import { addTask } from '../taskBuilders';
 import TestPhone from '../TestPhone';
 import AppProcess from './AppProcess';
 import FaultyNetwork from './FaultyNetwork';
@@ -20,6 +21,12 @@ export default class FaultyPhone extends TestPhone {
   users = [this.addUser(), this.addUser()];
   user = this.users[0];
   version = this.publishVersion(MEDIA_TEMPLATE);
+  /** The server's tasks: two for each user. */
+  tasks = [...this.users, ...this.users].map(({ id }) =>
+    addTask(this, { assigneeIds: [id] }),
+  );
+  /** False from a sign-in until the user signs out or the token expires. */
+  isSignOutExpected = true;
 
   /** Advances the clock until `action` ends. Resolves to succeeded, failed or killed. */
   async runAction(action) {
@@ -43,7 +50,9 @@ export default class FaultyPhone extends TestPhone {
   async restartApp(killPointIndex = Infinity) {
     this.appProcess?.kill();
     this.stopTriggers();
-    this.appProcess = new AppProcess();
+    this.appProcess = new AppProcess({
+      isDiskFull: () => this.device.storage.isFull,
+    });
     this.appProcess.scheduleKill(killPointIndex);
     this.store = createAppStore({
       device: this.appProcess.bindDevice(this.device),
@@ -74,13 +83,27 @@ export default class FaultyPhone extends TestPhone {
       await this.restartApp();
     }
     if (!this.selectState(selectHasUser)) {
+      expect(this.isSignOutExpected).toBe(true);
       this.stopForegroundSync?.();
-      await this.runAction(() => this.submitSignInCode(this.user));
+      const outcome = await this.runAction(() =>
+        this.submitSignInCode(this.user),
+      );
+      this.isSignOutExpected = outcome !== 'succeeded';
       this.startSyncIfSignedIn();
     }
   }
 
+  expireTokens() {
+    this.api.data.usersByToken.clear();
+    this.isSignOutExpected = true;
+  }
+
+  listOwnTasks() {
+    return this.tasks.filter(task => task.assigneeIds.includes(this.user.id));
+  }
+
   async switchUser() {
+    this.isSignOutExpected = true;
     if (this.selectState(selectHasUser)) {
       await this.runAction(() => this.dispatch(signOut()));
     }

@@ -21,7 +21,8 @@ export const FAULT_STEPS = {
   },
   killAtWrite: {
     weight: 3,
-    parameters: { killPointIndex: fc.nat(30) },
+    // A low index falls within the next user action, and a high one within its sync.
+    parameters: { killPointIndex: fc.oneof(fc.nat(4), fc.nat(30)) },
     run: ({ phone }, { killPointIndex }) =>
       phone.appProcess.scheduleKill(killPointIndex),
   },
@@ -67,7 +68,7 @@ export const FAULT_STEPS = {
   },
   expireToken: {
     weight: 1,
-    run: ({ phone }) => phone.api.data.usersByToken.clear(),
+    run: ({ phone }) => phone.expireTokens(),
   },
   shiftClock: {
     weight: 1,

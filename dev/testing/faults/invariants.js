@@ -1,8 +1,10 @@
 import { Buffer } from 'node:buffer';
 import { getMediaDirectory } from '../../../src/domain/filePaths';
+import { isTaskStatusChange } from '../../../src/domain/tasks/status';
 import { selectRecords } from '../../../src/store/queueSlice';
 import { selectCachedSubmissions } from '../../../src/store/selectors/submissions';
 import { selectTemplateVersion } from '../../../src/store/templateVersionsSlice';
+import { selectHasUser } from '../../../src/sync/triggers';
 import { REJECTION_CODE } from './faultSteps';
 
 const listMediaIds = ({ photo = [], video = [] }) =>
@@ -13,7 +15,13 @@ const listDamagedMediaIds = (expectation, mediaIds, readContent) =>
     id => !readContent(id)?.equals(expectation.contentsByMediaId.get(id)),
   );
 
-const expectChangeOnDisk = (phone, expectation, attributes) => {
+const isSignedInAs = (phone, userId) =>
+  phone.appProcess.isAlive &&
+  phone.selectState(selectHasUser) &&
+  phone.user.id === userId;
+
+/** The change is on disk with its media, and the app shows it to its user. */
+const expectIntactChange = (phone, expectation, attributes) => {
   const { values } = expectation.change;
   const syncedIds = expectation.syncedValues.flatMap(listMediaIds);
   const unsentIds = listMediaIds(values).filter(id => !syncedIds.includes(id));
@@ -23,10 +31,11 @@ const expectChangeOnDisk = (phone, expectation, attributes) => {
       path.startsWith(`${directory}/${id}`),
     )?.[1].content;
 
-  expect(phone.readStoredRecord(expectation)).toMatchObject({
-    ...attributes,
-    values,
-  });
+  const expectedRecord = { ...attributes, values };
+  expect(phone.readStoredRecord(expectation)).toMatchObject(expectedRecord);
+  if (isSignedInAs(phone, expectation.userId)) {
+    expect(phone.getRecord(expectation.id)).toMatchObject(expectedRecord);
+  }
   expect(listDamagedMediaIds(expectation, unsentIds, readContent)).toEqual([]);
 };
 
@@ -53,12 +62,13 @@ const expectServerRevisions = (phone, expectation, expectedValues) => {
 export const expectIntactDrafts = ({ phone, model }) =>
   model
     .filter(({ change }) => change?.type === 'draft')
-    .forEach(draft => expectChangeOnDisk(phone, draft, { status: 'draft' }));
+    .forEach(draft => expectIntactChange(phone, draft, { status: 'draft' }));
 
 export const expectOnlyOwnRecords = ({ phone, model }) => {
-  const ownIds = model
-    .filter(({ userId }) => userId === phone.user.id)
-    .map(({ id }) => id);
+  const ownIds = [
+    ...model.filter(({ userId }) => userId === phone.user.id),
+    ...phone.listOwnTasks(),
+  ].map(({ id }) => id);
   const visibleRecords = [
     ...phone.selectState(selectRecords),
     ...phone.selectState(selectCachedSubmissions),
@@ -71,8 +81,15 @@ export const expectCachedVersions = ({ phone }) =>
   expect(
     phone
       .selectState(selectRecords)
+      .filter(record => !isTaskStatusChange(record))
       .filter(record => !phone.selectState(selectTemplateVersion, record)),
   ).toEqual([]);
+
+/** Holds once the faults have stopped and the queue is idle. */
+export const expectTaskStatuses = (phone, statusesByTaskId) =>
+  expect(phone.tasks.map(task => task.status)).toEqual(
+    phone.tasks.map(task => statusesByTaskId.get(task.id) ?? 'planned'),
+  );
 
 /** Holds once the faults have stopped and the queue is idle. */
 export const expectDelivery = (phone, expectation) => {
@@ -83,7 +100,7 @@ export const expectDelivery = (phone, expectation) => {
   const isRejected = isWrite && Boolean(record) && rejectionsById.has(id);
 
   if (isRejected) {
-    expectChangeOnDisk(phone, expectation, {
+    expectIntactChange(phone, expectation, {
       status: 'failed',
       failureKind: 'rejected',
       errorCode: REJECTION_CODE,

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { Buffer } from 'node:buffer';
 import { v4 as generateUuid } from 'uuid';
 import { selectCachedSubmission } from '../../../src/store/selectors/submissions';
+import { selectOwnTask } from '../../../src/store/selectors/tasks';
 import { saveDraft, submitDraft } from '../../../src/sync/drafts';
 import {
   discardRecord,
@@ -9,6 +10,7 @@ import {
   reopenRecord,
   startSubmissionEdit,
 } from '../../../src/sync/submissionChanges';
+import { queueTaskStatusChange } from '../../../src/sync/tasks/statusChanges';
 
 /**
  * What the app has promised the user about one submission. The model is a list of these.
@@ -24,6 +26,10 @@ import {
 // The video takes two parts.
 const MEDIA_BYTES = { photo: 64, video: 513 * 1024 };
 const MAX_MEDIA_COUNTS = { photo: 3, video: 1 };
+const TASK_TRANSITIONS = {
+  planned: { taskAction: 'start', nextStatus: 'inProgress' },
+  inProgress: { taskAction: 'complete', nextStatus: 'done' },
+};
 
 const pickExpectation = ({ phone, model }, index, isEligible) => {
   const candidates = model.filter(
@@ -156,6 +162,29 @@ const discardChange = async (context, { index }) => {
   }
 };
 
+const advanceTask = async ({ phone, statusesByTaskId }, { index }) => {
+  const ownTasks = phone.listOwnTasks();
+  const { id } = ownTasks[index % ownTasks.length];
+  const task = phone.selectState(selectOwnTask, id);
+  if (!(task?.status in TASK_TRANSITIONS)) {
+    return;
+  }
+  expect(task.status).toBe(statusesByTaskId.get(id) ?? 'planned');
+
+  const { taskAction, nextStatus } = TASK_TRANSITIONS[task.status];
+  const isApplied = await dispatchChange(
+    phone,
+    { id, userId: phone.user.id },
+    {
+      action: queueTaskStatusChange(task, taskAction),
+      isStored: record => record?.taskAction === taskAction,
+    },
+  );
+  if (isApplied) {
+    statusesByTaskId.set(id, nextStatus);
+  }
+};
+
 const index = fc.nat(5);
 
 /** Per step, its relative frequency, the arbitraries of its parameters and `run(context, parameters)`. */
@@ -179,5 +208,6 @@ export const USER_STEPS = {
     run: changeSyncedSubmission,
   },
   reopenWrite: { weight: 2, parameters: { index }, run: reopenWrite },
-  discardChange: { weight: 1, parameters: { index }, run: discardChange },
+  discardChange: { weight: 2, parameters: { index }, run: discardChange },
+  advanceTask: { weight: 3, parameters: { index }, run: advanceTask },
 };
