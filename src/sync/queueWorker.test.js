@@ -124,6 +124,29 @@ test.each([
   },
 );
 
+test('keeps the revision id when "Sync now" resends a write whose response was lost', async () => {
+  phone.api.interceptRequests(BATCH, respondNormally => {
+    respondNormally();
+    throwNetworkError();
+  });
+  await phone.submitDraft();
+
+  await phone.dispatch(syncNow());
+
+  expect(phone.api.countRequests(BATCH)).toBe(2);
+  expect(phone.api.data.revisions).toHaveLength(1);
+});
+
+test('retries on time after the clock is set back', async () => {
+  phone.api.interceptRequests(BATCH, throwNetworkError);
+  await phone.submitDraft();
+
+  jest.setSystemTime(Date.now() - 24 * HOUR_MS);
+  await advanceTime(5000);
+
+  expect(phone.api.countRequests(BATCH)).toBe(2);
+});
+
 test('syncs the valid record and rejects the invalid one after an hour of 503', async () => {
   const [invalidId, validId] = await queueSubmissions(2);
   phone.api.data.rejectionsById.set(

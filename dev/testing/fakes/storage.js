@@ -2,6 +2,12 @@
 export const createFakeStorage = () => {
   const databases = new Map();
 
+  const requireFreeSpace = () => {
+    if (fake.isFull) {
+      throw new Error('database or disk is full');
+    }
+  };
+
   const fake = {
     isFull: false,
 
@@ -20,11 +26,13 @@ export const createFakeStorage = () => {
         getMany: async keys =>
           Object.fromEntries(keys.map(key => [key, entries.get(key) ?? null])),
         getAllKeys: async () => [...entries.keys()],
-        removeMany: async keys => keys.forEach(key => entries.delete(key)),
+        removeMany: async keys => {
+          // SQLite needs space for its journal even to remove a row.
+          requireFreeSpace();
+          keys.forEach(key => entries.delete(key));
+        },
         setMany: async texts => {
-          if (fake.isFull) {
-            throw new Error('database or disk is full');
-          }
+          requireFreeSpace();
           Object.entries(texts).forEach(([key, text]) =>
             entries.set(key, text),
           );

@@ -1,15 +1,11 @@
 import { waitForDelay } from '../TestPhone';
 
 const WRITE_DURATION_MS = 1;
-// SQLite needs space for its journal even to remove a row.
-const SPACE_CONSUMING_METHODS = [
+const FILE_CREATION_METHODS = ['moveFile', 'renameFile'];
+const WRITE_METHODS = [
   'setMany',
   'removeMany',
-  'moveFile',
-  'renameFile',
-];
-const WRITE_METHODS = [
-  ...SPACE_CONSUMING_METHODS,
+  ...FILE_CREATION_METHODS,
   'removePath',
   'saveCredentials',
   'removeCredentials',
@@ -54,7 +50,7 @@ export default class AppProcess {
 
   bindWrite(name, write) {
     const writeIfAlive = this.bindCall(async (...args) => {
-      if (this.isDiskFull() && SPACE_CONSUMING_METHODS.includes(name)) {
+      if (this.isDiskFull() && FILE_CREATION_METHODS.includes(name)) {
         throw new Error(`simulated full disk in method=${name}`);
       }
       return write(...args).finally(() => this.passKillPoint());

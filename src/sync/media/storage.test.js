@@ -8,9 +8,12 @@ import { MEBIBYTE } from '../../domain/media';
 import { signOut } from '../session';
 import { discardRecord } from '../submissionChanges';
 import { refreshNow } from '../synchronize';
+import { createUserThunk } from '../userScope';
 import { discardUnsavedMedia } from './localMedia';
 import { loadMediaUri } from './mediaUris';
 import { clearCachedFiles, ensureFreeSpace } from './storageSpace';
+
+const getUserStorage = createUserThunk(scope => scope.storage);
 
 const loadPhoto = (phone, { values }) =>
   phone.dispatch(
@@ -39,6 +42,22 @@ describe('unsent media', () => {
       expect(listStoredPaths(phone, 'documents')).toEqual([]);
     },
   );
+
+  test('stays with a draft that could not be discarded', async () => {
+    const phone = await createMediaPhone();
+    const input = await captureMedia(phone);
+    await phone.saveDraft(input);
+    const storage = await phone.dispatch(getUserStorage());
+    jest
+      .spyOn(storage.records, 'removeMany')
+      .mockRejectedValue(new Error('simulated I/O error'));
+
+    await expect(phone.dispatch(discardRecord(input.id))).rejects.toThrow(
+      'simulated I/O error',
+    );
+
+    expect(listStoredPaths(phone, 'documents')).toHaveLength(1);
+  });
 
   test('a recording can be stored again after a failed write', async () => {
     const phone = await createMediaPhone();
