@@ -55,7 +55,7 @@ def proxy(resources):
 
 @pytest.fixture
 async def client(resources, tenant, proxy, monkeypatch):
-    """A client of a server that has one pooled connection, through `proxy`."""
+    """A client of a server that reaches PostgreSQL through `proxy`."""
     monkeypatch.setattr(health, "READINESS_TIMEOUT_SECONDS", TIMEOUT_SECONDS)
     monkeypatch.setattr(database, "CONNECT_TIMEOUT_SECONDS", TIMEOUT_SECONDS)
     monkeypatch.setattr(driver_statements, "STATEMENT_TIMEOUT_SECONDS", TIMEOUT_SECONDS)
@@ -65,12 +65,14 @@ async def client(resources, tenant, proxy, monkeypatch):
         url = resources.engine.url.set(host=host, port=port).render_as_string(hide_password=False)
         settings = resources.settings.model_copy(update={"database_url": url})
         app = create_app(settings, resources.mailer, resources.file_store)
-        client = AsyncClient(
+        yield AsyncClient(
             transport=ASGITransport(app), base_url="http://localhost", headers=tenant.admin.headers
         )
-        (await client.get("/ready")).raise_for_status()
-        yield client
         await app.state.resources.engine.dispose()
+
+
+async def open_pooled_connection(client):
+    (await client.get("/ready")).raise_for_status()
 
 
 async def get_status(client, path):
@@ -82,16 +84,24 @@ async def get_status(client, path):
 
 
 @pytest.mark.parametrize("path", ["/ready", "/submissions"])
-async def test_request_returns_503_on_a_pooled_and_on_a_new_connection(client, proxy, path):
+async def test_request_returns_503_when_a_pooled_connection_stalls(client, proxy, path):
+    await open_pooled_connection(client)
+
     proxy.is_stalled = True
 
-    statuses = [await get_status(client, path) for _ in range(2)]
+    assert await get_status(client, path) == 503
 
-    assert statuses == [503, 503]
+
+@pytest.mark.parametrize("path", ["/ready", "/submissions"])
+async def test_request_returns_503_when_a_new_connection_stalls(client, proxy, path):
+    proxy.is_stalled = True
+
+    assert await get_status(client, path) == 503
 
 
 @pytest.mark.parametrize("path", ["/ready", "/submissions"])
 async def test_pool_replaces_a_connection_that_stalled(client, proxy, path):
+    await open_pooled_connection(client)
     proxy.is_stalled = True
     await get_status(client, path)
 
